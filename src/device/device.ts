@@ -1,0 +1,30 @@
+import type { Locale } from './locale';
+import type { Network } from './network';
+import type { Permissions } from './permissions';
+import type { Pickers } from './pickers';
+import type { Random } from './random';
+import type { Secrets } from './secrets';
+import type { Share } from './share';
+import type { Splash } from './splash';
+import type { Store } from './store';
+import type { Traits } from './traits';
+import type { Updates } from './updates';
+
+/** All that the app asks of what it runs on. Each entry point hands one in. */
+export interface Device {
+  secrets: Secrets;
+  /** What belongs to the signed-in user. Signing out clears it. */
+  cache: Store;
+  /** What outlives a sign-out, such as the language and the server. */
+  preferences: Store;
+  network: Network;
+  locale: Locale;
+  permissions: Permissions;
+  splash: Splash;
+  random: Random;
+  share: Share;
+  pickers: Pickers;
+  /** Absent where an app store delivers releases. */
+  updates?: Updates;
+  traits: Traits;
+}

@@ -1,0 +1,12 @@
+export type * from './device';
+export type * from './locale';
+export type * from './network';
+export type * from './permissions';
+export type * from './pickers';
+export type * from './random';
+export type * from './secrets';
+export type * from './splash';
+export type * from './store';
+export type * from './traits';
+export type * from './updates';
+export * from './share';
