@@ -1,0 +1,2 @@
+export { useDebounced } from './useDebounced';
+export { useNow } from './useNow';
