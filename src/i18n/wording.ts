@@ -1,0 +1,33 @@
+import { i18n } from './instance';
+import { texts } from './locales/en';
+
+const areas = Object.keys(texts);
+
+const keysFor = (map: 'errors' | 'problems', name: string) =>
+  areas.map(area => `${area}.${map}.${name}`);
+
+/** Words for one of the server's error codes; `values` fill its blanks. */
+export function wordError(
+  code: string,
+  values: Record<string, unknown> = {},
+): string {
+  return i18n.t(keysFor('errors', code), {
+    replace: values,
+    defaultValue: i18n.t('common.errors.unknown'),
+  });
+}
+
+/**
+ * Words for a validation problem such as `required` or `too_long:200`. Its
+ * text may use `{{label}}` and, for what follows the colon, `{{limit}}`.
+ */
+export function wordProblem(problem: string, label?: string): string {
+  const [name = '', detail = ''] = problem.split(/:(.*)/);
+  const limit = /^\d+$/.test(detail)
+    ? Number(detail).toLocaleString(i18n.language)
+    : detail;
+  return i18n.t(keysFor('problems', name), {
+    replace: { label: label ?? i18n.t('common.thisField'), limit },
+    defaultValue: i18n.t('common.problems.invalid'),
+  });
+}

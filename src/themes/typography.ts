@@ -1,0 +1,29 @@
+export const fonts = {
+  regular: 'NotoSans-Regular',
+  medium: 'NotoSans-Medium',
+  bold: 'NotoSans-Bold',
+} as const;
+
+export type FontWeight = keyof typeof fonts;
+
+// Devanagari and Bengali marks are clipped in a tighter line.
+const LINE_HEIGHT = 1.4;
+
+const style = (fontSize: number, weight: FontWeight) => ({
+  fontFamily: fonts[weight],
+  fontSize,
+  lineHeight: Math.round(fontSize * LINE_HEIGHT),
+});
+
+export const typography = {
+  caption: style(12, 'regular'),
+  body: style(14, 'regular'),
+  row: style(16, 'regular'),
+  title: style(16, 'medium'),
+  button: style(18, 'medium'),
+  name: style(22, 'medium'),
+  welcome: style(25, 'medium'),
+  figure: style(30, 'medium'),
+};
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,4 @@
+export type AuthParams = {
+  SignIn: undefined;
+  CreateOrganisation: undefined;
+};

@@ -1,0 +1,1 @@
+export type GroupsParams = Record<never, never>;

@@ -1,0 +1,3 @@
+export type HelpParams = {
+  Help: undefined;
+};

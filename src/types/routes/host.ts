@@ -1,0 +1,3 @@
+export type HostParams = {
+  MyVisits: undefined;
+};

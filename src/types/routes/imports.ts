@@ -1,0 +1,1 @@
+export type ImportsParams = Record<never, never>;

@@ -1,0 +1,5 @@
+export type InvitesParams = {
+  ScanQr: undefined;
+  PreRegister: { fromVisitId?: string } | undefined;
+  InviteDetail: { id: string };
+};

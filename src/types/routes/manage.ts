@@ -1,0 +1,6 @@
+export type ManageParams = {
+  Manage: undefined;
+  Staff: undefined;
+  Locations: undefined;
+  FormBuilder: { locationId?: string } | undefined;
+};

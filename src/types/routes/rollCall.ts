@@ -1,0 +1,1 @@
+export type RollCallParams = Record<never, never>;

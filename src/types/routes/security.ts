@@ -1,0 +1,1 @@
+export type SecurityParams = Record<never, never>;
