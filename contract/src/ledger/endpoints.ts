@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+import {
+  DESK,
+  ROLES,
+  dateSchema,
+  idSchema,
+  lineSchema,
+  listOf,
+  pageQuery,
+  type EndpointTable,
+  type ErrorTable,
+} from '../core';
+import { VISIT_STATUSES, visitSchema } from '../visits';
+
+export const visitFiltersSchema = v.object({
+  q: v.optional(lineSchema()),
+  /** One status, or several with commas between. */
+  status: v.optional(
+    v.pipe(
+      lineSchema(),
+      v.transform(list => list.split(',')),
+      v.array(v.picklist(VISIT_STATUSES)),
+    ),
+  ),
+  location_id: v.optional(idSchema),
+  host_id: v.optional(idSchema),
+  from: v.optional(dateSchema),
+  to: v.optional(dateSchema),
+  /** In place of dates, since today differs from one location to the next. */
+  period: v.optional(v.picklist(['today'])),
+  waiting_on: v.optional(v.literal('me')),
+});
+export type VisitFilters = v.InferOutput<typeof visitFiltersSchema>;
+
+export const ledgerEndpoints = {
+  listVisits: {
+    method: 'GET',
+    path: '/visits',
+    summary: 'Visits, newest first, or by their scheduled start',
+    access: ROLES,
+    query: v.object({
+      ...visitFiltersSchema.entries,
+      ...pageQuery,
+      order: v.optional(v.picklist(['newest', 'soonest']), 'newest'),
+    }),
+    reply: listOf(visitSchema),
+  },
+  findReturningVisitors: {
+    method: 'GET',
+    path: '/returning-visitors',
+    summary: 'The latest visit of each earlier visitor whose name matches',
+    access: DESK,
+    query: v.object({ q: lineSchema() }),
+    reply: listOf(visitSchema),
+  },
+} satisfies EndpointTable;
+
+export const ledgerErrors = {} satisfies ErrorTable;

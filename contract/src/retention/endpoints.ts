@@ -1,0 +1,5 @@
+import type { EndpointTable, ErrorTable } from '../core';
+
+export const retentionEndpoints = {} satisfies EndpointTable;
+
+export const retentionErrors = {} satisfies ErrorTable;

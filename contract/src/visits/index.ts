@@ -1,0 +1,6 @@
+export * from './actions';
+export * from './endpoints';
+export * from './live-events';
+export * from './timing';
+export * from './visibility';
+export * from './visit';
