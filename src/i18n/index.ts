@@ -1,6 +1,6 @@
 export { i18n, setLanguage } from './instance';
 export {
-  deviceLanguage,
+  bestLanguage,
   languageNames,
   languages,
   type Language,

@@ -1,5 +1,3 @@
-import { findBestLanguageTag } from 'react-native-localize';
-
 export const languages = ['en', 'es', 'hi', 'bn'] as const;
 
 export type Language = (typeof languages)[number];
@@ -12,6 +10,19 @@ export const languageNames: Record<Language, string> = {
   bn: 'বাংলা',
 };
 
-export function deviceLanguage(): Language {
-  return findBestLanguageTag(languages)?.languageTag ?? 'en';
+/** The first of the device's language tags that the app speaks. */
+export function bestLanguage(tags: readonly string[]): Language {
+  const spoken = tags.flatMap(tag =>
+    languages.filter(language => language === tag.split('-')[0]),
+  );
+  return spoken[0] ?? 'en';
 }
+
+// Day before month in English, and one set of digits on every screen.
+const formattingTags: Record<string, string> = {
+  en: 'en-GB',
+  bn: 'bn-u-nu-latn',
+};
+
+export const formattingTag = (language: string) =>
+  formattingTags[language] ?? language;

@@ -1,4 +1,5 @@
 import { i18n } from './instance';
+import { formattingTag } from './languages';
 import { texts } from './locales/en';
 
 const areas = Object.keys(texts);
@@ -24,7 +25,7 @@ export function wordError(
 export function wordProblem(problem: string, label?: string): string {
   const [name = '', detail = ''] = problem.split(/:(.*)/);
   const limit = /^\d+$/.test(detail)
-    ? Number(detail).toLocaleString(i18n.language)
+    ? Number(detail).toLocaleString(formattingTag(i18n.language))
     : detail;
   return i18n.t(keysFor('problems', name), {
     replace: { label: label ?? i18n.t('common.thisField'), limit },

@@ -15,6 +15,9 @@ export const darkPalette = {
   selected: '#263528',
   scrim: 'rgba(0, 0, 0, 0.66)',
   shadow: 'rgba(0, 0, 0, 0.5)',
+  /** White and black in both themes: a switch's thumb, a signature. */
+  paper: '#FFFFFF',
+  ink: '#111111',
   text: '#FFFFFF',
   muted: '#ADADAD',
   primary: '#62C268',
@@ -48,6 +51,8 @@ export const lightPalette: Palette = {
   selected: '#E6F4E7',
   scrim: 'rgba(0, 0, 0, 0.4)',
   shadow: 'rgba(0, 0, 0, 0.18)',
+  paper: '#FFFFFF',
+  ink: '#111111',
   text: '#000000',
   muted: '#626262',
   primary: '#62C268',

@@ -1,1 +1,2 @@
 export { useIsWide } from './useIsWide';
+export { PlacementContext, usePlacement } from './placement';

@@ -1,1 +1,2 @@
+export { OnSheetContext, useCardSurface, useSheetSurface } from './surfaces';
 export { useColors } from './useColors';

@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { useCardSurface } from '../../hooks/theme';
+import { space } from '../../themes';
+import { Icon, Text } from '../text';
+import { ButtonRow } from './ButtonRow';
+import { Touchable } from './Touchable';
+
+interface ActionTilesProps {
+  actions: { label: string; icon: LucideIcon; onPress: () => void }[];
+}
+
+export function ActionTiles({ actions }: ActionTilesProps) {
+  const surface = useCardSurface();
+  return (
+    <ButtonRow minWidth={84}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Touchable key={label} onPress={onPress} style={[surface, styles.tile]}>
+          <Icon icon={icon} color="success" size={28} />
+          <Text weight="medium" centered>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.xs,
+    paddingVertical: 14,
+  },
+});

@@ -1,0 +1,28 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../themes';
+
+interface ButtonRowProps {
+  /** The narrowest that one may be before the row wraps. */
+  minWidth?: number;
+  children: ReactNode;
+}
+
+/** Equal buttons side by side, stacked where large text needs the room. */
+export function ButtonRow({ minWidth = 110, children }: ButtonRowProps) {
+  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child =>
+          child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, rowGap: space.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space, type ColorName } from '../../themes';
+import { Touchable } from '../buttons';
+import { Icon, Text } from '../text';
+
+interface IconRowProps {
+  label: string;
+  detail?: string;
+  icon?: LucideIcon;
+  color?: ColorName;
+  value?: string;
+  valueColor?: ColorName;
+  right?: ReactNode;
+  onPress?: () => void;
+}
+
+export function IconRow({
+  label,
+  detail,
+  icon,
+  color,
+  value,
+  valueColor = 'muted',
+  right,
+  onPress,
+}: IconRowProps) {
+  const row = (
+    <View style={styles.row}>
+      {icon && <Icon icon={icon} color={color} size={22} />}
+      <View style={styles.words}>
+        <Text variant="row" color={color}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color={valueColor} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+    </View>
+  );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: sizes.control,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,70 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSheetSurface } from '../../hooks/theme';
+import type { ToastOptions } from '../../hooks/toast';
+import { radius, space } from '../../themes';
+import { IconButton, LinkButton } from '../buttons';
+import { Icon, Text } from '../text';
+import { toneIcons } from './Notice';
+import { useAnnouncement } from './useAnnouncement';
+
+const READ_MS = 5_000;
+const ACT_MS = 10_000;
+
+interface ToastProps extends ToastOptions {
+  message: string;
+  onDismiss: (message: string) => void;
+}
+
+export function Toast({
+  message,
+  tone = 'success',
+  action,
+  onDismiss,
+}: ToastProps) {
+  const { t } = useTranslation();
+  const surface = useSheetSurface();
+  const stay = action || tone === 'danger' ? ACT_MS : READ_MS;
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = setTimeout(() => onDismiss(message), stay);
+    return () => clearTimeout(timer);
+  }, [message, onDismiss, stay]);
+
+  return (
+    <View style={[surface, styles.toast]}>
+      <Icon icon={toneIcons[tone]} color={tone} />
+      <Text style={styles.message}>{message}</Text>
+      {action && (
+        <LinkButton
+          label={action.label}
+          onPress={() => {
+            onDismiss(message);
+            action.onPress();
+          }}
+        />
+      )}
+      <IconButton
+        icon={X}
+        color="muted"
+        label={t('common.dismiss')}
+        onPress={() => onDismiss(message)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    padding: space.xs,
+    paddingLeft: space.md,
+    borderRadius: radius.card,
+  },
+  message: { flex: 1, padding: space.sm },
+});

@@ -1,0 +1,5 @@
+export { EmptyState } from './EmptyState';
+export { LoadingState } from './LoadingState';
+export { Notice } from './Notice';
+export { PermissionExplainer } from './PermissionExplainer';
+export { ToastProvider } from './ToastProvider';

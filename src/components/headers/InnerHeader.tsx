@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePlacement } from '../../hooks/layout';
+import { sizes, space } from '../../themes';
+import { IconButton } from '../buttons';
+import { Text } from '../text';
+
+interface InnerHeaderProps {
+  title: string;
+  right?: ReactNode;
+  /** In place of leaving the screen, as when it has steps. */
+  onBack?: () => void;
+}
+
+/** A back arrow and a centred title; a plain large title in the bar or rail. */
+export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isTopLevel } = usePlacement();
+
+  if (isTopLevel && !onBack) {
+    return (
+      <View style={[styles.header, styles.topLevel]}>
+        <Text variant="name" heading={1}>
+          {title}
+        </Text>
+        <View style={[styles.side, styles.right]}>{right}</View>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.header}>
+      <View style={[styles.side, styles.left]}>
+        <IconButton
+          icon={ArrowLeft}
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      </View>
+      {title !== '' && (
+        <Text variant="title" weight="bold" heading={1} centered>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.right]}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 56,
+    paddingTop: space.sm,
+  },
+  topLevel: { minHeight: 64, paddingTop: space.lg },
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  // The arrow, not its wider target, lines up with the content below.
+  left: { marginLeft: -10 },
+  right: {
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    minWidth: sizes.target - 10,
+  },
+});

@@ -1,0 +1,3 @@
+export { Avatar } from './Avatar';
+export { Logo } from './Logo';
+export { Portrait } from './Portrait';

@@ -1,0 +1,100 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlacement } from '../../hooks/layout';
+import { useColors } from '../../hooks/theme';
+import { sizes, space } from '../../themes';
+import { listStyles } from './list-styles';
+
+const widths = {
+  form: sizes.formWidth,
+  list: sizes.listWidth,
+  full: undefined,
+};
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  width?: keyof typeof widths;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Centres short content from top to bottom. */
+  centered?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  width = 'form',
+  scroll = true,
+  centered,
+  scrollRef,
+  children,
+}: ScreenProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { barHeight } = usePlacement();
+  const column = [styles.column, { maxWidth: widths[width] }];
+  return (
+    <View
+      role="main"
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: Math.max(barHeight, insets.bottom),
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={column}>{header}</View>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              styles.content,
+              listStyles.content,
+              centered && styles.centered,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.content, styles.fill]}>{children}</View>
+        )}
+        {footer && (
+          <View
+            style={[column, styles.footer, barHeight > 0 && listStyles.content]}
+          >
+            {footer}
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    paddingHorizontal: space.gutter,
+  },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
+  centered: { justifyContent: 'center' },
+  footer: { gap: 10, paddingTop: space.sm, paddingBottom: space.lg },
+});

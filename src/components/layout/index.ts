@@ -1,0 +1,4 @@
+export { ListGap } from './ListGap';
+export { Screen } from './Screen';
+export { Section } from './Section';
+export { listStyles } from './list-styles';

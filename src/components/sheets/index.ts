@@ -1,0 +1,3 @@
+export { ConfirmDialog } from './ConfirmDialog';
+export { Sheet } from './Sheet';
+export { UnsavedGuard } from './UnsavedGuard';

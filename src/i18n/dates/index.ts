@@ -1,0 +1,1 @@
+export { dateWords, type DateWords } from './date-words';
