@@ -1,0 +1,3 @@
+export { useAction } from './useAction';
+export { useEndpoint } from './useEndpoint';
+export { usePagedEndpoint } from './usePagedEndpoint';

@@ -1,0 +1,1 @@
+export { useSchemaForm, type SchemaForm } from './useSchemaForm';

@@ -1,0 +1,2 @@
+export { ServicesContext, useDevice, useServices } from './useServices';
+export { useWatched } from './useWatched';

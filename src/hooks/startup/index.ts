@@ -1,0 +1,1 @@
+export { useStartup } from './useStartup';

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { deviceLanguage, setLanguage } from '../../i18n';
+import { openStore, type ReduxStore } from '../../redux';
+import { keepFresh, type Services } from '../../services';
+
+/** Reads only the device, so the app opens as fast with no network. */
+async function restoreApp(services: Services) {
+  // The session goes first: if it has ended, it empties the cache before anything is read from it.
+  await Promise.allSettled([
+    services.session.restore(),
+    services.server.load(),
+  ]);
+  const store = await openStore(services);
+  await Promise.allSettled([
+    services.queries.restore(),
+    setLanguage(store.getState().preferences.language ?? deviceLanguage()),
+  ]);
+  return store;
+}
+
+/** Gives the store once the app is ready to be drawn. The splash covers the wait. */
+export function useStartup(services: Services): ReduxStore | undefined {
+  const [store, setStore] = useState<ReduxStore>();
+
+  useEffect(() => {
+    void restoreApp(services).then(setStore);
+  }, [services]);
+
+  useEffect(() => {
+    if (!store) return;
+    void services.device.splash.hide();
+    return keepFresh(services);
+  }, [services, store]);
+
+  return store;
+}

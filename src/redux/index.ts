@@ -1,0 +1,2 @@
+export { preferred } from './preferences-slice';
+export { openStore, useStored, type ReduxStore } from './store';

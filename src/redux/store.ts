@@ -1,0 +1,52 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import {
+  PERSIST,
+  REHYDRATE,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
+import type { Device } from '../device';
+import type { Services } from '../services';
+import { accountSlice } from './account-slice';
+import { preferencesSlice } from './preferences-slice';
+
+// `timeout: 0`: by default redux-persist gives up on a slow read, and saves the defaults over it.
+const buildStore = (device: Device) =>
+  configureStore({
+    reducer: {
+      account: persistReducer(
+        { key: 'account', storage: device.cache, timeout: 0 },
+        accountSlice.reducer,
+      ),
+      preferences: persistReducer(
+        { key: 'preferences', storage: device.preferences, timeout: 0 },
+        preferencesSlice.reducer,
+      ),
+    },
+    middleware: defaults =>
+      defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+  });
+
+export type ReduxStore = ReturnType<typeof buildStore>;
+
+export const useStored =
+  useSelector.withTypes<ReturnType<ReduxStore['getState']>>();
+
+/** Resolves once what was saved has been read back. */
+export async function openStore({
+  device,
+  session,
+}: Services): Promise<ReduxStore> {
+  const { profileReceived, signedOut } = accountSlice.actions;
+  const store = buildStore(device);
+  await new Promise<void>(resolve => persistStore(store, null, resolve));
+
+  function dropOtherUser(userId: string | null) {
+    if (store.getState().account.user?.id !== userId)
+      store.dispatch(signedOut());
+  }
+  session.userId.subscribe(dropOtherUser);
+  session.onProfile(user => store.dispatch(profileReceived(user)));
+  return store;
+}

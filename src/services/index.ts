@@ -1,0 +1,2 @@
+export { keepFresh } from './keep-fresh';
+export { createServices, type Services } from './services';

@@ -1,0 +1,2 @@
+export { cachingFor, endpointKey, type CachingOptions } from './endpoint-query';
+export { createQueries, type Queries } from './queries';

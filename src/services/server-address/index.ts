@@ -1,0 +1,1 @@
+export { createServerAddress, type ServerAddress } from './server-address';
