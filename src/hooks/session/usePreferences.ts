@@ -1,16 +1,18 @@
 import { useDispatch } from 'react-redux';
-import { deviceLanguage, setLanguage, type Language } from '../../i18n';
+import { bestLanguage, setLanguage, type Language } from '../../i18n';
 import { preferred, useStored } from '../../redux';
 import type { ThemeName } from '../../themes';
+import { useDevice } from '../services';
 
 export function usePreferences() {
   const dispatch = useDispatch();
+  const { locale } = useDevice();
   const theme = useStored(state => state.preferences.theme);
   const language = useStored(state => state.preferences.language);
 
   return {
     theme,
-    language: language ?? deviceLanguage(),
+    language: language ?? bestLanguage(locale.languages()),
     setTheme(next: ThemeName) {
       dispatch(preferred({ theme: next }));
     },

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { deviceLanguage, setLanguage } from '../../i18n';
+import { bestLanguage, setLanguage } from '../../i18n';
 import { openStore, type ReduxStore } from '../../redux';
 import { keepFresh, type Services } from '../../services';
 
@@ -13,7 +13,10 @@ async function restoreApp(services: Services) {
   const store = await openStore(services);
   await Promise.allSettled([
     services.queries.restore(),
-    setLanguage(store.getState().preferences.language ?? deviceLanguage()),
+    setLanguage(
+      store.getState().preferences.language ??
+        bestLanguage(services.device.locale.languages()),
+    ),
   ]);
   return store;
 }
