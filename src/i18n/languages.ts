@@ -1,6 +1,6 @@
-export const languages = ['en', 'es', 'hi', 'bn'] as const;
+import { LANGUAGES as languages, type Language } from '@anteroom/contract';
 
-export type Language = (typeof languages)[number];
+export { languages, type Language };
 
 /** Each in its own script, so that a reader finds theirs whatever is set. */
 export const languageNames: Record<Language, string> = {

@@ -1,3 +1,4 @@
+import { splitProblem } from '@anteroom/contract';
 import { i18n } from './instance';
 import { formattingTag } from './languages';
 import { texts } from './locales/en';
@@ -23,12 +24,9 @@ export function wordError(
  * text may use `{{label}}` and, for what follows the colon, `{{limit}}`.
  */
 export function wordProblem(problem: string, label?: string): string {
-  const [name = '', detail = ''] = problem.split(/:(.*)/);
-  const limit = /^\d+$/.test(detail)
-    ? Number(detail).toLocaleString(formattingTag(i18n.language))
-    : detail;
-  return i18n.t(keysFor('problems', name), {
-    replace: { label: label ?? i18n.t('common.thisField'), limit },
+  const { code, limit } = splitProblem(problem);
+  return i18n.t(keysFor('problems', code), {
+    replace: { label: label ?? i18n.t('common.thisField'), limit: limit?.toLocaleString(formattingTag(i18n.language)) },
     defaultValue: i18n.t('common.problems.invalid'),
   });
 }

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlacement } from '../../hooks/layout';
 import { sizes, space } from '../../themes';
-import { IconButton } from '../buttons';
 import { Text } from '../text';
+import { BackButton } from './BackButton';
 
 interface InnerHeaderProps {
   title: string;
@@ -17,8 +15,7 @@ interface InnerHeaderProps {
 
 /** A back arrow and a centred title; a plain large title in the bar or rail. */
 export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+  
   const { isTopLevel } = usePlacement();
 
   if (isTopLevel && !onBack) {
@@ -34,11 +31,7 @@ export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
   return (
     <View style={styles.header}>
       <View style={[styles.side, styles.left]}>
-        <IconButton
-          icon={ArrowLeft}
-          label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
-        />
+        <BackButton onPress={onBack} />
       </View>
       {title !== '' && (
         <Text variant="title" weight="bold" heading={1} centered>

@@ -1,1 +1,3 @@
+export { ConnectionPill } from './ConnectionPill';
 export { InnerHeader } from './InnerHeader';
+export { MainHeader } from './MainHeader';

@@ -1,7 +1,7 @@
+import { matchesSearch } from '@anteroom/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { matchesWords } from '../../utils/matches-words';
 import { ChoiceRow, type Choice } from '../choices';
 import { EmptyState } from '../feedback';
 import { Sheet } from '../sheets';
@@ -38,7 +38,7 @@ export function ChoiceSheet<Value>({
   const searchable = !!search || choices.length >= SEARCHABLE_FROM;
   const shown = text
     ? choices.filter(choice =>
-        matchesWords(text, [choice.label, choice.detail]),
+        matchesSearch(text, choice.label, choice.detail),
       )
     : choices;
 

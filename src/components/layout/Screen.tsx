@@ -10,6 +10,7 @@ import { usePlacement } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { sizes, space } from '../../themes';
 import { listStyles } from './list-styles';
+import { StatusStrips, type StatusStripsProps } from './StatusStrips';
 
 const widths = {
   form: sizes.formWidth,
@@ -17,7 +18,7 @@ const widths = {
   full: undefined,
 };
 
-interface ScreenProps {
+interface ScreenProps extends StatusStripsProps {
   header?: ReactNode;
   /** Stays at the foot, above the keyboard. */
   footer?: ReactNode;
@@ -36,9 +37,7 @@ export function Screen({
   width = 'form',
   scroll = true,
   centered,
-  scrollRef,
-  children,
-}: ScreenProps) {
+  scrollRef, offlineMessage, children }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { barHeight } = usePlacement();
@@ -58,7 +57,7 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={column}>{header}</View>
+        <View style={column}>{header}<StatusStrips offlineMessage={offlineMessage} /></View>
         {scroll ? (
           <ScrollView
             ref={scrollRef}

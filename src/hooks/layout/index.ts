@@ -1,2 +1,3 @@
 export { useIsWide } from './useIsWide';
 export { PlacementContext, usePlacement } from './placement';
+export { MenuContext, useMenu, type MenuEntry } from './menu';

@@ -1,3 +1,4 @@
+import { localDate, MINUTE } from '@anteroom/contract';
 import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
 import { formattingTag } from '../languages';
@@ -5,7 +6,7 @@ import { formattingTag } from '../languages';
 /** An ISO time, milliseconds or a date. */
 type Instant = string | number | Date;
 
-const MINUTE = 60_000;
+
 
 /**
  * Dates and times in one language. moment knows the zones, which Hermes may
@@ -17,7 +18,11 @@ export function dateWords(language: string, t: TFunction) {
       ...options,
       timeZone: 'UTC',
     });
-    return (date: string) => formatter.format(new Date(`${date}T12:00:00Z`));
+    return (date: string) => {
+const noon = Date.parse(`${date}T12:00:00Z`);
+// A browser's date input hands over whatever year is typed.
+return Number.isNaN(noon) ? date : formatter.format(noon);
+};
   };
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const weekday = format({ weekday: 'short' });
@@ -26,7 +31,7 @@ export function dateWords(language: string, t: TFunction) {
   const withYear = format({ ...dayAndMonth, year: 'numeric' });
 
   const dateAt = (at: Instant, zone: string) =>
-    moment.tz(at, zone).format('YYYY-MM-DD');
+    localDate(new Date(at), zone);
   const time = (at: Instant, zone: string) =>
     moment.tz(at, zone).format('HH:mm');
   const isThisYear = (date: string) =>

@@ -1,16 +1,15 @@
+import type { Role } from '@anteroom/contract';
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import type { RouteName, ScreenProps } from './params';
-
-type Role = 'admin' | 'receptionist' | 'host';
 
 /** Who is looking: someone not yet in an organisation, or a role in one. */
 export type Audience = 'signedOut' | 'noOrganisation' | Role;
 
 interface Route<Name extends RouteName> {
   name: Name;
-  /** The address under `/app/` and `anteroom://`, such as `visits/:id`. */
+  /** The address under `/app/` and `anteroom://app/`, such as `visits/:id`. */
   path: string;
   /** Names the browser tab and the menu entry. */
   title: ParseKeys;

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useConnection } from '../../hooks/connection';
+import { useColors } from '../../hooks/theme';
+import { radius } from '../../themes';
+import { Text } from '../text';
+
+const tones = { live: 'success', reconnecting: 'warning', offline: 'danger' } as const;
+
+export function ConnectionPill() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const connection = useConnection();
+  return (
+    <View style={[styles.pill, { borderColor: colors.barEdge }]}>
+      <View style={[styles.dot, { backgroundColor: colors[tones[connection]] }]} />
+      <Text variant="caption" maxFontSizeMultiplier={1.3}>{t(`common.connection.${connection}`)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 11, paddingVertical: 5, borderRadius: radius.pill, borderWidth: 1 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+});

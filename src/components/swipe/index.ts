@@ -1,0 +1,1 @@
+export { SwipeToConfirm } from './SwipeToConfirm';

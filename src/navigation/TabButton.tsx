@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../components/buttons';
+import { Icon, Text } from '../components/text';
+import { tabIcons, type TabName } from './bars';
+import { currentPage } from './current-page';
+
+interface TabButtonProps {
+  name: TabName;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ name, selected, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const color = selected ? 'success' : 'text';
+  return (
+    <Touchable {...currentPage(selected)} onPress={onPress} style={styles.tab}>
+      <Icon icon={tabIcons[name]} color={color} size={22} />
+      {/* The bar's height is fixed, as the system's own tab bars' is. */}
+      <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={styles.label}>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 52 },
+  label: { letterSpacing: -0.2 },
+});
