@@ -26,7 +26,10 @@ export function wordError(
 export function wordProblem(problem: string, label?: string): string {
   const { code, limit } = splitProblem(problem);
   return i18n.t(keysFor('problems', code), {
-    replace: { label: label ?? i18n.t('common.thisField'), limit: limit?.toLocaleString(formattingTag(i18n.language)) },
+    replace: {
+      label: label ?? i18n.t('common.thisField'),
+      limit: limit?.toLocaleString(formattingTag(i18n.language)),
+    },
     defaultValue: i18n.t('common.problems.invalid'),
   });
 }

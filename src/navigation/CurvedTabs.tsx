@@ -1,4 +1,9 @@
-import { useMemo, useState, type ComponentProps, type ComponentType } from 'react';
+import {
+  useMemo,
+  useState,
+  type ComponentProps,
+  type ComponentType,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CurvedBottomBar } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +18,9 @@ import { useSiteMap } from './useSiteMap';
 const HEIGHT = 60;
 
 // Its types predate React Navigation 7, and ask for props that are optional.
-const Navigator = CurvedBottomBar.Navigator as ComponentType<Partial<ComponentProps<typeof CurvedBottomBar.Navigator>>>;
+const Navigator = CurvedBottomBar.Navigator as ComponentType<
+  Partial<ComponentProps<typeof CurvedBottomBar.Navigator>>
+>;
 
 interface TabSlot {
   routeName: TabName;
@@ -22,7 +29,11 @@ interface TabSlot {
 }
 
 const renderTab = ({ routeName, selectedTab, navigate }: TabSlot) => (
-  <TabButton name={routeName} selected={routeName === selectedTab} onPress={() => navigate(routeName)} />
+  <TabButton
+    name={routeName}
+    selected={routeName === selectedTab}
+    onPress={() => navigate(routeName)}
+  />
 );
 
 export function CurvedTabs() {
@@ -33,7 +44,10 @@ export function CurvedTabs() {
   const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(HEIGHT);
   const barHeight = isWide ? 0 : (height || HEIGHT) + bottom;
-  const placement = useMemo(() => ({ barHeight, isTopLevel: true }), [barHeight]);
+  const placement = useMemo(
+    () => ({ barHeight, isTopLevel: true }),
+    [barHeight],
+  );
 
   return (
     <PlacementContext value={placement}>
@@ -53,10 +67,22 @@ export function CurvedTabs() {
         renderCircle={() => <RaisedAction onBarHeight={setHeight} />}
       >
         {tabs.map(({ name }, index) => (
-          <CurvedBottomBar.Screen key={name} name={name} position={index < tabs.length / 2 ? 'LEFT' : 'RIGHT'} component={TabScene} />
+          <CurvedBottomBar.Screen
+            key={name}
+            name={name}
+            position={index < tabs.length / 2 ? 'LEFT' : 'RIGHT'}
+            component={TabScene}
+          />
         ))}
       </Navigator>
-      {!isWide && <View style={[styles.underBar, { height: bottom + 1, backgroundColor: colors.bar }]} />}
+      {!isWide && (
+        <View
+          style={[
+            styles.underBar,
+            { height: bottom + 1, backgroundColor: colors.bar },
+          ]}
+        />
+      )}
     </PlacementContext>
   );
 }

@@ -13,11 +13,19 @@ interface LazyScreenProps {
 export function LazyScreen(props: LazyScreenProps) {
   const { t } = useTranslation();
   // The navigator hands each screen the props that its route table promises.
-  const load = routes.find(({ name }) => name === props.route.name)?.load as Loader;
+  const load = routes.find(({ name }) => name === props.route.name)
+    ?.load as Loader;
   const { Component, failed, retry } = useLoaded(load);
 
   if (failed) {
-    return <EmptyState icon={CloudOff} title={t('common.states.failed')} message={t('common.states.offlineHelp')} action={{ label: t('common.retry'), onPress: retry }} />;
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title={t('common.states.failed')}
+        message={t('common.states.offlineHelp')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    );
   }
   const screenProps: object = props;
   return Component ? <Component {...screenProps} /> : <LoadingState />;

@@ -17,7 +17,14 @@ export function RaisedAction({ onBarHeight }: RaisedActionProps) {
   const { icon, ...action } = useMainAction();
   return (
     <View onLayout={event => onBarHeight(event.nativeEvent.layout.height)}>
-      <Touchable {...action} corner={radius.pill} style={[styles.ring, { borderColor: colors.text, backgroundColor: colors.background }]}>
+      <Touchable
+        {...action}
+        corner={radius.pill}
+        style={[
+          styles.ring,
+          { borderColor: colors.text, backgroundColor: colors.background },
+        ]}
+      >
         <View style={[styles.disc, { backgroundColor: colors.primary }]}>
           <Icon icon={icon} color="onPrimary" size={26} />
         </View>
@@ -27,6 +34,17 @@ export function RaisedAction({ onBarHeight }: RaisedActionProps) {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, marginTop: -SIZE / 2, padding: 2, borderWidth: 2 },
-  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    marginTop: -SIZE / 2,
+    padding: 2,
+    borderWidth: 2,
+  },
+  disc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
 });

@@ -28,7 +28,12 @@ export function RootNavigator() {
         <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
         <ToastProvider reader={user?.id}>
           {/* The key leaves nothing of one person's screens for the next. */}
-          <NavigationContainer key={map.key} theme={theme} documentTitle={{ formatter: (_, route) => titleOf(route?.name) }} {...links}>
+          <NavigationContainer
+            key={map.key}
+            theme={theme}
+            documentTitle={{ formatter: (_, route) => titleOf(route?.name) }}
+            {...links}
+          >
             <ScreenStack />
           </NavigationContainer>
         </ToastProvider>

@@ -13,7 +13,9 @@ const Stack = createNativeStackNavigator();
 const inner = { barHeight: 0, isTopLevel: false };
 const inRail = { barHeight: 0, isTopLevel: true };
 
-const renderShell = (props: ComponentProps<typeof Shell>) => <Shell {...props} />;
+const renderShell = (props: ComponentProps<typeof Shell>) => (
+  <Shell {...props} />
+);
 
 export function ScreenStack() {
   const map = useSiteMap();
@@ -30,7 +32,13 @@ export function ScreenStack() {
       {map.stack.map(({ name }) => (
         <Stack.Screen key={name} name={name}>
           {props => (
-            <PlacementContext value={isWide && map.menu.some(entry => entry.name === name) ? inRail : inner}>
+            <PlacementContext
+              value={
+                isWide && map.menu.some(entry => entry.name === name)
+                  ? inRail
+                  : inner
+              }
+            >
               <LazyScreen {...props} />
             </PlacementContext>
           )}

@@ -1,4 +1,9 @@
-import { CommonActions, getFocusedRouteNameFromRoute, useNavigation, type NavigationState } from '@react-navigation/native';
+import {
+  CommonActions,
+  getFocusedRouteNameFromRoute,
+  useNavigation,
+  type NavigationState,
+} from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MenuContext, useIsWide } from '../hooks/layout';
@@ -23,15 +28,24 @@ export function Shell({ state, children }: ShellProps) {
   const [entries, overflow] = useMemo(() => {
     const all = map.menu.map(entry => ({
       ...entry,
-      open: () => navigation.dispatch(CommonActions.navigate(entry.name, undefined, { pop: true })),
+      open: () =>
+        navigation.dispatch(
+          CommonActions.navigate(entry.name, undefined, { pop: true }),
+        ),
     }));
     return [all, all.filter(({ name }) => !isTab(map, name))];
   }, [map, navigation]);
 
   // An inner screen keeps the entry that it was opened from lit.
   const current = state.routes
-    .map(route => (route.name === TABS ? (getFocusedRouteNameFromRoute(route) ?? map.tabs[0]?.name) : route.name))
-    .filter(name => name === 'Settings' || entries.some(entry => entry.name === name))
+    .map(route =>
+      route.name === TABS
+        ? (getFocusedRouteNameFromRoute(route) ?? map.tabs[0]?.name)
+        : route.name,
+    )
+    .filter(
+      name => name === 'Settings' || entries.some(entry => entry.name === name),
+    )
     .pop();
 
   return (
@@ -39,7 +53,9 @@ export function Shell({ state, children }: ShellProps) {
       {isWide && <SideRail entries={entries} current={current} />}
       <View style={styles.screens}>
         <MenuContext value={overflow}>{children}</MenuContext>
-        {overlays.map((load, index) => <Overlay key={index} load={load} />)}
+        {overlays.map((load, index) => (
+          <Overlay key={index} load={load} />
+        ))}
       </View>
     </View>
   );

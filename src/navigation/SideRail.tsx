@@ -25,14 +25,26 @@ export function SideRail({ entries, current }: SideRailProps) {
   const action = useMainAction();
   const rowOf = (name: string) => ({
     ...currentPage(name === current),
-    style: [styles.row, name === current && { backgroundColor: colors.selected }],
+    style: [
+      styles.row,
+      name === current && { backgroundColor: colors.selected },
+    ],
   });
 
   return (
-    <SafeAreaView role="navigation" edges={['top', 'bottom', 'left']} style={[styles.rail, { backgroundColor: colors.bar, borderColor: colors.barEdge }]}>
+    <SafeAreaView
+      role="navigation"
+      edges={['top', 'bottom', 'left']}
+      style={[
+        styles.rail,
+        { backgroundColor: colors.bar, borderColor: colors.barEdge },
+      ]}
+    >
       <View style={styles.brand}>
         <Logo size={34} />
-        <Text variant="button" weight="bold">{t('common.appName')}</Text>
+        <Text variant="button" weight="bold">
+          {t('common.appName')}
+        </Text>
       </View>
       <Button compact {...action} />
       <ScrollView contentContainerStyle={styles.entries}>
@@ -46,11 +58,19 @@ export function SideRail({ entries, current }: SideRailProps) {
           );
         })}
       </ScrollView>
-      <Touchable {...rowOf('Settings')} label={t('common.account', { name: user.full_name })} onPress={() => navigation.navigate('Settings', undefined, { pop: true })}>
+      <Touchable
+        {...rowOf('Settings')}
+        label={t('common.account', { name: user.full_name })}
+        onPress={() =>
+          navigation.navigate('Settings', undefined, { pop: true })
+        }
+      >
         <Avatar name={user.full_name} />
         <View style={styles.person}>
           <Text numberOfLines={2}>{user.full_name}</Text>
-          <Text variant="caption" color="muted">{t(`common.roles.${user.role}`)}</Text>
+          <Text variant="caption" color="muted">
+            {t(`common.roles.${user.role}`)}
+          </Text>
         </View>
       </Touchable>
     </SafeAreaView>
@@ -59,8 +79,20 @@ export function SideRail({ entries, current }: SideRailProps) {
 
 const styles = StyleSheet.create({
   rail: { width: 216, gap: space.md, padding: 14, borderRightWidth: 1 },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: space.xs, marginBottom: space.sm },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginTop: space.xs,
+    marginBottom: space.sm,
+  },
   entries: { gap: 2, padding: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: 10, paddingVertical: 6 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+  },
   person: { flex: 1 },
 });

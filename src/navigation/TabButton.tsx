@@ -18,7 +18,14 @@ export function TabButton({ name, selected, onPress }: TabButtonProps) {
     <Touchable {...currentPage(selected)} onPress={onPress} style={styles.tab}>
       <Icon icon={tabIcons[name]} color={color} size={22} />
       {/* The bar's height is fixed, as the system's own tab bars' is. */}
-      <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2} style={styles.label}>
+      <Text
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {t(`common.tabs.${name}`)}
       </Text>
     </Touchable>
@@ -26,6 +33,11 @@ export function TabButton({ name, selected, onPress }: TabButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  tab: { alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 52 },
+  tab: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 52,
+  },
   label: { letterSpacing: -0.2 },
 });

@@ -5,9 +5,13 @@ import { LazyScreen } from './LazyScreen';
 
 /** In a browser the other tabs would stay behind this one, within the Tab key's reach. */
 export function TabScene(props: ComponentProps<typeof LazyScreen>) {
-  const isShown = useNavigationState(({ routes, index }) => routes[index]?.key === props.route.key);
+  const isShown = useNavigationState(
+    ({ routes, index }) => routes[index]?.key === props.route.key,
+  );
   return (
-    <View style={[styles.scene, !isShown && Platform.OS === 'web' && styles.hidden]}>
+    <View
+      style={[styles.scene, !isShown && Platform.OS === 'web' && styles.hidden]}
+    >
       <LazyScreen {...props} />
     </View>
   );

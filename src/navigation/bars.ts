@@ -39,7 +39,16 @@ interface Bar {
 }
 
 export const bars: Record<Role, Bar> = {
-  admin: { tabs: ['Dashboard', 'Log', 'Desk', 'Manage'], action: { name: 'PreRegister', icon: Plus } },
-  receptionist: { tabs: ['Desk', 'Log', 'MyVisits', 'Settings'], action: { name: 'ScanQr', icon: ScanQrCode } },
-  host: { tabs: ['MyVisits', 'Settings'], action: { name: 'PreRegister', icon: Plus } },
+  admin: {
+    tabs: ['Dashboard', 'Log', 'Desk', 'Manage'],
+    action: { name: 'PreRegister', icon: Plus },
+  },
+  receptionist: {
+    tabs: ['Desk', 'Log', 'MyVisits', 'Settings'],
+    action: { name: 'ScanQr', icon: ScanQrCode },
+  },
+  host: {
+    tabs: ['MyVisits', 'Settings'],
+    action: { name: 'PreRegister', icon: Plus },
+  },
 };

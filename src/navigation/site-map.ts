@@ -34,4 +34,5 @@ export function siteMap(audience: Audience) {
 
 export type SiteMap = ReturnType<typeof siteMap>;
 
-export const isTab = (map: SiteMap, name: string) => map.tabs.some(tab => tab.name === name);
+export const isTab = (map: SiteMap, name: string) =>
+  map.tabs.some(tab => tab.name === name);

@@ -1,10 +1,15 @@
-import { getStateFromPath, type LinkingOptions, type ParamListBase } from '@react-navigation/native';
+import {
+  getStateFromPath,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import type { RouteEntry } from '../types/routes';
 import { TABS } from './bars';
 import type { SiteMap } from './site-map';
 
-const pathsOf = (routes: RouteEntry[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+const pathsOf = (routes: RouteEntry[]) =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
 /**
  * The container's props that give every screen an address. An address that
@@ -22,7 +27,8 @@ export function useLinks(map: SiteMap) {
       initialRouteName: map.first,
       screens: { ...(isMember && { [TABS]: tabs }), ...pathsOf(map.stack) },
     };
-    const stateOf = (path: string) => getStateFromPath<ParamListBase>(path, config);
+    const stateOf = (path: string) =>
+      getStateFromPath<ParamListBase>(path, config);
     const start = { routes: [{ name: map.first }] };
 
     const linking: LinkingOptions<ParamListBase> = {

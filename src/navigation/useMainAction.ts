@@ -7,5 +7,9 @@ export function useMainAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, icon } = bars[useUser().role].action;
-  return { icon, label: t(`common.mainActions.${name}`), onPress: () => navigation.navigate(name) };
+  return {
+    icon,
+    label: t(`common.mainActions.${name}`),
+    onPress: () => navigation.navigate(name),
+  };
 }

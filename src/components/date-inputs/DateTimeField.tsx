@@ -18,7 +18,14 @@ interface DateTimeFieldProps extends FieldWords {
   maximum?: string;
 }
 
-export function DateTimeField({ mode, value, onChange, minimum, maximum, ...words }: DateTimeFieldProps) {
+export function DateTimeField({
+  mode,
+  value,
+  onChange,
+  minimum,
+  maximum,
+  ...words
+}: DateTimeFieldProps) {
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useDevice().pickers;
   const { theme } = usePreferences();
@@ -40,7 +47,9 @@ export function DateTimeField({ mode, value, onChange, minimum, maximum, ...word
       >
         <View style={box}>
           <Icon icon={mode === 'date' ? Calendar : Clock} color="muted" />
-          <Text variant="row" color={value ? 'text' : 'muted'}>{shown || t('common.choose')}</Text>
+          <Text variant="row" color={value ? 'text' : 'muted'}>
+            {shown || t('common.choose')}
+          </Text>
         </View>
       </DateTimePicker>
     </FieldFrame>

@@ -10,5 +10,11 @@ interface BackButtonProps {
 export function BackButton({ onPress }: BackButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onPress ?? navigation.goBack} />;
+  return (
+    <IconButton
+      icon={ArrowLeft}
+      label={t('common.back')}
+      onPress={onPress ?? navigation.goBack}
+    />
+  );
 }

@@ -5,7 +5,11 @@ import { useColors } from '../../hooks/theme';
 import { radius } from '../../themes';
 import { Text } from '../text';
 
-const tones = { live: 'success', reconnecting: 'warning', offline: 'danger' } as const;
+const tones = {
+  live: 'success',
+  reconnecting: 'warning',
+  offline: 'danger',
+} as const;
 
 export function ConnectionPill() {
   const { t } = useTranslation();
@@ -13,13 +17,25 @@ export function ConnectionPill() {
   const connection = useConnection();
   return (
     <View style={[styles.pill, { borderColor: colors.barEdge }]}>
-      <View style={[styles.dot, { backgroundColor: colors[tones[connection]] }]} />
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>{t(`common.connection.${connection}`)}</Text>
+      <View
+        style={[styles.dot, { backgroundColor: colors[tones[connection]] }]}
+      />
+      <Text variant="caption" maxFontSizeMultiplier={1.3}>
+        {t(`common.connection.${connection}`)}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 11, paddingVertical: 5, borderRadius: radius.pill, borderWidth: 1 },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 11,
+    paddingVertical: 5,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 });

@@ -1,4 +1,3 @@
-
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlacement } from '../../hooks/layout';
@@ -15,7 +14,6 @@ interface InnerHeaderProps {
 
 /** A back arrow and a centred title; a plain large title in the bar or rail. */
 export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
-  
   const { isTopLevel } = usePlacement();
 
   if (isTopLevel && !onBack) {

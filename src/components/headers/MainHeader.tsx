@@ -24,11 +24,20 @@ interface MainHeaderProps<Value> {
   /** The place's zone, whose time is then shown beside the date. */
   timezone?: string;
   /** Makes the title a location picker, when there is more than one choice. */
-  picker?: { choices: readonly Choice<Value>[]; value: Value; onChoose: (value: Value) => void };
+  picker?: {
+    choices: readonly Choice<Value>[];
+    value: Value;
+    onChoose: (value: Value) => void;
+  };
   right?: ReactNode;
 }
 
-export function MainHeader<Value>({ title, timezone, picker, right }: MainHeaderProps<Value>) {
+export function MainHeader<Value>({
+  title,
+  timezone,
+  picker,
+  right,
+}: MainHeaderProps<Value>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { locale } = useDevice();
@@ -44,42 +53,84 @@ export function MainHeader<Value>({ title, timezone, picker, right }: MainHeader
   const words = (
     <>
       <View style={styles.title}>
-        <Text variant={isWide ? 'name' : 'title'} weight={isWide ? 'medium' : 'bold'} heading={1} numberOfLines={2}>{title}</Text>
+        <Text
+          variant={isWide ? 'name' : 'title'}
+          weight={isWide ? 'medium' : 'bold'}
+          heading={1}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
         {canPick && <Icon icon={ChevronDown} size={18} />}
       </View>
       <Text variant="caption" color="muted">
-        {dotted(dates.day(now, timezone ?? locale.timezone()), timezone && dates.time(now, timezone))}
+        {dotted(
+          dates.day(now, timezone ?? locale.timezone()),
+          timezone && dates.time(now, timezone),
+        )}
       </Text>
     </>
   );
 
   return (
-    <View style={[styles.header, isWide ? styles.wide : [styles.ruled, { borderColor: colors.border }]]}>
+    <View
+      style={[
+        styles.header,
+        isWide ? styles.wide : [styles.ruled, { borderColor: colors.border }],
+      ]}
+    >
       {!isTopLevel && <BackButton />}
       {isTopLevel && !isWide && (
-        <Touchable label={t('common.account', { name })} corner={radius.pill} onPress={() => navigation.navigate('Settings')}>
+        <Touchable
+          label={t('common.account', { name })}
+          corner={radius.pill}
+          onPress={() => navigation.navigate('Settings')}
+        >
           <Avatar name={name} size={44} />
         </Touchable>
       )}
       <View style={styles.words}>
         {canPick ? (
-          <Touchable label={t('common.location.change', { title })} onPress={() => setPicking(true)} style={styles.picker}>{words}</Touchable>
+          <Touchable
+            label={t('common.location.change', { title })}
+            onPress={() => setPicking(true)}
+            style={styles.picker}
+          >
+            {words}
+          </Touchable>
         ) : (
           words
         )}
       </View>
       <ConnectionPill />
       {right}
-      {picker && <ChoiceSheet {...picker} visible={picking} title={t('common.location.title')} onClose={() => setPicking(false)} />}
+      {picker && (
+        <ChoiceSheet
+          {...picker}
+          visible={picking}
+          title={t('common.location.title')}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  ruled: { marginHorizontal: -space.gutter, paddingHorizontal: space.gutter, paddingVertical: space.md, borderBottomWidth: 1 },
+  ruled: {
+    marginHorizontal: -space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+  },
   wide: { paddingTop: 20, paddingBottom: space.xs },
   words: { flex: 1, alignItems: 'flex-start' },
   picker: { justifyContent: 'center', maxWidth: '100%' },
-  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+  },
 });

@@ -37,9 +37,7 @@ export function ChoiceSheet<Value>({
   const [text, setText] = useState('');
   const searchable = !!search || choices.length >= SEARCHABLE_FROM;
   const shown = text
-    ? choices.filter(choice =>
-        matchesSearch(text, choice.label, choice.detail),
-      )
+    ? choices.filter(choice => matchesSearch(text, choice.label, choice.detail))
     : choices;
 
   const close = () => {

@@ -37,7 +37,10 @@ export function Screen({
   width = 'form',
   scroll = true,
   centered,
-  scrollRef, offlineMessage, children }: ScreenProps) {
+  scrollRef,
+  offlineMessage,
+  children,
+}: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { barHeight } = usePlacement();
@@ -57,7 +60,10 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={column}>{header}<StatusStrips offlineMessage={offlineMessage} /></View>
+        <View style={column}>
+          {header}
+          <StatusStrips offlineMessage={offlineMessage} />
+        </View>
         {scroll ? (
           <ScrollView
             ref={scrollRef}

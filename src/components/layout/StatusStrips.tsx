@@ -20,7 +20,8 @@ export function StatusStrips({ offlineMessage }: StatusStripsProps) {
   const { updates } = useDevice();
   const { isTopLevel } = usePlacement();
   const user = useOptionalUser();
-  const isOffline = useConnection() === 'offline' && !!user && offlineMessage !== false;
+  const isOffline =
+    useConnection() === 'offline' && !!user && offlineMessage !== false;
   const [hasUpdate, setHasUpdate] = useState(false);
   useEffect(() => updates?.onReady(() => setHasUpdate(true)), [updates]);
   // Not on inner screens, where a reload could cost what is being typed.
@@ -31,8 +32,23 @@ export function StatusStrips({ offlineMessage }: StatusStripsProps) {
   }
   return (
     <View style={styles.strips}>
-      {isOffline && <Notice tone="warning" icon={WifiOff} message={offlineMessage ?? t('common.offline.banner')} />}
-      {offersUpdate && <Notice icon={RefreshCw} message={t('common.update.ready')} action={{ label: t('common.update.reload'), onPress: () => updates?.apply() }} />}
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          message={offlineMessage ?? t('common.offline.banner')}
+        />
+      )}
+      {offersUpdate && (
+        <Notice
+          icon={RefreshCw}
+          message={t('common.update.ready')}
+          action={{
+            label: t('common.update.reload'),
+            onPress: () => updates?.apply(),
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -19,7 +19,9 @@ export function SavedAt({ at }: SavedAtProps) {
   }
   return (
     <Text variant="caption" color="muted" centered>
-      {now.getTime() - at < MINUTE ? t('common.offline.updatedNow') : t('common.offline.updated', { age: dates.elapsed(at, now) })}
+      {now.getTime() - at < MINUTE
+        ? t('common.offline.updatedNow')
+        : t('common.offline.updated', { age: dates.elapsed(at, now) })}
     </Text>
   );
 }

@@ -2,7 +2,12 @@ import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsWide } from '../../hooks/layout';
 import { useCardSurface, useColors } from '../../hooks/theme';
@@ -23,13 +28,20 @@ interface SwipeToConfirmProps {
   busy?: boolean;
 }
 
-export function SwipeToConfirm({ hint, label, onConfirm, busy = false }: SwipeToConfirmProps) {
+export function SwipeToConfirm({
+  hint,
+  label,
+  onConfirm,
+  busy = false,
+}: SwipeToConfirmProps) {
   const colors = useColors();
   const surface = useCardSurface();
   const isWide = useIsWide();
   const [travel, setTravel] = useState(0);
   const offset = useSharedValue(0);
-  const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const moved = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
   const pan = usePanGesture({
     enabled: !busy,
     onUpdate: ({ translationX }) => {
@@ -50,11 +62,25 @@ export function SwipeToConfirm({ hint, label, onConfirm, busy = false }: SwipeTo
   }
   return (
     <View>
-      <View style={[surface, styles.track]} onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB - 2 * (INSET + 1))}>
-        <Text variant="title" centered>{hint}</Text>
+      <View
+        style={[surface, styles.track]}
+        onLayout={({ nativeEvent }) =>
+          setTravel(nativeEvent.layout.width - THUMB - 2 * (INSET + 1))
+        }
+      >
+        <Text variant="title" centered>
+          {hint}
+        </Text>
         <GestureDetector gesture={pan}>
-          <Animated.View testID="swipe-thumb" style={[styles.thumb, { backgroundColor: colors.primary }, moved]}>
-            {busy ? <ActivityIndicator aria-hidden color={colors.onPrimary} /> : <Icon icon={ChevronsRight} color="onPrimary" size={26} />}
+          <Animated.View
+            testID="swipe-thumb"
+            style={[styles.thumb, { backgroundColor: colors.primary }, moved]}
+          >
+            {busy ? (
+              <ActivityIndicator aria-hidden color={colors.onPrimary} />
+            ) : (
+              <Icon icon={ChevronsRight} color="onPrimary" size={26} />
+            )}
           </Animated.View>
         </GestureDetector>
       </View>
@@ -64,6 +90,20 @@ export function SwipeToConfirm({ hint, label, onConfirm, busy = false }: SwipeTo
 }
 
 const styles = StyleSheet.create({
-  track: { justifyContent: 'center', minHeight: THUMB + 2 * (INSET + 1), paddingHorizontal: THUMB + 2 * INSET, borderRadius: radius.pill },
-  thumb: { position: 'absolute', left: INSET, width: THUMB, height: THUMB, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, cursor: 'pointer' },
+  track: {
+    justifyContent: 'center',
+    minHeight: THUMB + 2 * (INSET + 1),
+    paddingHorizontal: THUMB + 2 * INSET,
+    borderRadius: radius.pill,
+  },
+  thumb: {
+    position: 'absolute',
+    left: INSET,
+    width: THUMB,
+    height: THUMB,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    cursor: 'pointer',
+  },
 });

@@ -20,8 +20,14 @@ export function Timeline({ visit }: TimelineProps) {
       return { title: t(`common.alerted.${channel}`) };
     }
     return {
-      title: type === 'created' && visit.source === 'invite' ? t('common.status.invited') : t(`common.events.${type}`),
-      detail: dotted(name && t('common.visit.by', { name }), channel && t(`common.channels.${channel}`)),
+      title:
+        type === 'created' && visit.source === 'invite'
+          ? t('common.status.invited')
+          : t(`common.events.${type}`),
+      detail: dotted(
+        name && t('common.visit.by', { name }),
+        channel && t(`common.channels.${channel}`),
+      ),
     };
   }
 
@@ -29,7 +35,11 @@ export function Timeline({ visit }: TimelineProps) {
     <View role="list" style={styles.list}>
       {visit.events.map(event => (
         <View key={event.id} role="listitem" accessible>
-          <TimelineRow {...wordsOf(event)} tone={eventTones[event.type]} time={dates.when(event.at, visit.location.timezone, now)} />
+          <TimelineRow
+            {...wordsOf(event)}
+            tone={eventTones[event.type]}
+            time={dates.when(event.at, visit.location.timezone, now)}
+          />
         </View>
       ))}
     </View>

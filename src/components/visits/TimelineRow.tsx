@@ -42,9 +42,15 @@ export function TimelineRow({ tone, title, detail, time }: TimelineRowProps) {
       <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
       <View style={styles.words}>
         <Text>{title}</Text>
-        {!!detail && <Text variant="caption" color="muted">{detail}</Text>}
+        {!!detail && (
+          <Text variant="caption" color="muted">
+            {detail}
+          </Text>
+        )}
       </View>
-      <Text variant="caption" color="muted" style={styles.time}>{time}</Text>
+      <Text variant="caption" color="muted" style={styles.time}>
+        {time}
+      </Text>
     </View>
   );
 }

@@ -14,13 +14,20 @@ export function VisitCard({ visit, ...card }: VisitCardProps) {
   const words = useVisitWords();
   const now = useNow();
   const status = words.tag(visit, now);
-  const missing: Tag = { label: t('common.visit.detailsMissing'), tone: 'warning' };
+  const missing: Tag = {
+    label: t('common.visit.detailsMissing'),
+    tone: 'warning',
+  };
   return (
     <StatusCard
       tone={status.tone}
       title={words.name(visit)}
       subtitle={dotted(visit.visitor?.company, visit.host.full_name)}
-      tags={visit.details_missing && visit.status === 'checked_in' ? [status, missing] : [status]}
+      tags={
+        visit.details_missing && visit.status === 'checked_in'
+          ? [status, missing]
+          : [status]
+      }
       note={words.time(visit, now)}
       {...card}
     />

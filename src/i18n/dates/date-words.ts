@@ -6,8 +6,6 @@ import { formattingTag } from '../languages';
 /** An ISO time, milliseconds or a date. */
 type Instant = string | number | Date;
 
-
-
 /**
  * Dates and times in one language. moment knows the zones, which Hermes may
  * not; Intl knows the names of days and months.
@@ -19,10 +17,10 @@ export function dateWords(language: string, t: TFunction) {
       timeZone: 'UTC',
     });
     return (date: string) => {
-const noon = Date.parse(`${date}T12:00:00Z`);
-// A browser's date input hands over whatever year is typed.
-return Number.isNaN(noon) ? date : formatter.format(noon);
-};
+      const noon = Date.parse(`${date}T12:00:00Z`);
+      // A browser's date input hands over whatever year is typed.
+      return Number.isNaN(noon) ? date : formatter.format(noon);
+    };
   };
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const weekday = format({ weekday: 'short' });
@@ -30,8 +28,7 @@ return Number.isNaN(noon) ? date : formatter.format(noon);
   const withWeekday = format({ ...dayAndMonth, weekday: 'short' });
   const withYear = format({ ...dayAndMonth, year: 'numeric' });
 
-  const dateAt = (at: Instant, zone: string) =>
-    localDate(new Date(at), zone);
+  const dateAt = (at: Instant, zone: string) => localDate(new Date(at), zone);
   const time = (at: Instant, zone: string) =>
     moment.tz(at, zone).format('HH:mm');
   const isThisYear = (date: string) =>
