@@ -30,8 +30,12 @@ const buildStore = (device: Device) =>
 
 export type ReduxStore = ReturnType<typeof buildStore>;
 
-export const useStored =
-  useSelector.withTypes<ReturnType<ReduxStore['getState']>>();
+interface Stored {
+  account: ReturnType<typeof accountSlice.reducer>;
+  preferences: ReturnType<typeof preferencesSlice.reducer>;
+}
+
+export const useStored = useSelector.withTypes<Stored>();
 
 /** Resolves once what was saved has been read back. */
 export async function openStore({

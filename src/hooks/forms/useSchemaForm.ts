@@ -1,9 +1,14 @@
 import { check, type Problems } from '@anteroom/contract';
 import { getIn, useFormik, type FormikErrors, type FormikValues } from 'formik';
 import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type * as v from 'valibot';
 import { wordProblem } from '../../i18n';
 import { ApiError, errorText } from '../../services/api';
+
+type Focusable = Pick<TextInput, 'focus'>;
+
+const MOVES_ON = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 
 interface SchemaFormOptions<Values, Schema extends v.GenericSchema> {
   schema: Schema;
@@ -36,6 +41,7 @@ export function useSchemaForm<
   const [refusal, setRefusal] = useState<Refusal<Values>>();
   // Enter pressed twice submits twice before `isSubmitting` has been drawn.
   const submitting = useRef(false);
+  const [inputs] = useState(() => new Map<string, Focusable | null>());
 
   const problemsOf = (values: Values): Problems => ({
     ...check(schema, values).problems,
@@ -81,6 +87,17 @@ export function useSchemaForm<
     void formik.setFieldValue(path, value);
   }
 
+  async function submit() {
+    if (submitting.current) return;
+    submitting.current = true;
+    setRefusal(undefined);
+    // Focus also scrolls the first mistake into view.
+    [...inputs].find(([path, input]) => input && problems[path])?.[1]?.focus();
+    await formik.submitForm().finally(() => {
+      submitting.current = false;
+    });
+  }
+
   const refusedPaths = Object.keys(refusedFields);
   const isShownBesideFields =
     refusedPaths.length > 0 &&
@@ -100,23 +117,19 @@ export function useSchemaForm<
     setValue,
     setValues: formik.setValues,
 
-    /** The props of a text input. */
-    field: (path: string, label: string) => ({
+    submit,
+
+    /** The props of a text input. Enter moves on to the field at `nextPath`, or else submits. */
+    field: (path: string, label: string, nextPath?: string) => ({
       label,
       value: String(getIn(formik.values, path) ?? ''),
       error: errorAt(path, label),
       onChangeText: (text: string) => setValue(path, text),
       onBlur: () => void formik.setFieldTouched(path),
+      ref: (input: Focusable | null) => void inputs.set(path, input),
+      onSubmitEditing: nextPath ? () => inputs.get(nextPath)?.focus() : submit,
+      ...(nextPath && MOVES_ON),
     }),
-
-    async submit() {
-      if (submitting.current) return;
-      submitting.current = true;
-      setRefusal(undefined);
-      await formik.submitForm().finally(() => {
-        submitting.current = false;
-      });
-    },
 
     /** Starts again from `values`, which then count as unchanged. */
     reset(values: Values = initialValues) {

@@ -1,1 +1,2 @@
 export { createServerAddress, type ServerAddress } from './server-address';
+export { serverAddressSchema } from './address-schema';

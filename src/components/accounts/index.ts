@@ -1,0 +1,4 @@
+export { CodeBoxes } from './CodeBoxes';
+export { LanguageSheet } from './LanguageSheet';
+export { NewPasswordField } from './NewPasswordField';
+export { TimezoneField } from './TimezoneField';
