@@ -1,0 +1,76 @@
+import { signalOf, type VisitSignal } from '@anteroom/contract';
+import { publish, type BusMessage } from '../../platform/bus';
+import { inBatches, type Db } from '../../platform/database';
+import type { Context, Happening, VisitRef } from '../context';
+import { audienceOf } from './scope';
+
+/** The columns of a `VisitRef`. */
+export const REF_COLUMNS = [
+  'visits.id',
+  'visits.org_id',
+  'visits.location_id',
+  'visits.host_id',
+  'visits.invite_id',
+  'visits.group_id',
+  'visits.status',
+  'visits.source',
+  'visits.held',
+] as const;
+
+function signal(
+  event: string,
+  { visit, before = visit }: Pick<Happening, 'visit' | 'before'>,
+): BusMessage {
+  const { id, org_id, location_id, host_id, status } = visit;
+  // Whoever could see the visit until now is told too, so that it leaves their lists.
+  const audience = [visit, before].flatMap(state => audienceOf(org_id, state));
+  return {
+    kind: 'emit',
+    rooms: [...new Set(audience)],
+    event,
+    payload: {
+      visit_id: id,
+      location_id,
+      host_id,
+      status,
+    } satisfies VisitSignal,
+  };
+}
+
+/** Tells the apps of a change that is no step in a timeline: a send status, a delete. */
+export const announceChange = (trx: Db, visits: VisitRef[]) =>
+  publish(
+    trx,
+    visits.map(visit => signal('visit.changed', { visit })),
+  );
+
+/** Adds the events, queues what follows from them and tells the apps, all in the transaction given. */
+export async function recordHappenings(
+  ctx: Context,
+  trx: Db,
+  happenings: Happening[],
+  at = ctx.clock.now(),
+) {
+  if (happenings.length === 0) return;
+  for (const batch of inBatches(happenings)) {
+    await trx
+      .insertInto('visit_events')
+      .values(
+        batch.map(({ type, channel, actorId, visit }) => ({
+          org_id: visit.org_id,
+          location_id: visit.location_id,
+          visit_id: visit.id,
+          actor_id: actorId,
+          type,
+          channel: channel ?? null,
+          at,
+        })),
+      )
+      .execute();
+  }
+  await publish(
+    trx,
+    happenings.map(happening => signal(signalOf(happening.type), happening)),
+  );
+  await ctx.followVisits(trx, happenings);
+}

@@ -1,0 +1,53 @@
+import { userInfo } from 'node:os';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../logger';
+import { StartupError } from '../startup-error';
+import type { Db } from './tables';
+
+// `pg` takes its default user from $USER, which a service may not have.
+pg.defaults.user ??= userInfo().username;
+// A date has no timezone, and our bigints are counts and sequence numbers.
+pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export interface Database {
+  db: Db;
+  pool: pg.Pool;
+  /** A connection outside the pool. */
+  newClient(): pg.Client;
+  close(): Promise<void>;
+}
+
+export async function connectDatabase(
+  url: string,
+  log: Logger,
+): Promise<Database> {
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+  };
+  const pool = new pg.Pool({ ...config, max: 10 });
+  const warn = (err: Error) => log.warn({ err }, 'database connection lost');
+  pool.on('error', () => {});
+  // A client that is checked out has no other listener, and would end the process.
+  pool.on('connect', client => client.on('error', warn));
+
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Can't reach PostgreSQL (${message || code}). Start it, or set DATABASE_URL to its address.`,
+      { cause: error },
+    );
+  }
+
+  return {
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    pool,
+    newClient: () => new pg.Client(config).on('error', warn),
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,4 @@
+export * from './browser-app';
+export * from './create-http';
+export * from './mount-endpoint';
+export * from './refusal';

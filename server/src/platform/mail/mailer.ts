@@ -1,0 +1,45 @@
+import { createTransport, type SendMailOptions } from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
+
+export interface Mail extends Omit<SendMailOptions, 'from'> {
+  /** Shown in place of MAIL_FROM's own name. */
+  senderName?: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+/** Whether the mail server refused this recipient or message for good, so that trying again is no use. */
+export function isPermanentFailure(error: unknown) {
+  const { responseCode = 0, command } = error as {
+    responseCode?: number;
+    command?: string;
+  };
+  // A refused login or sender is the operator's to mend, and the mail should outlive that.
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}
+
+export function createSmtpMailer(url: string, from: string): Mailer {
+  const [sender] = parseAddresses(from, { flatten: true });
+  // Well inside the 30 seconds after which a job is taken for dead.
+  const transport = createTransport({
+    url,
+    connectionTimeout: 5_000,
+    greetingTimeout: 8_000,
+    socketTimeout: 12_000,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+  return {
+    async send({ senderName, ...mail }) {
+      await transport.sendMail({
+        ...mail,
+        from: {
+          name: senderName ?? sender?.name ?? '',
+          address: sender?.address ?? from,
+        },
+      });
+    },
+  };
+}
