@@ -1,0 +1,71 @@
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import { builtBrowserApp } from '../../server/src/platform/http';
+import { BROWSER_APP } from './build-browser-app';
+import { launchChromium } from './chromium';
+import { startServer } from './server';
+
+export const PHONE = { width: 390, height: 844 };
+export const WIDE = { width: 1440, height: 900 };
+
+interface Login {
+  email: string;
+  password: string;
+}
+
+interface OpenOptions extends BrowserContextOptions {
+  /** An address under /app/. */
+  path?: string;
+  /** Another Chromium, such as one with a camera. */
+  browser?: Browser;
+}
+
+export async function signIn(page: Page, { email, password }: Login) {
+  const button = page.getByRole('button', { name: 'Sign in', exact: true });
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await button.click();
+  await button.waitFor({ state: 'detached' });
+}
+
+/** The real server with the built browser app, and a Chromium to use it. */
+export async function startStage(options?: Parameters<typeof startServer>[0]) {
+  const [server, ownBrowser] = await Promise.all([
+    startServer({ browserApp: builtBrowserApp(BROWSER_APP), ...options }),
+    launchChromium(),
+  ]);
+
+  /** A page in a browser profile of its own, signed in if a login is given. */
+  async function open(
+    login?: Login,
+    { path = '', browser = ownBrowser, ...profile }: OpenOptions = {},
+  ) {
+    const context = await browser.newContext({
+      viewport: PHONE,
+      locale: 'en-GB',
+      timezoneId: 'Europe/London',
+      baseURL: `${server.url}/app/`,
+      ...profile,
+    });
+    const page = await context.newPage();
+    if (login) {
+      await page.goto('./');
+      await signIn(page, login);
+    }
+    if (path || !login) await page.goto(`./${path}`);
+    return page;
+  }
+
+  return {
+    server,
+    browser: ownBrowser,
+    open,
+    closePages: () =>
+      Promise.all(ownBrowser.contexts().map(each => each.close())),
+    async stop() {
+      await ownBrowser.close();
+      await server.stop();
+    },
+  };
+}
+
+export type Stage = Awaited<ReturnType<typeof startStage>>;

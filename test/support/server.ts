@@ -1,0 +1,100 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { createDatabase, databaseUrl, dropDatabase } from '../../dev/databases';
+import { Inbox } from '../../dev/inbox/inbox';
+import { buildApp, type Parts } from '../../server/src/app';
+import { features } from '../../server/src/features';
+import { connectDatabase } from '../../server/src/platform/database';
+import { createLogger } from '../../server/src/platform/logger';
+import { createSmtpMailer } from '../../server/src/platform/mail';
+import { TestClock } from './clock';
+
+type Options = Partial<Pick<Parts, 'browserApp' | 'push' | 'log'>> & {
+  settings?: Partial<Parts['settings']>;
+};
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** The real server on a throwaway database, sending to a real SMTP listener. */
+export async function startServer(options: Options = {}) {
+  const name = `anteroom_test_${randomBytes(6).toString('hex')}`;
+  await createDatabase(name);
+  const inbox = await new Inbox().start();
+  const clock = new TestClock();
+  const log = options.log ?? createLogger('error');
+  const secretKey = randomBytes(32);
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+
+  async function startProcess(onPort: number) {
+    const database = await connectDatabase(databaseUrl(name), log);
+    const { http, ctx } = await buildApp({
+      ...options,
+      database,
+      mailer: createSmtpMailer(inbox.url, 'Anteroom <desk@anteroom.example>'),
+      clock,
+      log,
+      settings: {
+        secretKey,
+        publicUrl: url,
+        signUp: 'open',
+        ...options.settings,
+      },
+    });
+    let stopped: Promise<void> | undefined;
+    return {
+      ctx,
+      url: await http.listen({ host: '127.0.0.1', port: onPort }),
+      stop: () => (stopped ??= http.close().then(database.close)),
+    };
+  }
+
+  let running = await startProcess(port);
+  return {
+    url,
+    databaseUrl: databaseUrl(name),
+    secretKey,
+    inbox,
+    clock,
+    get ctx() {
+      return running.ctx;
+    },
+    /** Another server on the same database, for the test to stop. */
+    startPeer: () => startProcess(0),
+    /** Stops the server and keeps its data, until `restart`. */
+    halt: () => running.stop(),
+    async restart() {
+      await running.stop();
+      running = await startProcess(port);
+    },
+    /** Runs every sweep once, at the clock's time. */
+    async sweep() {
+      for (const feature of features) {
+        for (const sweep of feature.sweeps ?? []) await sweep.run(running.ctx);
+      }
+    },
+    /** Waits until every job has been tried. Those waiting for a retry are left. */
+    async settle() {
+      const unfinished = sql`select from pgboss.job where state in ('created', 'active') limit 1`;
+      while ((await unfinished.execute(running.ctx.db)).rows.length > 0) {
+        await pause(20);
+      }
+    },
+    async stop() {
+      await running.stop();
+      await inbox.stop();
+      await dropDatabase(name);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startServer>>;
