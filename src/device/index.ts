@@ -1,6 +1,6 @@
 export type * from './device';
 export type * from './locale';
-export type * from './network';
+export * from './network';
 export type * from './permissions';
 export type * from './pickers';
 export type * from './random';

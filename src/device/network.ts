@@ -7,3 +7,10 @@ export interface Network {
   /** Looks again now, such as after a request has failed. */
   recheck(): void;
 }
+
+export const HEALTH_PROBE = {
+  path: '/health',
+  timeoutMs: 8_000,
+  everyMsWhileUp: 30_000,
+  everyMsWhileDown: 3_000,
+};

@@ -1,0 +1,32 @@
+import { version } from '../../package.json';
+import type { Device } from '../../src/device';
+import { DateTimePicker } from './DateTimePicker';
+import { createEncryptedStore, loadStorageKey } from './encrypted-store';
+import { locale } from './locale';
+import { network } from './network';
+import { permissions } from './permissions';
+import { createSecrets } from './secrets';
+import { share } from './share';
+import { splash } from './splash';
+import { createUpdates } from './updates';
+
+export function createBrowserDevice(): Device {
+  const storageKey = loadStorageKey();
+  const store = (name: string) =>
+    createEncryptedStore(`anteroom-${name}`, storageKey);
+
+  return {
+    secrets: createSecrets(store('secrets')),
+    cache: store('cache'),
+    preferences: store('preferences'),
+    network,
+    locale,
+    permissions,
+    splash,
+    random: { uuid: () => crypto.randomUUID() },
+    share,
+    pickers: { DateTimePicker },
+    updates: createUpdates(),
+    traits: { canChangeServer: false, isShared: true, appVersion: version },
+  };
+}

@@ -1,0 +1,5 @@
+import { openWithoutNetwork } from './offline';
+import { takeOverWhenSafe } from './releases';
+
+openWithoutNetwork();
+takeOverWhenSafe();
