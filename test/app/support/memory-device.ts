@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  Device,
+  PermissionName,
+  PermissionStatus,
+  Secrets,
+  Store,
+} from '../../../src/device';
+import { createSignal, createWatched } from '../../../src/utils/signal';
+
+function memoryStore() {
+  const items = new Map<string, string>();
+  const store: Store = {
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    clear: async () => items.clear(),
+  };
+  return { ...store, contents: () => [...items.values()].join('\n') };
+}
+
+function memorySecrets() {
+  const { getItem, setItem, removeItem, contents } = memoryStore();
+  const changedElsewhere = createSignal<string>();
+  const locked = createWatched(false);
+  const secrets: Secrets = {
+    get: name =>
+      locked.get() ? Promise.reject(new Error('Locked')) : getItem(name),
+    set: setItem,
+    remove: removeItem,
+    onChangeElsewhere: changedElsewhere.subscribe,
+  };
+  return {
+    ...secrets,
+    contents,
+    locked,
+    announceChange: changedElsewhere.emit,
+  };
+}
+
+export type MemoryDevice = ReturnType<typeof createMemoryDevice>;
+
+/** A device that keeps everything in memory, with handles by which a test works it. */
+export function createMemoryDevice(overrides: Partial<Device> = {}) {
+  const reachable = createWatched(true);
+  const statuses: Record<PermissionName, PermissionStatus> = {
+    camera: 'granted',
+    notifications: 'granted',
+  };
+  const storage = {
+    secrets: memorySecrets(),
+    cache: memoryStore(),
+    preferences: memoryStore(),
+  };
+
+  const device: Device = {
+    ...storage,
+    network: {
+      watch(_serverUrl, listener) {
+        listener(reachable.get());
+        return reachable.subscribe(listener);
+      },
+      recheck: jest.fn(),
+    },
+    locale: { languages: () => ['en-GB'], timezone: () => 'Europe/Berlin' },
+    permissions: {
+      status: async name => statuses[name],
+      request: async name =>
+        (statuses[name] =
+          statuses[name] === 'askable' ? 'granted' : statuses[name]),
+      openSettings: jest.fn(async () => {}),
+    },
+    splash: { hide: jest.fn(async () => {}) },
+    random: { uuid: randomUUID },
+    share: {
+      text: jest.fn(async () => 'shared'),
+      file: jest.fn(async () => 'shared'),
+      download: jest.fn(async () => 'shared'),
+    },
+    pickers: { DateTimePicker: () => null },
+    traits: { canChangeServer: true, isShared: false, appVersion: '1.2.3' },
+    ...overrides,
+  };
+
+  return { ...device, ...storage, reachable, permissionStatuses: statuses };
+}

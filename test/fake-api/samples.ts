@@ -1,0 +1,82 @@
+import type { Location, User, VisitDetail } from '@anteroom/contract';
+import { randomUUID } from 'node:crypto';
+
+const org_id = randomUUID();
+
+export const headOffice: Location = {
+  id: randomUUID(),
+  org_id,
+  name: 'Head Office',
+  timezone: 'Europe/Berlin',
+  archived: false,
+  address: null,
+  arrival_notes: null,
+  retention_days: null,
+};
+
+export const aUser = (changes: Partial<User> = {}): User => ({
+  id: randomUUID(),
+  org_id,
+  full_name: 'Lena Fischer',
+  email: 'lena@example.com',
+  phone: null,
+  role: 'host',
+  location_ids: [headOffice.id],
+  active: true,
+  joined: true,
+  push_registered: false,
+  language: 'en',
+  fire_warden: false,
+  away_until: null,
+  cover_id: null,
+  ...changes,
+});
+
+/** A walk-in that has just begun to wait for `host`. */
+export function aVisit(
+  host: User,
+  changes: Partial<VisitDetail> = {},
+): VisitDetail {
+  const now = new Date().toISOString();
+  const visitor = {
+    id: randomUUID(),
+    full_name: 'Amara Okafor',
+    company: 'Brightwater Legal',
+    email: null,
+    phone: null,
+    id_number: null,
+  };
+  return {
+    id: randomUUID(),
+    org_id,
+    location_id: headOffice.id,
+    location: headOffice,
+    visitor_id: visitor.id,
+    visitor,
+    host_id: host.id,
+    host,
+    purpose: 'Meeting',
+    answers: {},
+    status: 'pending',
+    source: 'walk_in',
+    scheduled_start: null,
+    scheduled_end: null,
+    pending_since: now,
+    approved_at: null,
+    checked_in_at: null,
+    checked_out_at: null,
+    checkout_recorded_at: null,
+    rejected_reason: null,
+    cancel_note: null,
+    created_by: randomUUID(),
+    created_at: now,
+    held: false,
+    escalated: false,
+    details_missing: false,
+    group_id: null,
+    invite: null,
+    events: [],
+    fields: [],
+    ...changes,
+  };
+}
