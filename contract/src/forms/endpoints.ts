@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { ROLES, idParams, type EndpointTable } from '../core';
+import { ADMINS, ROLES, idParams, type EndpointTable } from '../core';
+import { formDesignSchema } from './design';
 import { formFieldSchema } from './field';
 
 const formSchema = v.object({ items: v.array(formFieldSchema) });
@@ -11,6 +12,15 @@ export const formEndpoints = {
     summary: "A location's check-in form",
     access: ROLES,
     params: idParams,
+    reply: formSchema,
+  },
+  saveForm: {
+    method: 'PUT',
+    path: '/locations/{id}/form',
+    summary: "Replace a location's form. Past answers keep their wording",
+    access: ADMINS,
+    params: idParams,
+    body: formDesignSchema,
     reply: formSchema,
   },
 } satisfies EndpointTable;

@@ -1,3 +1,4 @@
+export * from './design';
 export * from './endpoints';
 export * from './entry';
 export * from './field';

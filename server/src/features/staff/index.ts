@@ -1,3 +1,7 @@
-import type { Feature } from '../feature';
+import type { staffEndpoints } from '@anteroom/contract';
+import type { Feature, Handlers } from '../feature';
+import { findHosts } from './find-hosts';
 
-export const staff: Feature = {};
+const handlers: Handlers<typeof staffEndpoints> = { findHosts };
+
+export const staff: Feature = { handlers };
