@@ -1,1 +1,5 @@
-export type RollCallParams = Record<never, never>;
+export type RollCallParams = {
+  RollCalls: undefined;
+  RollCall: { id: string };
+  RollCallGuests: undefined;
+};
