@@ -1,0 +1,2 @@
+export { readDocument } from './read-document';
+export type { Reading, ScannedDetails } from './reading';
