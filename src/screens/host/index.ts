@@ -1,3 +1,14 @@
+import { ROLES } from '@anteroom/contract';
 import type { Area } from '../../types/routes';
 
-export const hostArea: Area = { routes: [] };
+export const hostArea: Area = {
+  routes: [
+    {
+      name: 'MyVisits',
+      path: 'my-visits',
+      title: 'common.tabs.MyVisits',
+      roles: ROLES,
+      load: async () => (await import('./MyVisitsScreen')).MyVisitsScreen,
+    },
+  ],
+};

@@ -1,0 +1,1 @@
+export { MY_VISITS_TABS, useMyVisits, type MyVisitsTab } from './useMyVisits';

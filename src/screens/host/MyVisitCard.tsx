@@ -1,0 +1,52 @@
+import { may, type Visit } from '@anteroom/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DecisionButtons } from '../../components/decisions';
+import { Text } from '../../components/text';
+import { VisitCard } from '../../components/visits';
+import { useUser } from '../../hooks/session';
+import { useNow } from '../../hooks/time';
+import { dotted } from '../../utils/dotted';
+
+interface MyVisitCardProps {
+  visit: Visit;
+}
+
+export function MyVisitCard({ visit }: MyVisitCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const now = useNow();
+  const { id, host, status } = visit;
+
+  return (
+    <VisitCard
+      visit={visit}
+      subtitle={
+        dotted(visit.visitor?.company, visit.purpose) || visit.location.name
+      }
+      onPress={() =>
+        navigation.navigate(
+          status === 'invited' ? 'InviteDetail' : 'VisitDetail',
+          { id },
+        )
+      }
+    >
+      {may(user, 'decide', visit, now) && (
+        <>
+          {host.id !== user.id && (
+            <Text variant="caption" color="warning">
+              {t(
+                host.active
+                  ? 'host.myVisits.escalated'
+                  : 'host.myVisits.hostInactive',
+                { host: host.full_name },
+              )}
+            </Text>
+          )}
+          <DecisionButtons visit={visit} />
+        </>
+      )}
+    </VisitCard>
+  );
+}
