@@ -1,9 +1,19 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import Config from 'react-native-config';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createPhoneDevice, LabelEasel } from './src/device/phone';
+import { createServices } from './src/services';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createServices(createPhoneDevice(), Config.SERVER_URL ?? '');
+
+function PhoneApp() {
+  return (
+    <>
+      <LabelEasel />
+      <App services={services} />
+    </>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -49,6 +49,13 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       ...libraryHabits,
       checks: { moduleLevelDirective: false },
+      output: {
+        // tesseract.js takes a folder, and asks it for the language by name.
+        assetFileNames: ({ names }) =>
+          names[0]?.endsWith('.traineddata.gz')
+            ? 'assets/[hash]/[name][extname]'
+            : 'assets/[name]-[hash][extname]',
+      },
     },
   },
 }));

@@ -6,7 +6,7 @@ const FILE_NAME = 'service-worker.js';
 
 // Card and code readers are left out: large, and of no use without the server.
 const isNeededOffline = (file: string) =>
-  /\.(js|css|woff2)$/.test(file) && !file.includes('.wasm');
+  /\.(js|css|woff2)$/.test(file) && !/\.wasm|worker\.min-/.test(file);
 
 /** Serves the worker beside the page, with the list of the release's files built in. */
 export function serviceWorker(source: string): Plugin {

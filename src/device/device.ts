@@ -1,12 +1,15 @@
+import type { CardCamera } from './card-camera';
 import type { Locale } from './locale';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
 import type { Pickers } from './pickers';
+import type { Print } from './print';
 import type { Random } from './random';
 import type { Secrets } from './secrets';
 import type { Share } from './share';
 import type { Splash } from './splash';
 import type { Store } from './store';
+import type { TextRecognition } from './text-recognition';
 import type { Traits } from './traits';
 import type { Updates } from './updates';
 
@@ -23,6 +26,9 @@ export interface Device {
   splash: Splash;
   random: Random;
   share: Share;
+  print: Print;
+  cardCamera: CardCamera;
+  textRecognition: TextRecognition;
   pickers: Pickers;
   /** Absent where an app store delivers releases. */
   updates?: Updates;

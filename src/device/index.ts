@@ -1,12 +1,15 @@
+export type * from './card-camera';
 export type * from './device';
 export type * from './locale';
 export * from './network';
 export type * from './permissions';
 export type * from './pickers';
+export type * from './print';
 export type * from './random';
 export type * from './secrets';
 export type * from './splash';
 export type * from './store';
+export type * from './text-recognition';
 export type * from './traits';
 export type * from './updates';
 export * from './share';

@@ -1,13 +1,16 @@
 import { version } from '../../package.json';
 import type { Device } from '../../src/device';
+import { cardCamera } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore, loadStorageKey } from './encrypted-store';
 import { locale } from './locale';
 import { network } from './network';
 import { permissions } from './permissions';
+import { print } from './print';
 import { createSecrets } from './secrets';
 import { share } from './share';
 import { splash } from './splash';
+import { textRecognition } from './text-recognition';
 import { createUpdates } from './updates';
 
 export function createBrowserDevice(): Device {
@@ -25,6 +28,9 @@ export function createBrowserDevice(): Device {
     splash,
     random: { uuid: () => crypto.randomUUID() },
     share,
+    print,
+    cardCamera,
+    textRecognition,
     pickers: { DateTimePicker },
     updates: createUpdates(),
     traits: { canChangeServer: false, isShared: true, appVersion: version },

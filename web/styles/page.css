@@ -63,3 +63,24 @@ body {
 .date-time-input:focus {
   opacity: 1;
 }
+
+@media screen {
+  #print-sheet {
+    position: fixed;
+    top: 0;
+    visibility: hidden;
+  }
+}
+
+@media print {
+  html,
+  body {
+    height: auto;
+    overflow: visible;
+    background: none;
+  }
+
+  body:has(#print-sheet) > :not(#print-sheet) {
+    display: none;
+  }
+}

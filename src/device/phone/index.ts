@@ -1,0 +1,2 @@
+export { LabelEasel } from './LabelEasel';
+export { createPhoneDevice } from './phone-device';

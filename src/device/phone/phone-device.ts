@@ -1,0 +1,38 @@
+import BootSplash from 'react-native-bootsplash';
+import { version } from '../../../package.json';
+import type { Device } from '../device';
+import { cardCamera, deleteCardPhotos } from './card-camera';
+import { DateTimePicker } from './DateTimePicker';
+import { createEncryptedStore } from './encrypted-store';
+import { locale } from './locale';
+import { network } from './network';
+import { permissions } from './permissions';
+import { print } from './print';
+import { random } from './random';
+import { secrets } from './secrets';
+import { share } from './share';
+import { removeSharedFiles } from './shared-files';
+import { textRecognition } from './text-recognition';
+
+export function createPhoneDevice(): Device {
+  // An app that was killed in mid-task leaves these behind.
+  void deleteCardPhotos();
+  void removeSharedFiles();
+
+  return {
+    secrets,
+    cache: createEncryptedStore('cache', secrets),
+    preferences: createEncryptedStore('preferences', secrets),
+    network,
+    locale,
+    permissions,
+    splash: { hide: () => BootSplash.hide({ fade: true }) },
+    random,
+    share,
+    print,
+    cardCamera,
+    textRecognition,
+    pickers: { DateTimePicker },
+    traits: { canChangeServer: true, isShared: false, appVersion: version },
+  };
+}
