@@ -1,4 +1,12 @@
-create index visits_newest on visits (org_id, seq);
-create index visits_by_host on visits (host_id, seq);
-create index visits_by_day on visits (location_id, day_at);
+-- The log's order. With day_at at the end, a date filter passes over rows without reading them.
+create index visits_newest on visits (org_id, created_at, seq, day_at);
+create index visits_by_location on visits (location_id, created_at, seq, day_at);
+create index visits_by_host on visits (host_id, created_at, seq, day_at);
+create index visits_by_status on visits (org_id, status, created_at, seq, day_at) where status <> 'checked_out';
+-- Its two ends turn a range of days into a range of created_at.
+create index visits_by_notice on visits (org_id, (day_at - created_at));
+
 create index visits_search on visits using gin (search_terms) with (fastupdate = off);
+
+create index visits_checked_in on visits (location_id, checked_in_at) where checked_in_at is not null;
+create index visit_events_newest on visit_events (location_id, seq);

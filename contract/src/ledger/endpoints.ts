@@ -11,6 +11,7 @@ import {
   type ErrorTable,
 } from '../core';
 import { VISIT_STATUSES, visitSchema } from '../visits';
+import { PERIODS } from './periods';
 
 export const visitFiltersSchema = v.object({
   q: v.optional(lineSchema()),
@@ -24,10 +25,12 @@ export const visitFiltersSchema = v.object({
   ),
   location_id: v.optional(idSchema),
   host_id: v.optional(idSchema),
+  group_id: v.optional(idSchema),
+  invite_id: v.optional(idSchema),
   from: v.optional(dateSchema),
   to: v.optional(dateSchema),
   /** In place of dates, since today differs from one location to the next. */
-  period: v.optional(v.picklist(['today'])),
+  period: v.optional(v.picklist(PERIODS)),
   waiting_on: v.optional(v.literal('me')),
 });
 export type VisitFilters = v.InferOutput<typeof visitFiltersSchema>;

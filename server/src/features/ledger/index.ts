@@ -1,3 +1,11 @@
-import type { Feature } from '../feature';
+import type { ledgerEndpoints } from '@anteroom/contract';
+import type { Feature, Handlers } from '../feature';
+import { listVisits } from './list';
+import { findReturningVisitors } from './returning';
 
-export const ledger: Feature = {};
+const handlers: Handlers<typeof ledgerEndpoints> = {
+  listVisits,
+  findReturningVisitors,
+};
+
+export const ledger: Feature = { handlers };

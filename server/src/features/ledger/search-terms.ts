@@ -1,19 +1,57 @@
 import { searchWords } from '@anteroom/contract';
 import type { Cipher } from '../../platform/crypto';
 
+const TRIGRAM = 3;
+const LETTER = /[\p{L}\p{M}\p{N}]/u;
+const UNSPACED_SCRIPT =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}\p{sc=Tibetan}]/u;
+
+const joins = (character = ' ') =>
+  LETTER.test(character) && !UNSPACED_SCRIPT.test(character);
+
+/** One and two characters from wherever a word may begin: also around punctuation, and anywhere in a script without spaces. */
+const startsOf = (word: string) =>
+  [...word].flatMap((character, at, all) =>
+    joins(all[at - 1]) && joins(character)
+      ? []
+      : [character, character + (all[at + 1] ?? '')],
+  );
+
+function trigramsOf(word: string) {
+  const characters = [...word];
+  return characters
+    .slice(TRIGRAM - 1)
+    .map((_, at) => characters.slice(at, at + TRIGRAM).join(''));
+}
+
+const isShort = (word: string) => [...word].length < TRIGRAM;
+
+const hashes = (cipher: Cipher, fragments: string[]) =>
+  [...new Set(fragments)]
+    .map(fragment => cipher.hash('search', fragment).readInt32BE())
+    // In the order of the text, they would show which fragment follows which.
+    .sort((a, b) => a - b);
+
 /** The blind index of a visitor: keyed hashes of the trigrams and word starts of their name and company. */
-export function searchTermsOf(
+export const searchTermsOf = (
   cipher: Cipher,
   visitor: { full_name: string; company?: string | null },
-) {
-  const fragments = searchWords(
-    `${visitor.full_name} ${visitor.company ?? ''}`,
-  ).flatMap(word => [
-    word.slice(0, 1),
-    word.slice(0, 2),
-    ...Array.from(word.slice(2), (_, at) => word.slice(at, at + 3)),
-  ]);
-  return [...new Set(fragments)].map(fragment =>
-    cipher.hash('search', fragment).readInt32BE(),
+) =>
+  hashes(
+    cipher,
+    searchWords(`${visitor.full_name} ${visitor.company ?? ''}`).flatMap(
+      word => [...startsOf(word), ...trigramsOf(word)],
+    ),
   );
-}
+
+/** What the blind index holds of every visitor whom this word of a query matches, and of a few more. */
+export const termsToFind = (cipher: Cipher, sought: string) =>
+  hashes(cipher, isShort(sought) ? [sought] : trigramsOf(sought));
+
+/** Whether a word of a query matches one of these folded words: any part of it, or with one or two letters its start. */
+export const matchesWord = (sought: string, words: string[]) =>
+  words.some(
+    word =>
+      word.includes(sought) &&
+      (!isShort(sought) || startsOf(word).includes(sought)),
+  );

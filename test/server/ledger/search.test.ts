@@ -1,0 +1,123 @@
+import { fold, type Visit } from '@anteroom/contract';
+import fc from 'fast-check';
+import { afterAll, describe, expect, test } from 'vitest';
+import { addBareVisits, named, namesInLog, readLog } from '../../support/log';
+import { createOffice } from '../../support/office';
+import { startServer } from '../../support/server';
+
+const server = await startServer();
+afterAll(() => server.stop());
+
+describe('search', async () => {
+  const { admin, addPerson, walkIn } = await createOffice(server);
+  const sam = await addPerson('host', 'Sam Oséi');
+  await walkIn({ ...named('Mei Tanaka', 'Kestrel Labs'), host_id: sam.id });
+  await walkIn(named('Ann Smith-Jones', '100% Juice'));
+  await walkIn(named('Dev', 'snake_case\\co'));
+  for (const name of ["Aoife O'Neill", 'José Müller', 'Łukasz', '欧阳李明']) {
+    await walkIn(named(name));
+  }
+
+  test.each([
+    ['O’Neill', "Aoife O'Neill"],
+    ['muller JOSE', 'José Müller'],
+    ['lukasz', 'Łukasz'],
+    ['李明', '欧阳李明'],
+    ['阳', '欧阳李明'],
+    ['%', 'Ann Smith-Jones'],
+    ['_', 'Dev'],
+    ['\\', 'Dev'],
+    ['an jo', 'Ann Smith-Jones'],
+    ['strel', 'Mei Tanaka'],
+    ['osei', 'Mei Tanaka'],
+    ['sam labs mei', 'Mei Tanaka'],
+  ])('%s finds %s', async (q, name) => {
+    expect(await namesInLog(admin, { q })).toEqual([name]);
+  });
+
+  test.each(['ak', 'm_i', 'mei fischer', 'tanakes'])(
+    '%s finds no one',
+    async q => {
+      expect(await namesInLog(admin, { q })).toEqual([]);
+    },
+  );
+});
+
+test('a corrected name is found, and the old one is not', async () => {
+  const { admin, walkIn } = await createOffice(server);
+  const { id } = await walkIn(named('Jonas Burg'));
+  await admin.call('correctVisit', {
+    params: { id },
+    body: named('Jonas Berg'),
+  });
+
+  expect(await namesInLog(admin, { q: 'berg' })).toEqual(['Jonas Berg']);
+  expect(await namesInLog(admin, { q: 'burg' })).toEqual([]);
+});
+
+/** The rule, written apart from the server's: any part, but one or two Latin letters only where a word starts. */
+const plainlyMatches = (query: string, text: string) =>
+  fold(query)
+    .split(' ')
+    .every(word =>
+      /^[a-z].?$/u.test(word)
+        ? new RegExp(`(?<![a-z])${word}`).test(fold(text))
+        : fold(text).includes(word),
+    );
+
+test('encrypted search gives exactly what a plain search gives', async () => {
+  const seed = 20270108;
+  // Few letters, so that many names hold a word's trigrams without holding the word.
+  const unit = fc.constantFrom(...'aaaAáébbbßł-李𠮷');
+  const word = (maxLength: number) =>
+    fc.string({ unit, minLength: 1, maxLength });
+  const words = (maxLength: number) =>
+    fc
+      .array(word(maxLength), { minLength: 1, maxLength: 2 })
+      .map(all => all.join(' '));
+
+  const office = await createOffice(server);
+  const hosts = await Promise.all(
+    fc
+      .sample(words(4), { seed, numRuns: 4 })
+      .map(name => office.addPerson('host', name)),
+  );
+  const host = fc.constantFrom(...hosts.map(each => each.id));
+  const people = fc.sample(fc.tuple(words(10), words(10), host), {
+    seed,
+    numRuns: 60,
+  });
+  const visits: Visit[] = [];
+  for (const [at, [name, company, host_id]] of people.entries()) {
+    // Half lie too deep to be found without the index.
+    if (at === 30) await addBareVisits(server, office, 5_000);
+    visits.unshift(await office.walkIn({ ...named(name, company), host_id }));
+  }
+
+  let found = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      words(5),
+      fc.option(host, { nil: undefined, freq: 2 }),
+      fc.integer({ min: 4, max: 40 }),
+      async (q, host_id, limit) => {
+        const expected = visits.filter(
+          visit =>
+            (!host_id || visit.host_id === host_id) &&
+            plainlyMatches(
+              q,
+              `${visit.visitor?.full_name} ${visit.visitor?.company} ${visit.host.full_name}`,
+            ),
+        );
+        const query = { q, host_id, limit, status: 'pending' };
+        const actual = await readLog(office.admin, query);
+        expect(actual.map(visit => visit.id)).toEqual(
+          expected.map(visit => visit.id),
+        );
+        found += actual.length;
+      },
+    ),
+    { seed, numRuns: 120 },
+  );
+  expect(found).toBeGreaterThan(100);
+});
