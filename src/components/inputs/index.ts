@@ -7,3 +7,4 @@ export { SelectField } from './SelectField';
 export { SwitchRow } from './SwitchRow';
 export { TextField, type TextFieldProps } from './TextField';
 export { useFilledBox } from './useFilledBox';
+export { PhraseField } from './PhraseField';

@@ -1,1 +1,2 @@
+export { SwipeRow } from './SwipeRow';
 export { SwipeToConfirm } from './SwipeToConfirm';

@@ -1,1 +1,2 @@
 export { ToastContext, useToast, type ToastOptions } from './useToast';
+export { useFailureToast } from './useFailureToast';

@@ -3,5 +3,6 @@ export type DeskParams = {
   WalkIn: { fromVisitId?: string } | undefined;
   Waiting: { id: string };
   MissingDetails: { id: string };
+  CorrectVisit: { id: string };
   CheckOut: undefined;
 };

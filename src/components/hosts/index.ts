@@ -1,0 +1,1 @@
+export { HostField, type ChosenHost } from './HostField';

@@ -1,0 +1,118 @@
+import { check, nameSchema, type Answer } from '@anteroom/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PlacementContext } from '../../hooks/layout';
+import { OnSheetContext } from '../../hooks/theme';
+import { wordProblem } from '../../i18n';
+import { Button, ButtonRow, LinkButton } from '../buttons';
+import { Card } from '../cards';
+import { SegmentedTabs } from '../choices';
+import { FieldFrame, TextField } from '../inputs';
+import { Screen } from '../layout';
+import { Text } from '../text';
+import { SignaturePad } from './SignaturePad';
+
+const wholeWindow = { barHeight: 0, isTopLevel: false };
+
+interface SigningPageProps {
+  title: string;
+  text: string;
+  onSign: (signature: Answer) => void;
+  onCancel: () => void;
+}
+
+/** Covers the whole app, as the device is handed to the visitor. */
+export function SigningPage({
+  title,
+  text,
+  onSign,
+  onCancel,
+}: SigningPageProps) {
+  const { t } = useTranslation();
+  const [way, setWay] = useState<'draw' | 'type'>('draw');
+  const [drawing, setDrawing] = useState('');
+  const [name, setName] = useState('');
+  const [tried, setTried] = useState(false);
+  const typed = check(nameSchema, name);
+  const [problem] = Object.values(typed.problems ?? {});
+  const nameLabel = t('desk.signature.yourName');
+
+  function sign() {
+    const signature = way === 'draw' ? drawing && { drawing } : typed.value;
+    setTried(true);
+    if (signature) {
+      onSign(signature);
+    }
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />
+      <Button label={t('desk.signature.agree')} onPress={sign} />
+    </ButtonRow>
+  );
+
+  const page = (
+    <Screen offlineMessage={false} footer={footer}>
+      <Text variant="name" heading={1}>
+        {title}
+      </Text>
+      <Card>
+        <Text variant="row">{text}</Text>
+      </Card>
+      <SegmentedTabs
+        value={way}
+        onChange={setWay}
+        tabs={[
+          { value: 'draw', label: t('desk.signature.draw') },
+          { value: 'type', label: t('desk.signature.type') },
+        ]}
+      />
+      {way === 'draw' ? (
+        <>
+          <FieldFrame
+            label={t('desk.signature.drawHere')}
+            error={tried && !drawing ? t('desk.signature.missing') : undefined}
+          >
+            <SignaturePad drawing={drawing} onChange={setDrawing} />
+          </FieldFrame>
+          <LinkButton
+            label={t('common.clear')}
+            disabled={!drawing}
+            onPress={() => setDrawing('')}
+          />
+        </>
+      ) : (
+        <TextField
+          autoFocus
+          kind="name"
+          autoComplete="off"
+          label={nameLabel}
+          value={name}
+          error={tried && problem ? wordProblem(problem, nameLabel) : undefined}
+          onChangeText={setName}
+          onSubmitEditing={sign}
+        />
+      )}
+    </Screen>
+  );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <PlacementContext value={wholeWindow}>
+          <OnSheetContext value={false}>{page}</OnSheetContext>
+        </PlacementContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

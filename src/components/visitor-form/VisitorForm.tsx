@@ -1,0 +1,89 @@
+import { pathOfField, type FormField } from '@anteroom/contract';
+import {
+  Fragment,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { space } from '../../themes';
+import type { EntryForm } from './useEntryForm';
+import { isTyped, VisitorField } from './VisitorField';
+
+interface VisitorFormProps {
+  form: EntryForm;
+  autoFocus?: boolean;
+  hintFor?: (field: FormField) => string | undefined;
+  afterName?: ReactNode;
+  /** What the screen itself asks, drawn after the visitor's own details. */
+  afterDetails?: ReactNode;
+  /** The input in `afterDetails` at which Next stops. */
+  afterDetailsInput?: RefObject<TextInput | null>;
+}
+
+export function VisitorForm({
+  form,
+  autoFocus,
+  hintFor,
+  afterName,
+  afterDetails,
+  afterDetailsInput,
+}: VisitorFormProps) {
+  const { fields, problems, submitCount } = form;
+  const inputs = useRef<Record<string, TextInput | null>>({});
+  const lastDetail = fields.filter(field => field.ocr_key !== 'none').pop();
+  const typed = fields.filter(isTyped);
+
+  const firstWrongId = typed.find(field => problems[pathOfField(field)])?.id;
+  const seenSubmits = useRef(submitCount);
+  useEffect(() => {
+    if (submitCount > seenSubmits.current && firstWrongId) {
+      inputs.current[firstWrongId]?.focus();
+    }
+    seenSubmits.current = submitCount;
+  }, [firstWrongId, submitCount]);
+
+  function enterKeyOf(field: FormField) {
+    const next = typed[typed.indexOf(field) + 1];
+    const stop = field === lastDetail ? afterDetailsInput : undefined;
+    return {
+      enterKeyHint: stop || next ? 'next' : 'done',
+      blurOnSubmit: false,
+      onSubmitEditing() {
+        const input = stop?.current ?? (next && inputs.current[next.id]);
+        return input ? input.focus() : form.submit();
+      },
+    } as const;
+  }
+
+  // Siblings under their own keys, so that a change to the form moves the
+  // screen's inputs along and does not empty them.
+  const rows = fields.flatMap(field => [
+    <VisitorField
+      key={field.id}
+      field={field}
+      form={form}
+      input={{
+        ...enterKeyOf(field),
+        hint: hintFor?.(field),
+        autoFocus: autoFocus && field.ocr_key === 'full_name',
+        ref(input) {
+          inputs.current[field.id] = input;
+        },
+      }}
+    />,
+    field.ocr_key === 'full_name' && (
+      <Fragment key="afterName">{afterName}</Fragment>
+    ),
+    field === lastDetail && (
+      <Fragment key="afterDetails">{afterDetails}</Fragment>
+    ),
+  ]);
+
+  return <View style={styles.form}>{rows}</View>;
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md },
+});

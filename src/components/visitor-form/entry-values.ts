@@ -1,0 +1,73 @@
+import type {
+  Answer,
+  Answers,
+  FormField,
+  VisitorKey,
+} from '@anteroom/contract';
+
+/** Everything typed so far, also for fields that the form has since dropped. */
+export interface EntryValues {
+  visitor: Record<VisitorKey, string>;
+  answers: Answers;
+  /** The wording that each signature was given under. */
+  signedTexts: Record<string, string | null>;
+}
+
+export const blankEntry: EntryValues = {
+  visitor: { full_name: '', company: '', email: '', phone: '', id_number: '' },
+  answers: {},
+  signedTexts: {},
+};
+
+/** A field's value, as far as it still fits the field. */
+export function valueOf(field: FormField, values: EntryValues): Answer {
+  if (field.ocr_key !== 'none') {
+    return values.visitor[field.ocr_key];
+  }
+  const answer = values.answers[field.id] ?? '';
+  switch (field.type) {
+    case 'checkbox':
+      return answer === true;
+    case 'signature-acknowledge':
+      return values.signedTexts[field.id] === field.text ? answer : '';
+    default:
+      return typeof answer === 'string' ? answer : '';
+  }
+}
+
+/** What these fields ask for, and nothing else, ready to check and to send. */
+export function entryFor(fields: FormField[], values: EntryValues) {
+  const details: Partial<EntryValues['visitor']> = {};
+  const answers: Answers = {};
+  for (const field of fields) {
+    if (field.ocr_key === 'none') {
+      answers[field.id] = valueOf(field, values);
+    } else {
+      details[field.ocr_key] = values.visitor[field.ocr_key];
+    }
+  }
+  return { visitor: details, answers };
+}
+
+/** The name is always asked and required, whatever the location's form says. */
+export function withName(fields: FormField[], label: string): FormField[] {
+  const name = { required: true, ocr_key: 'full_name' } as const;
+  if (fields.some(field => field.ocr_key === name.ocr_key)) {
+    return fields.map(field =>
+      field.ocr_key === name.ocr_key ? { ...field, ...name } : field,
+    );
+  }
+  return [
+    {
+      ...name,
+      id: name.ocr_key,
+      location_id: '',
+      label,
+      type: 'text',
+      options: [],
+      text: null,
+      position: -1,
+    },
+    ...fields,
+  ];
+}

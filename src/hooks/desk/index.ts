@@ -1,0 +1,4 @@
+export { useDeskVisits, useWatchedVisit } from './useDeskVisits';
+export { useDraft } from './useDraft';
+export { useLocationForm } from './useLocationForm';
+export { useNameOffers } from './useNameOffers';

@@ -1,0 +1,110 @@
+import { isOverdue, matchesSearch, type Visit } from '@anteroom/contract';
+import { FlashList } from '@shopify/flash-list';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../../components/feedback';
+import { SearchBox } from '../../../components/inputs';
+import { ListGap, listStyles } from '../../../components/layout';
+import { QueryState } from '../../../components/queries';
+import { VisitCard as ExpectedCard } from '../../../components/visits';
+import { useDeskVisits } from '../../../hooks/desk';
+import { useNow } from '../../../hooks/time';
+import { OnSiteCard } from './OnSiteCard';
+
+const kinds = {
+  onSite: { Row: OnSiteCard, emptyIcon: DoorOpen, searchFrom: 8 },
+  expected: { Row: ExpectedCard, emptyIcon: CalendarCheck, searchFrom: 1 },
+};
+
+export type DeskListName = keyof typeof kinds;
+
+function overdueFirst(visits: Visit[], now: Date) {
+  const overdue = new Set(visits.filter(visit => isOverdue(visit, now)));
+  return [...overdue, ...visits.filter(visit => !overdue.has(visit))];
+}
+
+interface DeskListProps {
+  list: DeskListName;
+  locationId: string;
+  /** Offers the search however short the list is. */
+  searchable?: boolean;
+  /** Scrolls with the list, above it. */
+  children?: ReactNode;
+}
+
+export function DeskList({
+  list,
+  locationId,
+  searchable,
+  children,
+}: DeskListProps) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const query = useDeskVisits(list, locationId);
+  const [searches, setSearches] = useState({ onSite: '', expected: '' });
+  const text = searches[list];
+  const { Row, emptyIcon, searchFrom } = kinds[list];
+  const { data } = query;
+
+  const visits = useMemo(() => {
+    const found = data?.filter(({ visitor, host }) =>
+      matchesSearch(text, visitor?.full_name, visitor?.company, host.full_name),
+    );
+    return overdueFirst(found ?? [], now);
+  }, [data, now, text]);
+
+  const empty = text ? (
+    <EmptyState
+      title={t('common.noMatches.title')}
+      message={t('common.noMatches.message')}
+    />
+  ) : (
+    <EmptyState
+      icon={emptyIcon}
+      title={t(`desk.lists.${list}.empty`)}
+      message={t(`desk.lists.${list}.emptyHelp`)}
+    />
+  );
+
+  return (
+    <View testID={`desk-${list}`} style={styles.list}>
+      <FlashList
+        data={visits}
+        keyExtractor={visit => visit.id}
+        // Keyed, or a recycled row would carry a swipe over to another visitor.
+        renderItem={({ item }) => <Row key={item.id} visit={item} />}
+        ItemSeparatorComponent={ListGap}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={listStyles.content}
+        ListEmptyComponent={data && empty}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {children}
+            <QueryState query={query}>
+              {all =>
+                (searchable || text !== '' || all.length >= searchFrom) && (
+                  <SearchBox
+                    label={t(`desk.lists.${list}.search`)}
+                    value={text}
+                    onChangeText={typed =>
+                      setSearches({ ...searches, [list]: typed })
+                    }
+                  />
+                )
+              }
+            </QueryState>
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: 10, paddingBottom: 10 },
+});
