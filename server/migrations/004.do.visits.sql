@@ -30,6 +30,7 @@ create table visits (
   source text not null check (source in ('walk_in', 'invite')),
   held boolean not null default false,
   escalated boolean not null default false,
+  unreachable boolean not null default false,
   details_missing boolean not null default false,
   scheduled_start timestamptz,
   scheduled_end timestamptz,

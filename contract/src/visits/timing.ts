@@ -13,7 +13,7 @@ const since = (instant: string | null, now: Date) =>
 export const needsCallToHost = (visit: Visit, now: Date) =>
   visit.status === 'pending' &&
   !visit.held &&
-  since(visit.pending_since, now) >= CALL_HOST_AFTER;
+  (visit.unreachable || since(visit.pending_since, now) >= CALL_HOST_AFTER);
 
 /** The app asks before accepting such a visitor. */
 export const mayHaveLeft = (visit: Visit, now: Date) =>

@@ -90,6 +90,8 @@ export const visitSchema = v.object({
   held: v.boolean(),
   /** The desk asked the administrators to decide. */
   escalated: v.boolean(),
+  /** No alert has got through to the present host. */
+  unreachable: v.boolean(),
   /** Checked in without some of the form's required answers. */
   details_missing: v.boolean(),
   /** Shared by guests who were invited together. */

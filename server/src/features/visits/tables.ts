@@ -30,6 +30,7 @@ declare module '../../platform/database/tables' {
       source: Visit['source'];
       held: Generated<boolean>;
       escalated: Generated<boolean>;
+      unreachable: Generated<boolean>;
       details_missing: Generated<boolean>;
       scheduled_start: Date | null;
       scheduled_end: Date | null;

@@ -24,7 +24,12 @@ export const changeHost: Handler<'changeHost'> = (
     await holdActiveHost(trx, caller.org_id, body.host_id);
     return {
       event: 'host_changed',
-      set: { host_id: body.host_id, pending_since: now, escalated: false },
+      set: {
+        host_id: body.host_id,
+        pending_since: now,
+        escalated: false,
+        unreachable: false,
+      },
     };
   });
 
