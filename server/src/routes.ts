@@ -11,7 +11,7 @@ import { features } from './features';
 import { admitRequest } from './features/accounts/authenticate';
 import type { Context } from './features/context';
 import type { Bus } from './platform/bus';
-import { Refusal, mountEndpoint } from './platform/http';
+import { Refusal, mountEndpoint, openApiDocument } from './platform/http';
 
 // Each handler's own input type is held by `Handlers`; here they are all alike.
 type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
@@ -40,6 +40,8 @@ export async function mountRoutes(
     for (const feature of features) feature.pages?.(pages, ctx);
   });
 
+  const openApi = openApiDocument();
+  http.get('/openapi.json', async () => openApi);
   http.get('/', (_request, reply) => reply.redirect('/app/'));
   http.get('/health', { logLevel: 'silent' }, async (_request, reply) => {
     reply.header('cache-control', 'no-store');

@@ -41,6 +41,11 @@ export class Keyring {
     return this.server.seal(orgId, randomBytes(32).toString('base64'));
   }
 
+  /** A data key that this secret wrapped, wrapped by another. */
+  rewrap(orgId: string, dataKey: Buffer, next: Keyring) {
+    return next.server.seal(orgId, this.server.open(orgId, dataKey));
+  }
+
   async of(db: Db, orgId: string): Promise<Cipher> {
     let cipher = this.#organisations.get(orgId);
     if (!cipher) {
