@@ -1,3 +1,33 @@
-import type { Feature } from '../feature';
+import type { inviteEndpoints } from '@anteroom/contract';
+import type { Feature, Handlers } from '../feature';
+import { checkInByCode, checkInByHand } from './check-in';
+import { createInvite } from './create';
+import {
+  cancelSeries,
+  getPass,
+  getSeries,
+  readdressInvite,
+  rescheduleInvite,
+  resendInvite,
+} from './edit';
+import { expireInvites } from './expire';
+import { mailChanges, mailGuest } from './mail/job';
 
-export const invites: Feature = {};
+const handlers: Handlers<typeof inviteEndpoints> = {
+  createInvite,
+  rescheduleInvite,
+  readdressInvite,
+  resendInvite,
+  getPass,
+  getSeries,
+  cancelSeries,
+  checkInByCode,
+  checkInByHand,
+};
+
+export const invites: Feature = {
+  handlers,
+  jobs: [mailGuest],
+  sweeps: [expireInvites],
+  followVisits: mailChanges,
+};

@@ -1,5 +1,12 @@
-import type { Language, SEND_STATUSES } from '@anteroom/contract';
-import type { Generated } from 'kysely';
+import type {
+  Language,
+  SEND_STATUSES,
+  Schedule,
+  SendFailure,
+} from '@anteroom/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
+
+export type SeriesRule = Required<Schedule> & { timezone: string };
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -11,8 +18,11 @@ declare module '../../platform/database/tables' {
       expires_at: Date;
       sent_at: Date | null;
       send_status: Generated<(typeof SEND_STATUSES)[number]>;
-      send_failure: string | null;
-      repeats: Generated<boolean>;
+      send_failure: SendFailure | null;
+      mailing: Generated<number>;
+      series: SeriesRule | null;
+      repeats: GeneratedAlways<boolean>;
+      filled_ahead: Generated<boolean>;
       language: Generated<Language>;
     };
   }

@@ -1,0 +1,114 @@
+import {
+  missingFields,
+  readCode,
+  runsDesk,
+  scanRefusal,
+  visitMeantNow,
+  type Visit,
+} from '@anteroom/contract';
+import type { Db } from '../../platform/database';
+import { Refusal } from '../../platform/http';
+import type { Context, Member } from '../context';
+import type { Handler } from '../feature';
+import { currentFields } from '../forms/fields';
+import { findLocation } from '../locations/find';
+import { moveVisits } from '../visits/change';
+import { findVisit, readVisit, showVisit } from '../visits/read';
+import { lockInvited, selectDates } from './dates';
+import { hashToken } from './tokens';
+
+interface Desk {
+  member: Member;
+  locationId: string;
+}
+
+function deskOf(member: Member, locationId: string): Desk {
+  if (!runsDesk(member, locationId)) throw new Refusal('forbidden');
+  return { member, locationId };
+}
+
+function admissible(ctx: Context, desk: Desk, visit: Visit | undefined) {
+  if (visit?.org_id !== desk.member.org_id) throw new Refusal('invalid_code');
+  const code = scanRefusal(visit, desk.locationId, ctx.clock.now());
+  if (code === 'wrong_location') {
+    // This desk may not see the visit, so it learns only where to send the guest.
+    const location = visit.location.name;
+    const message = `This invitation is for ${location}`;
+    throw new Refusal(code, { message, values: { location } });
+  }
+  if (code) throw new Refusal(code, { visit_id: visit.id });
+  return visit;
+}
+
+const checkIn = (
+  ctx: Context,
+  desk: Desk,
+  id: string,
+  channel: 'qr' | 'desk',
+) =>
+  ctx.db.transaction().execute(async trx => {
+    await lockInvited(trx).where('id', '=', id).execute();
+    const visit = admissible(ctx, desk, await readVisit(ctx, trx, id));
+    const missing = missingFields(await currentFields(trx, desk.locationId), {
+      visitor: visit.visitor ?? {},
+      answers: visit.answers,
+    });
+    const now = ctx.clock.now();
+    await moveVisits(
+      ctx,
+      trx,
+      { ids: [id], from: ['invited'] },
+      {
+        event: 'checked_in',
+        channel,
+        actorId: desk.member.id,
+        at: now,
+        set: {
+          status: 'checked_in',
+          approved_at: now,
+          checked_in_at: now,
+          details_missing: missing.length > 0,
+        },
+      },
+    );
+    return showVisit(ctx, trx, desk.member, id);
+  });
+
+async function visitOfToken(ctx: Context, db: Db, orgId: string, token: string) {
+  const dates = await selectDates(db)
+    .innerJoin('invites', 'invites.id', 'visits.invite_id')
+    .innerJoin('locations', 'locations.id', 'visits.location_id')
+    .select('locations.timezone')
+    .where('invites.org_id', '=', orgId)
+    .where('invites.token_hash', '=', hashToken(ctx, token))
+    .execute();
+  return dates[0] && visitMeantNow(dates, dates[0].timezone, ctx.clock.now());
+}
+
+export const checkInByCode: Handler<'checkInByCode'> = async (
+  ctx,
+  { caller, body },
+) => {
+  await findLocation(ctx.db, caller.org_id, body.location_id);
+  const desk = deskOf(caller, body.location_id);
+  const code = readCode(body.code);
+  if (code?.kind === 'invite') {
+    const visit = await visitOfToken(ctx, ctx.db, caller.org_id, code.token);
+    if (visit) return checkIn(ctx, desk, visit.id, 'qr');
+  }
+  if (code?.kind === 'badge') {
+    // Its refusal is what offers the checkout. A badge admits no one.
+    admissible(ctx, desk, await readVisit(ctx, ctx.db, code.visitId));
+  }
+  throw new Refusal('invalid_code');
+};
+
+export const checkInByHand: Handler<'checkInByHand'> = async (
+  ctx,
+  { caller, params },
+) => {
+  const { visit } = await findVisit(ctx, ctx.db, caller, params.id);
+  const desk = deskOf(caller, visit.location_id);
+  if (visit.source !== 'invite') throw new Refusal('wrong_status');
+  return checkIn(ctx, desk, visit.id, 'desk');
+};

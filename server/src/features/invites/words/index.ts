@@ -1,0 +1,11 @@
+import type { Language } from '@anteroom/contract';
+import { bn } from './bn';
+import { en, type Words } from './en';
+import { es } from './es';
+import { hi } from './hi';
+
+export type { Words };
+export type News = keyof Words['heading'];
+
+/** What a guest reads, in their mails and on their pass. */
+export const WORDS: Record<Language, Words> = { en, es, hi, bn };
