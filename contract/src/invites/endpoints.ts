@@ -105,7 +105,10 @@ export const inviteEndpoints = {
     path: '/check-ins',
     summary: "Check a guest in by their invitation's code",
     access: DESK,
-    body: v.object({ code: v.string(), location_id: idSchema }),
+    body: v.object({
+      code: v.pipe(v.string(), v.trim()),
+      location_id: idSchema,
+    }),
     reply: visitSchema,
   },
   checkInByHand: {

@@ -70,12 +70,22 @@ export function defaultWindow(now: Date, timezone: string): LocalWindow {
   const wait = 30 - (moment.tz(now, timezone).minutes() % 30);
   const next = new Date(now.getTime() + wait * MINUTE);
   const start = clockTime(next, timezone);
-  return { date: localDate(next, timezone), start, end: timeAfter(start, HOUR) };
+  return {
+    date: localDate(next, timezone),
+    start,
+    end: timeAfter(start, HOUR),
+  };
 }
 
 /** The window from another start, as long as it was. */
-export const startingAt = (window: LocalWindow, start: string): LocalWindow => ({
+export const startingAt = (
+  window: LocalWindow,
+  start: string,
+): LocalWindow => ({
   date: window.date,
   start,
-  end: timeAfter(window.end, sinceMidnight(start) - sinceMidnight(window.start)),
+  end: timeAfter(
+    window.end,
+    sinceMidnight(start) - sinceMidnight(window.start),
+  ),
 });

@@ -141,7 +141,9 @@ test('an evening in Los Angeles is still its own day after midnight in UTC', asy
 test('a guest without their code is checked in by the same rules', async () => {
   const tomorrow = await invite({ date: day(1) });
   expect(
-    await receptionist.refusal('checkInByHand', { params: { id: tomorrow.id } }),
+    await receptionist.refusal('checkInByHand', {
+      params: { id: tomorrow.id },
+    }),
   ).toMatchObject({ code: 'wrong_day' });
   const { id } = await invite();
   await receptionist.call('checkInByHand', { params: { id } });

@@ -1,12 +1,12 @@
 import {
   missingFields,
-  readCode,
   runsDesk,
   scanRefusal,
+  tokenInCode,
+  visitIdOnBadge,
   visitMeantNow,
   type Visit,
 } from '@anteroom/contract';
-import type { Db } from '../../platform/database';
 import { Refusal } from '../../platform/http';
 import type { Context, Member } from '../context';
 import type { Handler } from '../feature';
@@ -74,8 +74,8 @@ const checkIn = (
     return showVisit(ctx, trx, desk.member, id);
   });
 
-async function visitOfToken(ctx: Context, db: Db, orgId: string, token: string) {
-  const dates = await selectDates(db)
+async function visitOfToken(ctx: Context, orgId: string, token: string) {
+  const dates = await selectDates(ctx.db)
     .innerJoin('invites', 'invites.id', 'visits.invite_id')
     .innerJoin('locations', 'locations.id', 'visits.location_id')
     .select('locations.timezone')
@@ -91,15 +91,13 @@ export const checkInByCode: Handler<'checkInByCode'> = async (
 ) => {
   await findLocation(ctx.db, caller.org_id, body.location_id);
   const desk = deskOf(caller, body.location_id);
-  const code = readCode(body.code);
-  if (code?.kind === 'invite') {
-    const visit = await visitOfToken(ctx, ctx.db, caller.org_id, code.token);
-    if (visit) return checkIn(ctx, desk, visit.id, 'qr');
-  }
-  if (code?.kind === 'badge') {
-    // Its refusal is what offers the checkout. A badge admits no one.
-    admissible(ctx, desk, await readVisit(ctx, ctx.db, code.visitId));
-  }
+  const token = tokenInCode(body.code);
+  const visit = token && (await visitOfToken(ctx, caller.org_id, token));
+  if (visit) return checkIn(ctx, desk, visit.id, 'qr');
+
+  // A badge admits no one: its refusal is what offers the checkout.
+  const badged = visitIdOnBadge(body.code);
+  if (badged) admissible(ctx, desk, await readVisit(ctx, ctx.db, badged));
   throw new Refusal('invalid_code');
 };
 

@@ -42,7 +42,9 @@ function addSeries(
   const until = moment.utc(planned.at(-1)!.scheduled_start).format(STAMP);
   const leftOut = dropped
     .slice(added.length)
-    .map(slot => `EXDATE;TZID=${timezone}:${timesOf(slot).start.format(STAMP)}`);
+    .map(
+      slot => `EXDATE;TZID=${timezone}:${timesOf(slot).start.format(STAMP)}`,
+    );
   calendar.createEvent({
     ...entry,
     ...timesOf(planned[0]!),

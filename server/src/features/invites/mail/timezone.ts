@@ -24,7 +24,10 @@ export function describeTimezone(name: string, from: number, to: number) {
       `END:${kind}`,
     ];
   });
-  return ['BEGIN:VTIMEZONE', `TZID:${name}`, ...observances, 'END:VTIMEZONE'].join(
-    '\n',
-  );
+  return [
+    'BEGIN:VTIMEZONE',
+    `TZID:${name}`,
+    ...observances,
+    'END:VTIMEZONE',
+  ].join('\n');
 }
