@@ -1,5 +1,7 @@
 import type { Generated } from 'kysely';
 
+export type CodePurpose = 'sign_up' | 'reset' | 'invitation';
+
 declare module '../../platform/database/tables' {
   interface Tables {
     sessions: {
@@ -7,6 +9,18 @@ declare module '../../platform/database/tables' {
       user_id: string;
       generation: Generated<number>;
       expires_at: Date;
+      renews: boolean;
     };
+    codes: {
+      slot: string;
+      id: string;
+      purpose: CodePurpose;
+      email: string;
+      user_id: string | null;
+      sealed_code: Buffer;
+      tries: Generated<number>;
+      expires_at: Date;
+    };
+    throttles: { key: Buffer; empty_at: Date };
   }
 }
