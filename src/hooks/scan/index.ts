@@ -1,0 +1,2 @@
+export { type CardCapture, useCardCapture } from './useCardCapture';
+export { type ReadingFailure, usePhotoReading } from './usePhotoReading';
