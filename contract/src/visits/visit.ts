@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, instantSchema } from '../core';
+import { idSchema, instantSchema, languageSchema } from '../core';
 import { answerSchema, formFieldSchema } from '../forms';
 
 /** `accepted` is never stored: acceptance takes a visit straight to `checked_in`. */
@@ -127,6 +127,9 @@ export const visitSchema = v.object({
       send_failure: text,
       /** One code serves several dates. */
       repeats: v.boolean(),
+      /** The guest has answered the location's form on their pass page. */
+      filled_ahead: v.boolean(),
+      language: languageSchema,
     }),
   ),
 });

@@ -68,6 +68,8 @@ export const selectVisits = (db: Db) =>
       'invites.send_status',
       'invites.send_failure',
       'invites.repeats',
+      'invites.filled_ahead',
+      'invites.language',
     ]);
 
 export type VisitRow = InferResult<ReturnType<typeof selectVisits>>[number];
@@ -84,6 +86,8 @@ const inviteOf = (row: VisitRow): Visit['invite'] =>
         send_status: row.send_status,
         send_failure: row.send_failure,
         repeats: Boolean(row.repeats),
+        filled_ahead: Boolean(row.filled_ahead),
+        language: row.language ?? 'en',
       }
     : null;
 
