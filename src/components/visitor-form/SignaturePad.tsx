@@ -35,6 +35,7 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps) {
   return (
     <GestureDetector gesture={pan}>
       <View
+        testID="signature-pad"
         collapsable={false}
         style={styles.pad}
         onLayout={({ nativeEvent }) => {

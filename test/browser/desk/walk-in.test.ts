@@ -1,0 +1,174 @@
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { startStage, type Stage } from '../../support/browser';
+import {
+  button,
+  field,
+  fillWalkIn,
+  heading,
+  onSiteCard,
+  swipeLeft,
+} from '../../support/desk';
+import { createOffice, type Office } from '../../support/office';
+
+let stage: Stage;
+let office: Office;
+beforeAll(async () => {
+  stage = await startStage();
+  return stage.stop;
+});
+beforeEach(async () => {
+  office = await createOffice(stage.server);
+  return stage.closePages;
+});
+
+const visits = async () =>
+  (await office.admin.call('listVisits', { query: {} })).items;
+
+test('a walk-in is registered, accepted, checked out, and still there after a restart', async () => {
+  const [desk, host] = await Promise.all([
+    stage.open(office.receptionist),
+    stage.open(office.host),
+  ]);
+  await host.getByText('Live', { exact: true }).waitFor();
+
+  await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
+  await desk.getByRole('radio', { name: 'Meeting' }).click();
+  await button(desk, 'Alert host').click();
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+
+  await button(
+    host.getByRole('alert').filter({ hasText: 'Amara Okafor' }),
+    /^Accept/,
+  ).click();
+  await heading(desk, 'Accepted').waitFor();
+
+  await button(desk, 'Next visitor').click();
+  await swipeLeft(onSiteCard(desk, 'Amara Okafor'));
+  await desk.getByText('No visitors right now').waitFor();
+
+  await stage.server.restart();
+  await desk.reload();
+  await button(desk, 'Log').click();
+  await button(desk, /^Amara Okafor.*Checked out/).waitFor();
+  expect(await visits()).toMatchObject([
+    { status: 'checked_out', purpose: 'Meeting', host_id: office.host.id },
+  ]);
+});
+
+test('a walk-in needs no mouse', async () => {
+  const desk = await stage.open(office.receptionist);
+  await button(desk, 'New walk-in').press('Enter');
+  await field(desk, 'Full name').waitFor();
+
+  await desk.keyboard.type('Sukarno\nArcus\n\n020 7946-0000\nlen\n');
+  await expect
+    .poll(() => desk.getByRole('searchbox', { name: 'Host' }).inputValue())
+    .toBe('Lena Fischer');
+  for (const key of ['Tab', 'Tab', 'Tab', 'Space']) {
+    await desk.keyboard.press(key);
+  }
+  await button(desk, 'Alert host').press('Enter');
+
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+  expect(await visits()).toMatchObject([
+    {
+      purpose: 'Interview',
+      visitor: {
+        full_name: 'Sukarno',
+        company: 'Arcus',
+        email: null,
+        phone: '02079460000',
+      },
+    },
+  ]);
+});
+
+test('a reply that is lost, a reload and a second try make one visit', async () => {
+  const desk = await stage.open(office.receptionist, {
+    serviceWorkers: 'block',
+  });
+  await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
+  await desk.route(
+    '**/visits',
+    async route => {
+      await route.fetch();
+      await route.fulfill({ status: 504 });
+    },
+    { times: 1 },
+  );
+  await button(desk, 'Alert host').click();
+  await desk.getByText('took too long').waitFor();
+
+  await desk.reload();
+  expect(await field(desk, 'Full name').inputValue()).toBe('Amara Okafor');
+  await button(desk, 'Alert host').click();
+  await button(desk, 'Next visitor').click();
+  expect(await visits()).toHaveLength(1);
+
+  await button(desk, 'New walk-in').click();
+  expect(await field(desk, 'Full name').inputValue()).toBe('');
+});
+
+test('offline, a walk-in is blocked and kept', async () => {
+  const desk = await stage.open(office.receptionist);
+  await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
+
+  await stage.server.halt();
+  await desk
+    .getByRole('status')
+    .getByText("No connection — visitors can't be verified")
+    .waitFor();
+  expect(await button(desk, 'Alert host').isDisabled()).toBe(true);
+  await stage.server.restart();
+  expect(await visits()).toEqual([]);
+
+  await button(desk, 'Alert host').click();
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+});
+
+test('a returning visitor takes three letters and three taps', async () => {
+  const visitor = {
+    full_name: 'Tomás Rivera',
+    company: 'Arcus',
+    email: 'tomas@arcus.example',
+  };
+  const earlier = await office.onSite({ visitor, purpose: 'Lift repair' });
+  await office.receptionist.call('checkOut', {
+    params: { id: earlier.id },
+    body: {},
+  });
+  const desk = await stage.open(office.receptionist);
+
+  await button(desk, 'New walk-in').click();
+  await field(desk, 'Full name').waitFor();
+  await desk.keyboard.type('tom');
+  await button(desk, /^Tomás Rivera/).click();
+  await button(desk, 'Alert host').click();
+
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+  expect((await visits())[0]).toMatchObject({
+    status: 'pending',
+    visitor,
+    visitor_id: earlier.visitor_id,
+    purpose: 'Lift repair',
+  });
+});
+
+test('the desk is told of someone on site already, and offered the cover of a host who is away', async () => {
+  await office.onSite();
+  const away = await office.addPerson('host', 'Sam Osei');
+  await stage.server.ctx.db
+    .updateTable('users')
+    .set({ away_until: '2099-01-01', cover_id: office.host.id })
+    .where('id', '=', away.id)
+    .execute();
+  const desk = await stage.open(office.receptionist);
+
+  await fillWalkIn(desk, 'Amara Okafor', 'Sam Osei');
+  await desk.getByText('On site already').waitFor();
+  await button(desk, 'Choose Lena Fischer, who covers').click();
+  await button(desk, 'Alert host').click();
+
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+  expect((await visits())[0]?.host_id).toBe(office.host.id);
+});

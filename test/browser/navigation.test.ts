@@ -1,0 +1,60 @@
+import { beforeAll, beforeEach, expect, test } from 'vitest';
+import { signIn, startStage, WIDE, type Stage } from '../support/browser';
+import { button, field, heading } from '../support/desk';
+import { createOffice, type Office } from '../support/office';
+
+let stage: Stage;
+let office: Office;
+beforeAll(async () => {
+  stage = await startStage();
+  return stage.stop;
+});
+beforeEach(async () => {
+  office = await createOffice(stage.server);
+  return stage.closePages;
+});
+
+test('an address opened while signed out is reached after signing in', async () => {
+  const { id } = await office.walkIn();
+  const page = await stage.open(undefined, { path: `desk/waiting/${id}` });
+  await signIn(page, office.receptionist);
+
+  await heading(page, 'Waiting for Lena Fischer').waitFor();
+  await button(page, 'Back').click();
+  await expect.poll(() => page.url()).toMatch(/\/app\/desk$/);
+});
+
+test("an address that is not for the role leads to the role's own start", async () => {
+  const page = await stage.open(office.host, { path: 'desk/walk-in' });
+  await expect.poll(() => page.title()).toBe('My Visits · Anteroom');
+});
+
+test("the browser's Back, Forward and Reload follow tabs and screens", async () => {
+  const page = await stage.open(office.admin);
+  const at = (path: string) =>
+    page.waitForURL(url => url.pathname === `/app/${path}`);
+  await at('dashboard');
+  await button(page, 'Desk').click();
+  await button(page, 'Check out').click();
+  await at('desk/check-out');
+
+  await page.goBack();
+  await button(page, 'New walk-in').waitFor();
+  await page.goBack();
+  await at('dashboard');
+  await page.goForward();
+  await at('desk');
+  await page.reload();
+  await button(page, 'New walk-in').waitFor();
+  expect(await button(page, 'Desk').getAttribute('aria-current')).toBe('page');
+});
+
+test('turning a tablet swaps the bar for the rail and keeps what was typed', async () => {
+  const page = await stage.open(office.receptionist, { path: 'desk/walk-in' });
+  await field(page, 'Company').fill('Arcus');
+
+  await page.setViewportSize(WIDE);
+
+  await button(page.getByRole('navigation'), 'My Visits').waitFor();
+  expect(await field(page, 'Company').inputValue()).toBe('Arcus');
+});
