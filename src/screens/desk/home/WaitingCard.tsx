@@ -1,12 +1,10 @@
-import type { Visit } from '@anteroom/contract';
+import { needsCallToHost, type Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons';
 import { useVisitWords, VisitCard } from '../../../components/visits';
-import { useWatchedVisit } from '../../../hooks/desk';
 import { useNow } from '../../../hooks/time';
-import { reasonToCall } from '../waiting/reason-to-call';
 import { useCallHost } from '../waiting/useCallHost';
 
 interface WaitingCardProps {
@@ -18,10 +16,9 @@ export function WaitingCard({ visit }: WaitingCardProps) {
   const { navigate } = useNavigation();
   const words = useVisitWords();
   const now = useNow(5_000);
-  const events = useWatchedVisit(visit.id).data?.events ?? [];
   const { call, dialog } = useCallHost(visit.host);
   const name = visit.host.full_name;
-  const shouldCall = !!reasonToCall(visit, events, now);
+  const shouldCall = needsCallToHost(visit, now);
   return (
     <>
       <VisitCard

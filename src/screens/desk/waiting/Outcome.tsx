@@ -1,4 +1,4 @@
-import type { VisitDetail } from '@anteroom/contract';
+import type { Visit } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice, useAnnouncement } from '../../../components/feedback';
@@ -12,7 +12,7 @@ import { dotted } from '../../../utils/dotted';
 import { WaitClock } from './WaitClock';
 
 interface OutcomeProps {
-  visit: VisitDetail;
+  visit: Visit;
 }
 
 /** Where the walk-in stands, large enough to read across the desk. */

@@ -1,14 +1,13 @@
-import { HOUR, type VisitDetail } from '@anteroom/contract';
+import { HOUR, needsCallToHost, type Visit } from '@anteroom/contract';
 import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback';
 import { Text } from '../../../components/text';
 import { useDates } from '../../../hooks/dates';
 import { useNow } from '../../../hooks/time';
-import { reasonToCall } from './reason-to-call';
 
 interface WaitClockProps {
-  visit: VisitDetail;
+  visit: Visit;
 }
 
 export function WaitClock({ visit }: WaitClockProps) {
@@ -17,7 +16,7 @@ export function WaitClock({ visit }: WaitClockProps) {
   const now = useNow(1_000);
   // This device's clock may be behind the server's.
   const waited = Math.max(0, now.getTime() - Date.parse(visit.created_at));
-  const reason = reasonToCall(visit, visit.events, now);
+  const reason = visit.unreachable ? 'unreached' : 'unanswered';
   return (
     <>
       <Text role="timer" variant="figure" color="warning" centered>
@@ -28,7 +27,8 @@ export function WaitClock({ visit }: WaitClockProps) {
       <Notice
         tone="warning"
         message={
-          reason && t(`desk.call.${reason}`, { name: visit.host.full_name })
+          needsCallToHost(visit, now) &&
+          t(`desk.call.${reason}`, { name: visit.host.full_name })
         }
       />
     </>

@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { HostField } from '../../../components/hosts';
+import { ScanButton } from '../../../components/scan';
 import { SubmitFooter, VisitorForm } from '../../../components/visitor-form';
 import { PurposeField } from '../../../components/visits';
 import { useConnection } from '../../../hooks/connection';
@@ -38,6 +39,17 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
       }
     >
       {children}
+      <ScanButton
+        fields={form.fields}
+        visitor={visitor}
+        onFill={details =>
+          form.setValues(values => ({
+            ...values,
+            visitor: { ...values.visitor, ...details },
+            scanned: { ...values.scanned, ...details },
+          }))
+        }
+      />
       <VisitorForm
         form={form}
         autoFocus={!options.initialValues.visitor.full_name}
