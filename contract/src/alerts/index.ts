@@ -1,1 +1,3 @@
+export * from './alert';
 export * from './endpoints';
+export type * from './push-message';

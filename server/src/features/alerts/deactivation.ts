@@ -1,0 +1,27 @@
+import type { Db } from '../../platform/database';
+import type { Context } from '../context';
+import { raiseAlerts } from './raise';
+
+/** Ends a deactivated person's e-mail links for good, and asks the administrators about whoever waits for them. */
+export async function passAlertsToAdmins(
+  ctx: Context,
+  trx: Db,
+  orgId: string,
+  userId: string,
+) {
+  await trx.deleteFrom('alerts').where('user_id', '=', userId).execute();
+  const waiting = await trx
+    .selectFrom('visits')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('status', '=', 'pending')
+    .where('host_id', '=', userId)
+    .where('held', '=', false)
+    .execute();
+  await raiseAlerts(
+    ctx,
+    trx,
+    'escalated',
+    waiting.map(visit => ({ visit })),
+  );
+}

@@ -1,0 +1,75 @@
+import { MINUTE, endOfDate, localDate, startOfDate } from '@anteroom/contract';
+import { sql } from 'kysely';
+import { anyOf, type Db } from '../../platform/database';
+import type { Context } from '../context';
+import type { Sweep } from '../feature';
+import { raiseAlerts, type Cause } from './raise';
+import type { Addressed } from './read';
+
+/** A host hears of one group at most this often. */
+const GATHER_MS = 3 * MINUTE;
+
+/** Holds back the arrivals of groups whose host was just alerted, and returns the rest. */
+export async function gatherArrivals(ctx: Context, trx: Db, causes: Cause[]) {
+  const since = new Date(ctx.clock.now().getTime() - GATHER_MS);
+  const groupIds = causes.flatMap(cause => cause.subjectId ?? []);
+  const gathering = await trx
+    .updateTable('alerts')
+    .set({ again_at: sql`raised_at + ${GATHER_MS} * interval '1 millisecond'` })
+    .where('subject_id', '=', anyOf(groupIds))
+    .where('raised_at', '>', since)
+    .returning('subject_id')
+    .execute();
+  return causes.filter(
+    cause => !gathering.some(row => row.subject_id === cause.subjectId),
+  );
+}
+
+export const raiseGathered: Sweep = {
+  name: 'gathered arrivals',
+  everyMs: 10_000,
+  run: ctx =>
+    ctx.db.transaction().execute(async trx => {
+      const due = await trx
+        .updateTable('alerts')
+        .set({ again_at: null })
+        .where('again_at', '<=', ctx.clock.now())
+        .returning('subject_id')
+        .execute();
+      if (due.length === 0) return;
+      const latestArrivals = await trx
+        .selectFrom('visits')
+        .distinctOn('group_id')
+        .select(['id', 'group_id'])
+        .where('group_id', '=', anyOf(due.map(row => row.subject_id)))
+        .where('checked_in_at', 'is not', null)
+        .orderBy('group_id')
+        .orderBy('checked_in_at', 'desc')
+        .execute();
+      await raiseAlerts(
+        ctx,
+        trx,
+        'group_arrived',
+        latestArrivals.map(visit => ({ visit, subjectId: visit.group_id })),
+      );
+    }),
+};
+
+/** "9 of 14", among the group's guests of that day. Null for any other kind of alert. */
+export async function countGroup(ctx: Context, alert: Addressed) {
+  if (alert.kind !== 'group_arrived') return null;
+  const { checked_in_at, location } = alert.visit;
+  const day = localDate(checked_in_at ?? alert.raised_at, location.timezone);
+  return ctx.db
+    .selectFrom('visits')
+    .select([
+      sql<number>`count(checked_in_at)::int`.as('arrived'),
+      sql<number>`count(*)::int`.as('invited'),
+    ])
+    .where('org_id', '=', alert.org_id)
+    .where('group_id', '=', alert.subject_id)
+    .where('status', '!=', 'cancelled')
+    .where('day_at', '>=', startOfDate(day, location.timezone))
+    .where('day_at', '<', endOfDate(day, location.timezone))
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,36 @@
+import { asksForDecision, type Alert } from '@anteroom/contract';
+import { composeLetter } from '../../platform/mail';
+import type { Context } from '../context';
+import { choicesOf, linkTo } from './link';
+import type { WholeAlert } from './read';
+import { wordAlert } from './wording';
+
+export function alertLetter(
+  ctx: Context,
+  alert: WholeAlert,
+  group: Alert['group'],
+) {
+  const { kind } = alert;
+  const { words, headline, facts } = wordAlert(alert, group);
+  const advice = words.advice[kind];
+  const answers = choicesOf(kind).map(choice => ({
+    label: words.choices[choice],
+    url: linkTo(ctx, alert, choice),
+  }));
+  const screen =
+    kind === 'roll_call' ? 'roll-call-guests' : `visits/${alert.visit_id}`;
+  const open = { label: words.openApp, url: `${ctx.publicUrl}/app/${screen}` };
+
+  return composeLetter({
+    language: alert.user.language,
+    sender: alert.organisation,
+    subject: headline,
+    heading: headline,
+    blocks: [
+      advice && { text: advice },
+      facts.length > 0 && { facts },
+      { buttons: answers.length > 0 ? answers : [open] },
+      asksForDecision(kind) && { note: words.linkNote },
+    ],
+  });
+}
