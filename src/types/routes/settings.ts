@@ -1,3 +1,6 @@
 export type SettingsParams = {
   Settings: undefined;
+  Profile: undefined;
+  Password: undefined;
+  Notifications: undefined;
 };

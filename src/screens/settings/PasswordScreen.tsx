@@ -1,0 +1,47 @@
+import { endpoints } from '@anteroom/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { NewPasswordField } from '../../components/accounts';
+import { TextField } from '../../components/inputs';
+import { Text } from '../../components/text';
+import { useAction } from '../../hooks/api';
+import { useSchemaForm } from '../../hooks/forms';
+import { useToast } from '../../hooks/toast';
+import { SettingsForm } from './SettingsForm';
+
+export function PasswordScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const change = useAction('changePassword', {
+    refresh: false,
+    onSuccess: () => toast(t('settings.password.saved'), { tone: 'success' }),
+  });
+  const form = useSchemaForm({
+    schema: endpoints.changePassword.body,
+    initialValues: { password: '', new_password: '' },
+    onSubmit: body => change.mutateAsync({ body }),
+  });
+
+  return (
+    <SettingsForm
+      title={t('settings.password.title')}
+      form={form}
+      saved={change.isSuccess}
+    >
+      <Text color="muted">{t('settings.password.message')}</Text>
+      <TextField
+        {...form.field(
+          'password',
+          t('settings.password.current'),
+          'new_password',
+        )}
+        kind="password"
+        icon={Lock}
+        autoComplete="current-password"
+      />
+      <NewPasswordField
+        {...form.field('new_password', t('auth.fields.newPassword'))}
+      />
+    </SettingsForm>
+  );
+}

@@ -1,0 +1,58 @@
+import { endpoints } from '@anteroom/contract';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import UserIcon from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/inputs';
+import { useAction } from '../../hooks/api';
+import { useSchemaForm } from '../../hooks/forms';
+import { useServices } from '../../hooks/services';
+import { useUser } from '../../hooks/session';
+import { useToast } from '../../hooks/toast';
+import { SettingsForm } from './SettingsForm';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const user = useUser();
+  const { session } = useServices();
+  const save = useAction('updateMe');
+  const form = useSchemaForm({
+    schema: endpoints.updateMe.body,
+    initialValues: { full_name: user.full_name, phone: user.phone ?? '' },
+    async onSubmit(body) {
+      session.updateProfile(await save.mutateAsync({ body }));
+      toast(t('settings.profile.saved'), { tone: 'success' });
+    },
+  });
+
+  return (
+    <SettingsForm
+      title={t('settings.profile.title')}
+      form={form}
+      saved={save.isSuccess}
+    >
+      <TextField
+        {...form.field('full_name', t('auth.fields.fullName'), 'phone')}
+        required
+        kind="name"
+        icon={UserIcon}
+        autoComplete="name"
+      />
+      <TextField
+        {...form.field('phone', t('settings.profile.phone'))}
+        kind="phone"
+        icon={Phone}
+        autoComplete="tel"
+        help={t('settings.profile.phoneHelp')}
+      />
+      <TextField
+        readOnly
+        label={t('auth.fields.email')}
+        icon={Mail}
+        value={user.email}
+        help={t('settings.profile.emailHelp')}
+      />
+    </SettingsForm>
+  );
+}
