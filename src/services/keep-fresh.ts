@@ -1,3 +1,4 @@
+import { SETUP_CHANGED } from '@anteroom/contract';
 import { AppState } from 'react-native';
 import { ignore } from '../utils/ignore';
 import type { Unsubscribe } from '../utils/signal';
@@ -42,7 +43,9 @@ export function keepFresh({
     () => clearInterval(healing),
     () => appState.remove(),
     session.onChangeElsewhere(followOtherTab),
-    live.onEvent(queries.refreshLive),
+    live.onEvent(({ name }) =>
+      name === SETUP_CHANGED ? catchUp() : queries.refreshLive(),
+    ),
     live.connected.subscribe(connected => connected && catchUp()),
     connection.onReachableChange(reachable => reachable && resume()),
     connection.watch(),

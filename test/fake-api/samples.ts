@@ -72,6 +72,7 @@ export function aVisit(
     created_at: now,
     held: false,
     escalated: false,
+    unreachable: false,
     details_missing: false,
     group_id: null,
     invite: null,

@@ -1,6 +1,9 @@
+import { ROLES } from '@anteroom/contract';
 import type { Area } from '../../types/routes';
 
 const roles = ['signedOut'] as const;
+// A mail's link may be opened on a shared PC where someone else is signed in.
+const everyone = [...roles, 'noOrganisation', ...ROLES] as const;
 
 export const authArea: Area = {
   routes: [
@@ -39,7 +42,7 @@ export const authArea: Area = {
       name: 'ResetPassword',
       path: 'reset-password',
       title: 'auth.reset.title',
-      roles,
+      roles: everyone,
       load: async () =>
         (await import('./ResetPasswordScreen')).ResetPasswordScreen,
     },
@@ -47,7 +50,7 @@ export const authArea: Area = {
       name: 'AcceptInvitation',
       path: 'accept-invitation',
       title: 'auth.invitation.title',
-      roles,
+      roles: everyone,
       load: async () =>
         (await import('./AcceptInvitationScreen')).AcceptInvitationScreen,
     },

@@ -26,6 +26,7 @@ export interface CallOptions {
   signal?: GenericAbortSignal;
   /** The multipart body of an endpoint that takes a file. */
   upload?: FormData;
+  onUploadProgress?: (fraction: number) => void;
 }
 
 interface SendOptions extends CallOptions {
@@ -74,6 +75,9 @@ export function createTransport(device: Device, server: ServerAddress) {
       headers,
       timeout: options.timeoutMs ?? TIMEOUT_MS,
       signal: options.signal,
+      onUploadProgress:
+        options.onUploadProgress &&
+        (event => options.onUploadProgress?.(event.progress ?? 0)),
     } satisfies AxiosRequestConfig;
   }
 

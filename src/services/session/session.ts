@@ -48,6 +48,16 @@ export function createSession(device: Device, transport: Transport) {
     await store.remove().finally(forgetUser);
   }
 
+  /** Works offline too: the tokens are gone from here even if the server can't be told. */
+  async function signOut() {
+    const last = (await store.read().catch(ignore)) ?? current;
+    if (last)
+      transport
+        .send('signOut', { body: { refresh_token: last.refreshToken } })
+        .catch(ignore);
+    await end();
+  }
+
   async function readStore() {
     const stored = await store.read();
     if (stored?.endsAt && stored.endsAt <= Date.now()) {
@@ -124,23 +134,13 @@ export function createSession(device: Device, transport: Transport) {
           tokens,
           keepSignedIn ? null : Date.now() + BRIEF_SIGN_IN_MS,
         );
-        await forgetUser();
+        await signOut();
         await store.write(credentials);
         hold(credentials);
         updateProfile(tokens.user);
       }),
 
-    /** Works offline too: the tokens are gone from here even if the server can't be told. */
-    signOut: () =>
-      inTurn(async () => {
-        const last = (await store.read().catch(() => null)) ?? current;
-        if (last) {
-          transport
-            .send('signOut', { body: { refresh_token: last.refreshToken } })
-            .catch(ignore);
-        }
-        await end();
-      }),
+    signOut: () => inTurn(signOut),
 
     accessToken: async () =>
       (current ?? (await inTurn(requireCredentials))).accessToken,

@@ -77,6 +77,12 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
       file: jest.fn(async () => 'shared'),
       download: jest.fn(async () => 'shared'),
     },
+    print: {
+      label: jest.fn(async () => {}),
+      document: jest.fn(async () => {}),
+    },
+    cardCamera: { pick: async () => undefined },
+    textRecognition: { recognise: async () => ({ lines: [], barcodes: [] }) },
     pickers: { DateTimePicker: () => null },
     traits: { canChangeServer: true, isShared: false, appVersion: '1.2.3' },
     ...overrides,
