@@ -9,4 +9,6 @@ create index visits_by_notice on visits (org_id, (day_at - created_at));
 create index visits_search on visits using gin (search_terms) with (fastupdate = off);
 
 create index visits_checked_in on visits (location_id, checked_in_at) where checked_in_at is not null;
-create index visit_events_newest on visit_events (location_id, seq);
+create index visit_events_newest on visit_events (location_id, at, seq);
+
+create index visitors_with_id_number on visitors (org_id, id) where id_number_encrypted is not null;

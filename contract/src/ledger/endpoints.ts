@@ -1,39 +1,20 @@
 import * as v from 'valibot';
+import { givenPasswordSchema } from '../accounts';
 import {
+  ADMINS,
   DESK,
   ROLES,
-  dateSchema,
-  idSchema,
+  idParams,
   lineSchema,
   listOf,
   pageQuery,
   type EndpointTable,
   type ErrorTable,
 } from '../core';
-import { VISIT_STATUSES, visitSchema } from '../visits';
-import { PERIODS } from './periods';
-
-export const visitFiltersSchema = v.object({
-  q: v.optional(lineSchema()),
-  /** One status, or several with commas between. */
-  status: v.optional(
-    v.pipe(
-      lineSchema(),
-      v.transform(list => list.split(',')),
-      v.array(v.picklist(VISIT_STATUSES)),
-    ),
-  ),
-  location_id: v.optional(idSchema),
-  host_id: v.optional(idSchema),
-  group_id: v.optional(idSchema),
-  invite_id: v.optional(idSchema),
-  from: v.optional(dateSchema),
-  to: v.optional(dateSchema),
-  /** In place of dates, since today differs from one location to the next. */
-  period: v.optional(v.picklist(PERIODS)),
-  waiting_on: v.optional(v.literal('me')),
-});
-export type VisitFilters = v.InferOutput<typeof visitFiltersSchema>;
+import { visitSchema } from '../visits';
+import { dashboardSchema } from './dashboard';
+import { exportFormatSchema } from './export';
+import { visitFiltersSchema } from './filters';
 
 export const ledgerEndpoints = {
   listVisits: {
@@ -56,6 +37,51 @@ export const ledgerEndpoints = {
     query: v.object({ q: lineSchema() }),
     reply: listOf(visitSchema),
   },
+  getDashboard: {
+    method: 'GET',
+    path: '/dashboard',
+    summary: "Today's figures, a week of check-ins and the latest events",
+    access: ADMINS,
+    query: v.pick(visitFiltersSchema, ['location_id']),
+    reply: dashboardSchema,
+  },
+  deleteVisit: {
+    method: 'DELETE',
+    path: '/visits/{id}',
+    summary: 'Delete a visit, and its visitor if no other visit uses them',
+    access: ADMINS,
+    params: idParams,
+  },
+  revealIdNumber: {
+    method: 'POST',
+    path: '/visits/{id}/id-number',
+    summary: "A visitor's whole ID number. The request is recorded",
+    access: ADMINS,
+    params: idParams,
+    body: v.object({ password: givenPasswordSchema }),
+    reply: v.object({ id_number: v.string() }),
+  },
+  countExport: {
+    method: 'GET',
+    path: '/export/count',
+    summary: 'How many rows an export with these filters would hold',
+    access: ADMINS,
+    query: visitFiltersSchema,
+    reply: v.object({ count: v.number() }),
+  },
+  exportVisits: {
+    method: 'GET',
+    path: '/export',
+    summary: 'Visits as a CSV or XLSX file, earliest first',
+    access: ADMINS,
+    query: v.object({
+      ...visitFiltersSchema.entries,
+      format: exportFormatSchema,
+    }),
+    reply: 'file',
+  },
 } satisfies EndpointTable;
 
-export const ledgerErrors = {} satisfies ErrorTable;
+export const ledgerErrors = {
+  export_too_large: [413, 'An export holds at most 50,000 rows'],
+} satisfies ErrorTable;

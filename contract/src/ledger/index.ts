@@ -1,2 +1,5 @@
+export * from './dashboard';
 export * from './endpoints';
+export * from './export';
+export * from './filters';
 export * from './periods';

@@ -1,0 +1,49 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { anyOf, inBatches, type Db } from '../../../platform/database';
+
+// Small enough that decrypting one keeps other requests waiting for only a few milliseconds.
+const BATCH_ROWS = 500;
+
+const epochMs = (column: string) =>
+  sql<number | null>`1000 * date_part('epoch', ${sql.ref(column)})`;
+
+const readBatch = (db: Db, ids: string[]) =>
+  db
+    .selectFrom('visits')
+    .innerJoin('users as host', 'host.id', 'visits.host_id')
+    .innerJoin('locations', 'locations.id', 'visits.location_id')
+    .leftJoin('visitors', 'visitors.id', 'visits.visitor_id')
+    .select([
+      'visits.id',
+      'visits.visitor_id',
+      'visits.status',
+      'visits.notes_encrypted',
+      'visits.field_revisions',
+      'visitors.details_encrypted',
+      'host.full_name as host_name',
+      'locations.name as location_name',
+      'locations.timezone',
+      epochMs('visits.checked_in_at').as('checked_in_ms'),
+      epochMs('visits.checked_out_at').as('checked_out_ms'),
+    ])
+    .where('visits.id', '=', anyOf(ids))
+    .orderBy('visits.day_at')
+    .orderBy('visits.seq')
+    .execute();
+
+export type ExportRow = Awaited<ReturnType<typeof readBatch>>[number];
+
+/** These visits, a batch at a time. No connection is held in between, so a slow download cannot starve the pool. */
+export async function* readInBatches(db: Db, ids: string[]) {
+  let ready: ExportRow[] = [];
+  for (const batch of inBatches(ids, BATCH_ROWS)) {
+    // The database reads this batch while the caller decrypts the one before, and may never ask for it.
+    const reading = readBatch(db, batch);
+    reading.catch(() => {});
+    await setImmediate();
+    yield ready;
+    ready = await reading;
+  }
+  yield ready;
+}

@@ -1,0 +1,23 @@
+import { MINUTE } from '@anteroom/contract';
+import moment from 'moment-timezone';
+
+/** What a clock on the wall showed, in minutes since 1970: a spreadsheet knows no timezones. */
+export interface WallTime {
+  minutes: number;
+}
+
+export type Cell = string | WallTime | null;
+
+export interface Sheet {
+  /** The name of its tab: at most 31 characters, and none of `\ / ? * [ ] :`. */
+  title: string;
+  headings: string[];
+  /** Rows as wide as the headings, read only as fast as the file is taken. */
+  batches: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
+}
+
+export function wallTime(epochMs: number, timezone: string): WallTime {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) throw new Error(`No timezone is named ${timezone}`);
+  return { minutes: Math.floor(epochMs / MINUTE - zone.utcOffset(epochMs)) };
+}
