@@ -3,6 +3,7 @@ export const AUDIT_ACTIONS = [
   'sign_in_failed',
   'password_changed',
   'password_reset',
+  'admin_recovered',
   'staff_invited',
   'staff_joined',
   'staff_changed',

@@ -34,7 +34,7 @@ export class Bus extends EventEmitter<{ message: [BusMessage]; down: [] }> {
   }
 
   async listen() {
-    const client = (this.#client = this.database.newClient());
+    const client = (this.#client = this.database.newListener());
     client.on('notification', ({ payload }) => {
       if (payload) this.emit('message', JSON.parse(payload) as BusMessage);
     });

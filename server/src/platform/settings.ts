@@ -20,7 +20,7 @@ const secureUrl = v.pipe(
   }, 'must use HTTPS unless its host is loopback'),
 );
 
-export const secretKeySchema = v.pipe(
+const secretKeySchema = v.pipe(
   v.string(),
   v.regex(
     /^[A-Za-z0-9+/]{43}=?$/,
@@ -29,12 +29,17 @@ export const secretKeySchema = v.pipe(
   v.transform(text => Buffer.from(text, 'base64')),
 );
 
-export const settingsEntries = {
+/** What the operator's commands need too. */
+export const databaseSettings = {
   DATABASE_URL: v.pipe(
     v.string(),
     v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
   ),
   SECRET_KEY: secretKeySchema,
+};
+
+const settingsEntries = {
+  ...databaseSettings,
   PUBLIC_URL: v.pipe(
     secureUrl,
     v.check(text => new URL(text).pathname === '/', 'must have no path'),

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 
 /** Adds a line to the audit trail, in the transaction of what it records. The server itself acts with no id. */
 export async function recordAudit(
-  ctx: Context,
+  ctx: Pick<Context, 'clock'>,
   db: Db,
   actor: { id: string | null; org_id: string },
   action: AuditAction,

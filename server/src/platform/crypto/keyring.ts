@@ -41,9 +41,9 @@ export class Keyring {
     return this.server.seal(orgId, randomBytes(32).toString('base64'));
   }
 
-  /** A data key that this secret wrapped, wrapped by another. */
-  rewrap(orgId: string, dataKey: Buffer, next: Keyring) {
-    return next.server.seal(orgId, this.server.open(orgId, dataKey));
+  /** What this secret sealed, sealed by another. */
+  rewrap(boundTo: string, sealed: Buffer, next: Keyring) {
+    return next.server.seal(boundTo, this.server.open(boundTo, sealed));
   }
 
   async of(db: Db, orgId: string): Promise<Cipher> {

@@ -11,11 +11,14 @@ pg.defaults.user ??= userInfo().username;
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** How PostgreSQL names the one connection on which each running server listens. */
+export const LISTENER_NAME = 'anteroom listener';
+
 export interface Database {
   db: Db;
   pool: pg.Pool;
   /** A connection outside the pool. */
-  newClient(): pg.Client;
+  newListener(): pg.Client;
   close(): Promise<void>;
 }
 
@@ -47,7 +50,11 @@ export async function connectDatabase(
   return {
     db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
     pool,
-    newClient: () => new pg.Client(config).on('error', warn),
+    newListener: () =>
+      new pg.Client({ ...config, application_name: LISTENER_NAME }).on(
+        'error',
+        warn,
+      ),
     close: () => pool.end(),
   };
 }

@@ -23,4 +23,5 @@ input, select, textarea { min-width: 0; min-height: 3rem; padding: .75rem; borde
 [aria-invalid='true'] { border-color: var(--danger); }
 button, .button { display: block; width: 100%; min-height: 3.25rem; padding: .75rem 1.25rem; border: 1px solid transparent; border-radius: 2rem; background: #62c268; color: #06210a; font: inherit; font-size: 1.125rem; font-weight: 500; text-align: center; text-decoration: none; cursor: pointer; }
 .outline { border-color: var(--edge); background: none; color: inherit; }
+.danger { background: var(--danger); color: var(--ground); }
 `;
