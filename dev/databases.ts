@@ -29,3 +29,13 @@ export const dropDatabase = (name: string) =>
   administer(
     `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
   );
+
+const ALREADY_EXISTS = '42P04';
+
+/** Creates a database unless it exists, and gives its address. */
+export async function ensureDatabase(name: string) {
+  await createDatabase(name).catch((error: pg.DatabaseError) => {
+    if (error.code !== ALREADY_EXISTS) throw error;
+  });
+  return databaseUrl(name);
+}
