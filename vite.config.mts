@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { precompress } from './scripts/precompress-plugin.mts';
 import { serviceWorker } from './scripts/service-worker-plugin.mts';
 import { worklets } from './scripts/worklets-plugin.mts';
 
@@ -26,7 +27,7 @@ const libraryHabits = {
 export default defineConfig(({ mode }) => ({
   root,
   base: '/app/',
-  plugins: [worklets, serviceWorker(workerSource)],
+  plugins: [worklets, serviceWorker(workerSource), precompress],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -46,6 +47,8 @@ export default defineConfig(({ mode }) => ({
     // The content security policy allows no fonts or scripts in data: addresses.
     assetsInlineLimit: 0,
     reportCompressedSize: false,
+    // Timezone data is large and compresses well; a test holds the compressed size.
+    chunkSizeWarningLimit: 2_500,
     rolldownOptions: {
       ...libraryHabits,
       checks: { moduleLevelDirective: false },

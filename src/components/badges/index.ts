@@ -1,0 +1,1 @@
+export { PrintBadge } from './PrintBadge';

@@ -1,0 +1,3 @@
+export { reportAsHtml, reportAsText, type Report } from './report';
+export { createRollCalls } from './roll-calls';
+export { isKnownAs, unsentRollCalls, withSteps } from './steps';
