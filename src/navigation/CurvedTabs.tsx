@@ -15,7 +15,7 @@ import { TabButton } from './TabButton';
 import { TabScene } from './TabScene';
 import { useSiteMap } from './useSiteMap';
 
-const HEIGHT = 60;
+const HEIGHT = 70;
 
 // Its types predate React Navigation 7, and ask for props that are optional.
 const Navigator = CurvedBottomBar.Navigator as ComponentType<
@@ -58,7 +58,7 @@ export function CurvedTabs() {
         // Its side edges fall just outside the window.
         width={width + 2}
         height={HEIGHT}
-        circleWidth={58}
+        circleWidth={60}
         bgColor={colors.bar}
         borderColor={colors.barEdge}
         borderWidth={1}

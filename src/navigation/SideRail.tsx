@@ -9,6 +9,7 @@ import type { MenuEntry } from '../hooks/layout';
 import { useUser } from '../hooks/session';
 import { useColors } from '../hooks/theme';
 import { space } from '../themes';
+import { initials } from '../utils/initials';
 import { currentPage } from './current-page';
 import { useMainAction } from './useMainAction';
 
@@ -23,6 +24,7 @@ export function SideRail({ entries, current }: SideRailProps) {
   const colors = useColors();
   const user = useUser();
   const action = useMainAction();
+  const role = t(`common.roles.${user.role}`);
   const rowOf = (name: string) => ({
     ...currentPage(name === current),
     style: [
@@ -60,7 +62,9 @@ export function SideRail({ entries, current }: SideRailProps) {
       </ScrollView>
       <Touchable
         {...rowOf('Settings')}
-        label={t('common.account', { name: user.full_name })}
+        label={t('common.account', {
+          name: `${initials(user.full_name)} ${user.full_name} ${role}`,
+        })}
         onPress={() =>
           navigation.navigate('Settings', undefined, { pop: true })
         }
@@ -69,7 +73,7 @@ export function SideRail({ entries, current }: SideRailProps) {
         <View style={styles.person}>
           <Text numberOfLines={2}>{user.full_name}</Text>
           <Text variant="caption" color="muted">
-            {t(`common.roles.${user.role}`)}
+            {role}
           </Text>
         </View>
       </Touchable>

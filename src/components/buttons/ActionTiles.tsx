@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import { useCardSurface } from '../../hooks/theme';
-import { space } from '../../themes';
 import { Icon, Text } from '../text';
 import { ButtonRow } from './ButtonRow';
 import { Touchable } from './Touchable';
@@ -31,7 +30,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 1,
     paddingVertical: 14,
   },
 });

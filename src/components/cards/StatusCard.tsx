@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useCardSurface, useColors } from '../../hooks/theme';
+import { StyleSheet, View } from 'react-native';
+import { useCardSurface, useColors, useSheetSurface } from '../../hooks/theme';
 import { space, type Tone } from '../../themes';
 import { Touchable } from '../buttons';
 import { Avatar } from '../identity';
 import { Text } from '../text';
 import { StatusTag, type Tag } from './StatusTag';
-
-// With less room than this for the name, the tags move below it.
-const NAME_WIDTH = 108;
 
 export interface StatusCardProps {
   tone: Tone;
@@ -22,6 +19,8 @@ export interface StatusCardProps {
   /** A button of its own at the card's end. */
   trailing?: ReactNode;
   selected?: boolean;
+  /** Above a screen, as a banner. */
+  floating?: boolean;
   onPress?: () => void;
   /** Buttons below. */
   children?: ReactNode;
@@ -36,37 +35,43 @@ export function StatusCard({
   leading,
   trailing,
   selected,
+  floating,
   onPress,
   children,
 }: StatusCardProps) {
   const colors = useColors();
   const surface = useCardSurface();
-  const flexBasis = NAME_WIDTH * useWindowDimensions().fontScale;
+  const floatingSurface = useSheetSurface();
 
   const summary = (
     <>
       {leading ?? <Avatar name={title} />}
-      <View style={styles.columns}>
-        <View style={[styles.words, { flexBasis }]}>
-          <Text variant="title" numberOfLines={3}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="title" numberOfLines={4} style={styles.title}>
             {title}
           </Text>
-          {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        <View style={styles.status}>
           {tags.map(tag => (
             <StatusTag key={tag.label} {...tag} />
           ))}
-          {!!note && (
-            <Text variant="caption" color="muted">
-              {note}
-            </Text>
-          )}
         </View>
+        {!!(subtitle || note) && (
+          <View style={styles.line}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={3}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
+            {!!note && (
+              <Text variant="caption" color="muted">
+                {note}
+              </Text>
+            )}
+          </View>
+        )}
       </View>
     </>
   );
@@ -77,6 +82,7 @@ export function StatusCard({
       style={[
         surface,
         styles.card,
+        floating && [floatingSurface, { borderColor: colors.border }],
         selected && { backgroundColor: colors.selected },
       ]}
     >
@@ -104,20 +110,20 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.md,
+    gap: 10,
+    paddingLeft: 10,
     paddingVertical: space.md,
   },
   padded: { paddingRight: space.md },
-  columns: {
-    flex: 1,
+  lines: { flex: 1, gap: 2 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: space.sm,
-    rowGap: space.xs,
+    columnGap: 6,
+    rowGap: 2,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
-  status: { alignItems: 'flex-end', gap: 3, maxWidth: '100%' },
+  title: { flexGrow: 1 },
+  subtitle: { flexGrow: 1, flexBasis: '50%' },
   actions: { gap: space.sm, padding: space.md, paddingTop: 0 },
 });

@@ -1,1 +1,2 @@
+export { LeftAtSheet } from './LeftAtSheet';
 export { useCheckout } from './useCheckout';

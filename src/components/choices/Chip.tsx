@@ -37,7 +37,7 @@ export function Chip({
       corner={radius.pill}
       style={[
         styles.chip,
-        { borderColor: selected ? colors.primary : colors.barEdge },
+        { borderColor: selected ? colors.primary : `${colors.outline}99` },
         selected && { backgroundColor: colors.primary },
       ]}
     >

@@ -11,6 +11,7 @@ import { useColors } from '../../hooks/theme';
 import { useNow } from '../../hooks/time';
 import { radius, space } from '../../themes';
 import { dotted } from '../../utils/dotted';
+import { initials } from '../../utils/initials';
 import { Touchable } from '../buttons';
 import type { Choice } from '../choices';
 import { Avatar } from '../identity';
@@ -50,6 +51,11 @@ export function MainHeader<Value>({
   const [picking, setPicking] = useState(false);
   const canPick = !!picker && picker.choices.length > 1;
 
+  const today = dotted(
+    dates.day(now, timezone ?? locale.timezone()),
+    timezone && dates.time(now, timezone),
+  );
+
   const words = (
     <>
       <View style={styles.title}>
@@ -64,10 +70,7 @@ export function MainHeader<Value>({
         {canPick && <Icon icon={ChevronDown} size={18} />}
       </View>
       <Text variant="caption" color="muted">
-        {dotted(
-          dates.day(now, timezone ?? locale.timezone()),
-          timezone && dates.time(now, timezone),
-        )}
+        {today}
       </Text>
     </>
   );
@@ -82,7 +85,7 @@ export function MainHeader<Value>({
       {!isTopLevel && <BackButton />}
       {isTopLevel && !isWide && (
         <Touchable
-          label={t('common.account', { name })}
+          label={t('common.account', { name: initials(name) })}
           corner={radius.pill}
           onPress={() => navigation.navigate('Settings')}
         >
@@ -92,7 +95,7 @@ export function MainHeader<Value>({
       <View style={styles.words}>
         {canPick ? (
           <Touchable
-            label={t('common.location.change', { title })}
+            label={t('common.location.change', { title: `${title}, ${today}` })}
             onPress={() => setPicking(true)}
             style={styles.picker}
           >

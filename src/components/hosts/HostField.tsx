@@ -1,9 +1,10 @@
 import type { Host } from '@anteroom/contract';
-import { useEffect, useState, type Ref } from 'react';
+import { useEffect, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useEndpoint } from '../../hooks/api';
 import { useDates } from '../../hooks/dates';
+import { useReveal } from '../../hooks/layout';
 import { useDebounced } from '../../hooks/time';
 import { errorText } from '../../services/api';
 import { space } from '../../themes';
@@ -26,6 +27,7 @@ interface HostFieldProps extends FieldWords {
   /** Ids of people who may not be chosen. */
   except?: string[];
   autoFocus?: boolean;
+  enterKeyHint?: 'next' | 'done';
   /** Enter, once a host is chosen. */
   onSubmitEditing?: () => void;
   ref?: Ref<TextInput>;
@@ -41,12 +43,16 @@ export function HostField({
 }: HostFieldProps) {
   const { t } = useTranslation();
   const dates = useDates();
+  const reveal = useReveal();
+  const frame = useRef<View>(null);
   const [text, setText] = useState('');
   const [wasFocused, setWasFocused] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
   const [wantsFirst, setWantsFirst] = useState(false);
   const typedQuery = useDebounced(text.trim(), 120);
   // A host who came with an earlier visit or a draft may be away by now.
   const q = value?.full_name ?? typedQuery;
+  // The list outlasts the focus, or Tab and a tap could not reach it.
   const isOpen = wasFocused && !value;
   const search = useEndpoint(
     'findHosts',
@@ -80,14 +86,18 @@ export function HostField({
     : t(isCurrent ? 'desk.hosts.none' : 'common.loading');
 
   return (
-    <View style={styles.field}>
+    <View ref={frame} collapsable={false} style={styles.field}>
       <SearchBox
         hideLabel={false}
         placeholder={t('desk.hosts.search')}
         blurOnSubmit={false}
         {...input}
         value={value?.full_name ?? text}
-        onFocus={() => setWasFocused(true)}
+        onFocus={() => {
+          setHasFocus(true);
+          setWasFocused(true);
+        }}
+        onBlur={() => setHasFocus(false)}
         onChangeText={typed => {
           setText(typed);
           setWasFocused(true);
@@ -99,7 +109,10 @@ export function HostField({
         }
       />
       {isOpen && (
-        <Card style={styles.results}>
+        <Card
+          style={styles.results}
+          onLayout={() => hasFocus && reveal?.(frame.current)}
+        >
           {hosts.slice(0, MOST_SHOWN).map(host => (
             <ChoiceRow
               key={host.id}

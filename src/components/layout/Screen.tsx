@@ -1,15 +1,11 @@
-import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlacement } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { sizes, space } from '../../themes';
 import { listStyles } from './list-styles';
+import { Scroller } from './Scroller';
 import { StatusStrips, type StatusStripsProps } from './StatusStrips';
 
 const widths = {
@@ -27,7 +23,8 @@ interface ScreenProps extends StatusStripsProps {
   scroll?: boolean;
   /** Centres short content from top to bottom. */
   centered?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  /** Drawn in a modal, over the bar and another screen. */
+  covering?: boolean;
   children: ReactNode;
 }
 
@@ -37,17 +34,18 @@ export function Screen({
   width = 'form',
   scroll = true,
   centered,
-  scrollRef,
+  covering,
   offlineMessage,
   children,
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { barHeight } = usePlacement();
+  const placement = usePlacement();
+  const barHeight = covering ? 0 : placement.barHeight;
   const column = [styles.column, { maxWidth: widths[width] }];
   return (
     <View
-      role="main"
+      role={covering ? undefined : 'main'}
       style={[
         styles.fill,
         {
@@ -65,10 +63,8 @@ export function Screen({
           <StatusStrips offlineMessage={offlineMessage} />
         </View>
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
+          <Scroller
+            contentStyle={[
               column,
               styles.content,
               listStyles.content,
@@ -76,7 +72,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[column, styles.content, styles.fill]}>{children}</View>
         )}

@@ -2,3 +2,4 @@ export { ListGap } from './ListGap';
 export { Screen } from './Screen';
 export { Section } from './Section';
 export { listStyles } from './list-styles';
+export { Scroller } from './Scroller';

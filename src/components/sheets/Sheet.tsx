@@ -1,18 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/layout';
 import { OnSheetContext, useColors, useSheetSurface } from '../../hooks/theme';
 import { radius, space } from '../../themes';
 import { IconButton } from '../buttons';
+import { Scroller } from '../layout';
 import { Text } from '../text';
 import { Rise } from './Rise';
 
@@ -83,7 +78,7 @@ export function Sheet({
           ]}
         >
           <View style={styles.heading}>
-            <Text variant="button" heading={2}>
+            <Text variant="button" heading={2} style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -95,12 +90,7 @@ export function Sheet({
           </View>
           <OnSheetContext value>
             {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <Scroller contentStyle={styles.content}>{children}</Scroller>
             ) : (
               <View style={[styles.content, styles.list]}>{children}</View>
             )}
@@ -141,6 +131,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingLeft: 20,
   },
+  title: { paddingVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: 20, paddingVertical: 2 },
   list: { flexGrow: 1, flexShrink: 1 },
   footer: { gap: space.sm, paddingHorizontal: 20, paddingTop: space.lg },

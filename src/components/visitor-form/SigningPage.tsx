@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PlacementContext } from '../../hooks/layout';
 import { OnSheetContext } from '../../hooks/theme';
 import { wordProblem } from '../../i18n';
 import { Button, ButtonRow, LinkButton } from '../buttons';
@@ -13,8 +12,6 @@ import { FieldFrame, TextField } from '../inputs';
 import { Screen } from '../layout';
 import { Text } from '../text';
 import { SignaturePad } from './SignaturePad';
-
-const wholeWindow = { barHeight: 0, isTopLevel: false };
 
 interface SigningPageProps {
   title: string;
@@ -55,7 +52,7 @@ export function SigningPage({
   );
 
   const page = (
-    <Screen offlineMessage={false} footer={footer}>
+    <Screen covering offlineMessage={false} footer={footer}>
       <Text variant="name" heading={1}>
         {title}
       </Text>
@@ -109,9 +106,7 @@ export function SigningPage({
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <PlacementContext value={wholeWindow}>
-          <OnSheetContext value={false}>{page}</OnSheetContext>
-        </PlacementContext>
+        <OnSheetContext value={false}>{page}</OnSheetContext>
       </GestureHandlerRootView>
     </Modal>
   );

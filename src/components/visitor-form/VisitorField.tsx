@@ -44,7 +44,14 @@ export function VisitorField({ field, form, input }: VisitorFieldProps) {
 
   switch (type) {
     case 'checkbox':
-      return <Checkbox {...words} value={value === true} onChange={set} />;
+      return (
+        <Checkbox
+          {...words}
+          error={form.errorAt(path, t('desk.form.tick'))}
+          value={value === true}
+          onChange={set}
+        />
+      );
     case 'select':
       return (
         <SelectField

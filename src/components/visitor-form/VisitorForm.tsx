@@ -11,13 +11,18 @@ import { space } from '../../themes';
 import type { EntryForm } from './useEntryForm';
 import { isTyped, VisitorField } from './VisitorField';
 
+interface EnterKey {
+  enterKeyHint: 'next' | 'done';
+  onSubmitEditing: () => void;
+}
+
 interface VisitorFormProps {
   form: EntryForm;
   autoFocus?: boolean;
   hintFor?: (field: FormField) => string | undefined;
   afterName?: ReactNode;
   /** What the screen itself asks, drawn after the visitor's own details. */
-  afterDetails?: ReactNode;
+  afterDetails?: (enterKey: EnterKey) => ReactNode;
   /** The input in `afterDetails` at which Next stops. */
   afterDetailsInput?: RefObject<TextInput | null>;
 }
@@ -44,17 +49,18 @@ export function VisitorForm({
     seenSubmits.current = submitCount;
   }, [firstWrongId, submitCount]);
 
-  function enterKeyOf(field: FormField) {
-    const next = typed[typed.indexOf(field) + 1];
-    const stop = field === lastDetail ? afterDetailsInput : undefined;
+  function enterKeyAfter(
+    field: FormField,
+    stop?: RefObject<TextInput | null>,
+  ): EnterKey {
+    const next = fields.slice(fields.indexOf(field) + 1).find(isTyped);
     return {
       enterKeyHint: stop || next ? 'next' : 'done',
-      blurOnSubmit: false,
       onSubmitEditing() {
         const input = stop?.current ?? (next && inputs.current[next.id]);
         return input ? input.focus() : form.submit();
       },
-    } as const;
+    };
   }
 
   // Siblings under their own keys, so that a change to the form moves the
@@ -65,7 +71,11 @@ export function VisitorForm({
       field={field}
       form={form}
       input={{
-        ...enterKeyOf(field),
+        ...enterKeyAfter(
+          field,
+          field === lastDetail ? afterDetailsInput : undefined,
+        ),
+        blurOnSubmit: false,
         hint: hintFor?.(field),
         autoFocus: autoFocus && field.ocr_key === 'full_name',
         ref(input) {
@@ -77,7 +87,9 @@ export function VisitorForm({
       <Fragment key="afterName">{afterName}</Fragment>
     ),
     field === lastDetail && (
-      <Fragment key="afterDetails">{afterDetails}</Fragment>
+      <Fragment key="afterDetails">
+        {afterDetails?.(enterKeyAfter(field))}
+      </Fragment>
     ),
   ]);
 

@@ -1,3 +1,4 @@
 export { useIsWide } from './useIsWide';
 export { PlacementContext, usePlacement } from './placement';
 export { MenuContext, useMenu, type MenuEntry } from './menu';
+export { RevealContext, useReveal } from './reveal';

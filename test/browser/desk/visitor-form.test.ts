@@ -69,7 +69,7 @@ test('every type of field is asked, checked and stored', async () => {
     .toEqual([
       'Plate is required',
       'Enter 7 to 15 digits, with an optional + in front',
-      'Briefed is required',
+      'A tick here is required',
       'Pledge is required',
     ]);
 

@@ -66,7 +66,7 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
           />
         }
         afterDetailsInput={hostInput}
-        afterDetails={
+        afterDetails={enterKey => (
           <>
             <HostField
               required
@@ -76,14 +76,14 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
               locationId={options.locationId}
               value={host}
               onChange={chosen => form.setValue('host', chosen)}
-              onSubmitEditing={form.submit}
+              {...enterKey}
             />
             <PurposeField
               {...form.field('purpose', t('desk.form.purpose'))}
-              onSubmitEditing={form.submit}
+              {...enterKey}
             />
           </>
-        }
+        )}
       />
     </WalkInFrame>
   );
