@@ -13,9 +13,9 @@ import { moveVisits, type Claim } from '../visits/change';
 import { openVisit, selectVisits } from '../visits/read';
 import { lockInvited } from './dates';
 
-type Locked = { id: string; invite_id: string }[];
+export type LockedVisits = { id: string; invite_id: string }[];
 
-const stillInvited = (visits: Locked) =>
+const stillInvited = (visits: LockedVisits) =>
   ({ ids: visits.map(visit => visit.id), from: ['invited'] }) as const;
 
 /** The visits to come that this member may change, locked. Callers say which. */
@@ -30,7 +30,7 @@ export const cancelVisits = (
   ctx: Context,
   trx: Db,
   member: Member,
-  visits: Locked,
+  visits: LockedVisits,
 ) =>
   moveVisits(ctx, trx, stillInvited(visits), {
     event: 'cancelled',
@@ -42,7 +42,7 @@ export async function rescheduleVisits(
   ctx: Context,
   trx: Db,
   member: Member,
-  visits: Locked,
+  visits: LockedVisits,
   { timezone, ...window }: LocalWindow & { timezone: string },
 ) {
   const [slot] = valid(checkSchedule(window, timezone, ctx.clock.now()));

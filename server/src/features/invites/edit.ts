@@ -12,6 +12,7 @@ import {
   claimDates,
   lockEditable,
   rescheduleVisits,
+  type LockedVisits,
 } from './change';
 import { selectDates } from './dates';
 import { readInvitation } from './invitation';
@@ -21,7 +22,7 @@ import { issueToken, passUrl } from './tokens';
 interface InviteClaim extends Claim {
   inviteId: string;
   /** The invitation's dates to come, this one among them. */
-  dates: { id: string; invite_id: string }[];
+  dates: LockedVisits;
 }
 
 /** One action on the invitation of one visit, in one transaction. */

@@ -12,6 +12,7 @@ import {
 } from './edit';
 import { expireInvites } from './expire';
 import { mailChanges, mailGuest } from './mail/job';
+import { mountPassPages } from './pass/routes';
 
 const handlers: Handlers<typeof inviteEndpoints> = {
   createInvite,
@@ -27,6 +28,7 @@ const handlers: Handlers<typeof inviteEndpoints> = {
 
 export const invites: Feature = {
   handlers,
+  pages: mountPassPages,
   jobs: [mailGuest],
   sweeps: [expireInvites],
   followVisits: mailChanges,

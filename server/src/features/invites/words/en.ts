@@ -56,7 +56,7 @@ export const en = {
     lead: 'Answer now, and one scan checks you in. Your pass never shows your answers.',
     everyDate:
       'What you answer and sign holds for every date of this invitation.',
-    keeps: 'A field that you leave empty keeps its earlier answer.',
+    replaces: 'Your earlier answers are not shown. New ones replace them.',
     check: 'Nothing is saved yet. Check the marked fields.',
     choose: 'Choose…',
     draw: 'Draw your signature',

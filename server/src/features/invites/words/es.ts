@@ -56,7 +56,7 @@ export const es: Words = {
     lead: 'Responda ahora y entrará con un solo escaneo. Su pase nunca muestra sus respuestas.',
     everyDate:
       'Lo que responda y firme vale para todas las fechas de esta invitación.',
-    keeps: 'Si deja un campo vacío, se conserva la respuesta anterior.',
+    replaces: 'Sus respuestas anteriores no se muestran. Las nuevas las sustituyen.',
     check: 'Aún no se ha guardado nada. Revise los campos marcados.',
     choose: 'Elegir…',
     draw: 'Dibuje su firma',
