@@ -42,7 +42,14 @@ export function QrViewfinder({ label, onCode, onFailure }: QrViewfinderProps) {
   }, []);
 
   return (
-    <video ref={video} aria-label={label} autoPlay muted playsInline style={style} />
+    <video
+      ref={video}
+      aria-label={label}
+      autoPlay
+      muted
+      playsInline
+      style={style}
+    />
   );
 }
 

@@ -77,7 +77,10 @@ function detailsOf(entry: string, address: string) {
   const before = lead.endsWith('<')
     ? [givenNameFirst(unquoted(lead.slice(0, -1)))]
     : cellsOf(lead.trim().replace(/[(:–-]$/, ''), isRow);
-  const cells = [...before, ...cellsOf(entry.slice(at + address.length), isRow)];
+  const cells = [
+    ...before,
+    ...cellsOf(entry.slice(at + address.length), isRow),
+  ];
 
   const [first, second] = before.filter(isWording);
   // Two single words ahead of the address are a first and a last name.

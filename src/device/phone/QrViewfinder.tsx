@@ -19,7 +19,12 @@ export function QrViewfinder(props: QrViewfinderProps) {
   const output = useQrOutput(props);
   const isActive = useSyncExternalStore(onAppState, isInFront);
   return (
-    <View accessible role="img" aria-label={props.label} style={StyleSheet.absoluteFill}>
+    <View
+      accessible
+      role="img"
+      aria-label={props.label}
+      style={StyleSheet.absoluteFill}
+    >
       {device && (
         <Camera
           device={device}

@@ -55,7 +55,11 @@ const signature = (
       <span class="muted">${words.type}</span>
       <input ${attributes} value="${value}" autocapitalize="words" />
     </label>
-    <input type="hidden" name="${wordingName(field)}" value="${field.revision}" />
+    <input
+      type="hidden"
+      name="${wordingName(field)}"
+      value="${field.revision}"
+    />
   </fieldset>`;
 
 function control(question: Question, words: Words, posted: Posted) {
@@ -81,7 +85,11 @@ function control(question: Question, words: Words, posted: Posted) {
     default:
       return html`<label>
         ${label}
-        <input type="${INPUT_TYPES[field.type]}" ${attributes} value="${value}" />
+        <input
+          type="${INPUT_TYPES[field.type]}"
+          ${attributes}
+          value="${value}"
+        />
       </label>`;
   }
 }
@@ -105,8 +113,12 @@ export function formPage(pass: Pass, posted: Posted = {}, problems?: Problems) {
     };
     return html`<div class="field">
       ${control(question, words, posted)}
-      ${problem &&
-      html`<p class="error" id="${problemId}">${wordProblem(words, problem)}</p>`}
+      ${
+        problem &&
+        html`<p class="error" id="${problemId}">
+          ${wordProblem(words, problem)}
+        </p>`
+      }
     </div>`;
   });
 
@@ -119,7 +131,12 @@ export function formPage(pass: Pass, posted: Posted = {}, problems?: Problems) {
         ${pass.toCome.length > 1 && words.form.everyDate}
       </p>
       ${problems && html`<p class="notice" role="alert">${words.form.check}</p>`}
-      <form method="post" action="${formPath(pass.token)}" autocomplete="off" novalidate>
+      <form
+        method="post"
+        action="${formPath(pass.token)}"
+        autocomplete="off"
+        novalidate
+      >
         ${fields}
         <button>${words.form.send}</button>
       </form>

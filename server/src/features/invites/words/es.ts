@@ -56,7 +56,8 @@ export const es: Words = {
     lead: 'Responda ahora y entrará con un solo escaneo. Su pase nunca muestra sus respuestas.',
     everyDate:
       'Lo que responda y firme vale para todas las fechas de esta invitación.',
-    replaces: 'Sus respuestas anteriores no se muestran. Las nuevas las sustituyen.',
+    replaces:
+      'Sus respuestas anteriores no se muestran. Las nuevas las sustituyen.',
     check: 'Aún no se ha guardado nada. Revise los campos marcados.',
     choose: 'Elegir…',
     draw: 'Dibuje su firma',
