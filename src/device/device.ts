@@ -1,9 +1,13 @@
+import type { Attention } from './attention';
+import type { BackgroundService } from './background-service';
 import type { CardCamera } from './card-camera';
 import type { Locale } from './locale';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { Pickers } from './pickers';
 import type { Print } from './print';
+import type { PushChannel } from './push-channel';
 import type { Random } from './random';
 import type { Secrets } from './secrets';
 import type { Share } from './share';
@@ -29,6 +33,12 @@ export interface Device {
   print: Print;
   cardCamera: CardCamera;
   textRecognition: TextRecognition;
+  notifications: Notifications;
+  attention: Attention;
+  /** Absent unless an operator hands one in. */
+  pushChannel?: PushChannel;
+  /** Android only. */
+  backgroundService?: BackgroundService;
   pickers: Pickers;
   /** Absent where an app store delivers releases. */
   updates?: Updates;

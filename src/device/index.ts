@@ -1,10 +1,14 @@
+export type * from './attention';
+export type * from './background-service';
 export type * from './card-camera';
 export type * from './device';
 export type * from './locale';
 export * from './network';
+export type * from './notifications';
 export type * from './permissions';
 export type * from './pickers';
 export type * from './print';
+export type * from './push-channel';
 export type * from './random';
 export type * from './secrets';
 export type * from './splash';

@@ -1,10 +1,12 @@
 import { version } from '../../package.json';
 import type { Device } from '../../src/device';
+import { createAttention } from './attention';
 import { cardCamera } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore, loadStorageKey } from './encrypted-store';
 import { locale } from './locale';
 import { network } from './network';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { print } from './print';
 import { createSecrets } from './secrets';
@@ -31,6 +33,8 @@ export function createBrowserDevice(): Device {
     print,
     cardCamera,
     textRecognition,
+    notifications,
+    attention: createAttention(),
     pickers: { DateTimePicker },
     updates: createUpdates(),
     traits: { canChangeServer: false, isShared: true, appVersion: version },

@@ -1,11 +1,13 @@
 import BootSplash from 'react-native-bootsplash';
 import { version } from '../../../package.json';
 import type { Device } from '../device';
+import { attention } from './attention';
 import { cardCamera, deleteCardPhotos } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore } from './encrypted-store';
 import { locale } from './locale';
 import { network } from './network';
+import { createBackgroundService, notifications } from './notifee';
 import { permissions } from './permissions';
 import { print } from './print';
 import { random } from './random';
@@ -32,6 +34,9 @@ export function createPhoneDevice(): Device {
     print,
     cardCamera,
     textRecognition,
+    notifications,
+    attention,
+    backgroundService: createBackgroundService(),
     pickers: { DateTimePicker },
     traits: { canChangeServer: true, isShared: false, appVersion: version },
   };
