@@ -22,6 +22,7 @@ export async function startFakeApi() {
   const accessTokens = new Map<string | undefined, User>();
   const refreshTokens = new Map<string, User>();
   const visits: VisitDetail[] = [];
+  const mailServer = { isUp: true };
   const { http, on, callsTo, breaches } = createScriptedHttp(token =>
     accessTokens.get(token),
   );
@@ -79,11 +80,19 @@ export async function startFakeApi() {
     return visit;
   });
 
+  on('resendInvite', ({ params }) => {
+    const visit = findVisit(params.id);
+    if (!visit.invite) throw new Refusal('wrong_status');
+    visit.invite.send_status = mailServer.isUp ? 'sent' : 'failed';
+    return visit;
+  });
+
   await once(http.listen(0, '127.0.0.1'), 'listening');
 
   return {
     url: `http://127.0.0.1:${(http.address() as AddressInfo).port}`,
     visits,
+    mailServer,
     on,
     callsTo,
     tokensFor,

@@ -1,3 +1,3 @@
 export { startFakeApi, type FakeApi } from './fake-api';
-export { aUser, aVisit, headOffice } from './samples';
+export { anInvitation, aUser, aVisit, headOffice } from './samples';
 export { Refusal } from './scripted-http';

@@ -1,4 +1,9 @@
-import type { Location, User, VisitDetail } from '@anteroom/contract';
+import {
+  HOUR,
+  type Location,
+  type User,
+  type VisitDetail,
+} from '@anteroom/contract';
 import { randomUUID } from 'node:crypto';
 
 const org_id = randomUUID();
@@ -80,4 +85,28 @@ export function aVisit(
     fields: [],
     ...changes,
   };
+}
+
+/** A guest whom `host` expects within the hour, and whose mail has not gone out yet. */
+export function anInvitation(host: User): VisitDetail {
+  const id = randomUUID();
+  const inHours = (hours: number) =>
+    new Date(Date.now() + hours * HOUR).toISOString();
+  return aVisit(host, {
+    id,
+    status: 'invited',
+    source: 'invite',
+    pending_since: null,
+    scheduled_start: inHours(0),
+    scheduled_end: inHours(1),
+    invite: {
+      id: randomUUID(),
+      visit_id: id,
+      expires_at: inHours(3),
+      sent_at: null,
+      send_status: 'queued',
+      send_failure: null,
+      repeats: false,
+    },
+  });
 }

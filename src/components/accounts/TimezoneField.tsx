@@ -2,9 +2,11 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/services';
+import { useToast } from '../../hooks/toast';
+import { wordError } from '../../i18n';
 import type { Choice } from '../choices';
 import { ChoiceSheet, PickerField } from '../inputs';
-import { timezoneChoices, timezoneLabel } from './timezone-choices';
+import { cityOf, offsetOf } from './timezone-words';
 
 interface TimezoneFieldProps {
   /** An IANA name, or empty. */
@@ -16,9 +18,17 @@ interface TimezoneFieldProps {
 export function TimezoneField({ value, onChange, error }: TimezoneFieldProps) {
   const { t } = useTranslation();
   const { locale } = useDevice();
-  // Worked out on opening: the offsets of 400 zones would slow the form's first draw.
+  const toast = useToast();
   const [choices, setChoices] = useState<Choice<string>[]>();
   const label = t('auth.organisation.timezone');
+
+  // The list of 400 zones and their countries would slow the form's first draw.
+  const open = () =>
+    import('./timezone-choices').then(
+      ({ timezoneChoices }) =>
+        setChoices(timezoneChoices([value, locale.timezone()])),
+      () => toast(wordError('offline'), { tone: 'danger' }),
+    );
 
   return (
     <>
@@ -26,8 +36,8 @@ export function TimezoneField({ value, onChange, error }: TimezoneFieldProps) {
         label={label}
         icon={Globe}
         error={error}
-        value={value ? timezoneLabel(value) : undefined}
-        onPress={() => setChoices(timezoneChoices([value, locale.timezone()]))}
+        value={value ? `${cityOf(value)} (${offsetOf(value)})` : undefined}
+        onPress={open}
       />
       {choices && (
         <ChoiceSheet

@@ -1,31 +1,22 @@
-import moment from 'moment-timezone';
+import places from 'moment-timezone/data/meta/latest.json';
+import { dotted } from '../../utils/dotted';
 import type { Choice } from '../choices';
+import { cityOf, offsetOf } from './timezone-words';
 
-function choiceOf(zone: string): Choice<string> {
-  const [city = zone, ...regions] = zone
-    .replaceAll('_', ' ')
-    .split('/')
-    .reverse();
-  const offset = moment.tz(zone).format('[UTC]Z');
-  return { value: zone, label: city, detail: [...regions, offset].join(' · ') };
-}
+const zones: Record<string, { countries: string[] }> = places.zones;
+const countries: Record<string, { name: string }> = places.countries;
 
-/** The zones that countries use, by city, after those in `first`. Old aliases are left out. */
+const countryOf = (zone: string) =>
+  countries[zones[zone]?.countries[0] ?? '']?.name;
+
+/** The zones that countries use, by city, after those in `first`. A search finds them by country or name too. */
 export function timezoneChoices(first: readonly string[]): Choice<string>[] {
-  const known = new Set(first.filter(zone => moment.tz.zone(zone)));
-  const inUse = new Set(
-    moment.tz
-      .countries()
-      .flatMap(country => moment.tz.zonesForCountry(country)),
+  const inUse = ['UTC', ...Object.keys(zones)].sort((a, b) =>
+    cityOf(a) < cityOf(b) ? -1 : 1,
   );
-  const others = [...inUse.add('UTC')]
-    .filter(zone => !known.has(zone))
-    .map(choiceOf)
-    .sort((a, b) => (a.label < b.label ? -1 : 1));
-  return [...[...known].map(choiceOf), ...others];
+  return [...new Set([...first, ...inUse])].filter(Boolean).map(zone => ({
+    value: zone,
+    label: dotted(cityOf(zone), countryOf(zone)),
+    detail: dotted(offsetOf(zone), zone),
+  }));
 }
-
-export const timezoneLabel = (zone: string) => {
-  const { label, detail } = choiceOf(zone);
-  return `${label} (${detail})`;
-};

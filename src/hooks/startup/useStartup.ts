@@ -21,12 +21,17 @@ async function restoreApp(services: Services) {
   return store;
 }
 
+// Android mounts the app anew each time it is opened over a running background service.
+const startups = new WeakMap<Services, Promise<ReduxStore>>();
+
 /** Gives the store once the app is ready to be drawn. The splash covers the wait. */
 export function useStartup(services: Services): ReduxStore | undefined {
   const [store, setStore] = useState<ReduxStore>();
 
   useEffect(() => {
-    void restoreApp(services).then(setStore);
+    const startup = startups.get(services) ?? restoreApp(services);
+    startups.set(services, startup);
+    void startup.then(setStore);
   }, [services]);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import { InnerHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
 import { UnsavedGuard } from '../../components/sheets';
 import type { SchemaForm } from '../../hooks/forms';
+import { useIsWide } from '../../hooks/layout';
 
 interface SettingsFormProps {
   title: string;
@@ -18,7 +19,7 @@ interface SettingsFormProps {
   children: ReactNode;
 }
 
-/** A page of fields with Save at its foot, which goes back to Settings once saved. */
+/** A page of fields that goes back to Settings once saved. */
 export function SettingsForm({
   title,
   form,
@@ -27,26 +28,27 @@ export function SettingsForm({
 }: SettingsFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWide();
 
   useEffect(() => {
     if (saved) navigation.goBack();
   }, [saved, navigation]);
 
+  const save = (
+    <>
+      <Notice tone="danger" message={form.failure} />
+      <Button
+        label={t('common.save')}
+        busy={form.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
   return (
-    <Screen
-      header={<InnerHeader title={title} />}
-      footer={
-        <>
-          <Notice tone="danger" message={form.failure} />
-          <Button
-            label={t('common.save')}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
-    >
+    <Screen header={<InnerHeader title={title} />} footer={!isWide && save}>
       {children}
+      {isWide && save}
       <UnsavedGuard when={form.dirty && !saved} />
     </Screen>
   );

@@ -7,6 +7,7 @@ import type {
   Store,
 } from '../../../src/device';
 import { createSignal, createWatched } from '../../../src/utils/signal';
+import { recordedNotifications, scriptedAttention } from './alert-abilities';
 
 function memoryStore() {
   const items = new Map<string, string>();
@@ -47,14 +48,16 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
     camera: 'granted',
     notifications: 'granted',
   };
-  const storage = {
+  const handled = {
     secrets: memorySecrets(),
     cache: memoryStore(),
     preferences: memoryStore(),
+    notifications: recordedNotifications(),
+    attention: scriptedAttention(),
   };
 
   const device: Device = {
-    ...storage,
+    ...handled,
     network: {
       watch(_serverUrl, listener) {
         listener(reachable.get());
@@ -88,5 +91,5 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
     ...overrides,
   };
 
-  return { ...device, ...storage, reachable, permissionStatuses: statuses };
+  return { ...device, ...handled, reachable, permissionStatuses: statuses };
 }
