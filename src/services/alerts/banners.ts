@@ -1,0 +1,44 @@
+import { asksForDecision, type Alert } from '@anteroom/contract';
+import { createWatched, type Watched } from '../../utils/signal';
+import { roundKey } from './rounds';
+
+function rankOf({ kind }: Alert) {
+  if (kind === 'roll_call') return 0;
+  return asksForDecision(kind) || kind === 'held' ? 1 : 2;
+}
+
+// Oldest first within a rank, so that a new arrival never slides under a thumb.
+const inTurn = (a: Alert, b: Alert) =>
+  rankOf(a) - rankOf(b) || Date.parse(a.raised_at) - Date.parse(b.raised_at);
+
+/** Which alerts are shown above the screens. */
+export function createBanners() {
+  const shown = createWatched<Alert[]>([]);
+  const lowered = new Set<string>();
+  let standing: Alert[] = [];
+  let backlog: Alert[] | undefined;
+
+  function lower(alerts: Alert[]) {
+    for (const alert of alerts) lowered.add(roundKey(alert));
+    shown.set(
+      standing.filter(alert => !lowered.has(roundKey(alert))).sort(inTurn),
+    );
+  }
+
+  return {
+    shown: shown as Watched<Alert[]>,
+    /** Until they are raised again. */
+    lower,
+    /** For a list of who is waiting: those who came before the app was opened need no banner too. */
+    lowerBacklog() {
+      if (!backlog?.length) return;
+      lower(backlog.splice(0).filter(({ kind }) => asksForDecision(kind)));
+    },
+    /** Undefined while no one's alerts are known. */
+    update(alerts: Alert[] | undefined) {
+      standing = alerts ?? [];
+      backlog = alerts && (backlog ?? [...alerts]);
+      lower([]);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { ALERTS_SIGNAL, type Alert } from '@anteroom/contract';
+import type { Unsubscribe } from '../../utils/signal';
+import type { AlertParts } from './parts';
+
+// After a failure, and while there are alerts that may lapse.
+const LOOK_AGAIN_MS = 30_000;
+
+/**
+ * The signed-in user's alerts. The socket and the push channel only say "look", and the server's list is the
+ * truth, so news that comes twice or never does no harm.
+ */
+export function createFeed(
+  { api, device, live, session }: AlertParts,
+  present: (alerts?: Alert[]) => Promise<void>,
+) {
+  let alerts: Alert[] = [];
+  let isBehind = false;
+  let current: Promise<unknown> = Promise.resolve();
+  let next: Promise<void> | undefined;
+
+  async function read() {
+    const userId = session.userId.get() ?? (await session.restore());
+    const list = userId ? await api.call('listAlerts', {}) : undefined;
+    if (userId !== session.userId.get()) return;
+    alerts = list?.items ?? [];
+    await present(list?.items);
+  }
+
+  /** Calls that come during a reading are all served by one more. */
+  const refresh = () =>
+    (next ??= current.then(async () => {
+      next = undefined;
+      current = read().then(
+        () => (isBehind = false),
+        () => (isBehind = true),
+      );
+      await current;
+    }));
+
+  // The last person's alerts go at once, whatever the network does.
+  function followUser(userId: string | null) {
+    if (!userId || alerts.length > 0) void present();
+    alerts = [];
+    if (userId) void refresh();
+  }
+
+  function follow(): Unsubscribe[] {
+    const timer = setInterval(
+      () => (isBehind || alerts.length > 0) && refresh(),
+      LOOK_AGAIN_MS,
+    );
+    return [
+      () => clearInterval(timer),
+      session.userId.subscribe(followUser),
+      device.attention.onReturn(refresh),
+      live.connected.subscribe(connected => connected && refresh()),
+      live.onEvent(({ name }) => name === ALERTS_SIGNAL && refresh()),
+      live.onVisit((_name, { host_id, visit_id }) => {
+        const isOwn = host_id === session.userId.get();
+        if (isOwn || alerts.some(({ visit }) => visit.id === visit_id)) {
+          void refresh();
+        }
+      }),
+    ];
+  }
+
+  return {
+    refresh,
+    follow,
+    about: (subjectId: string) =>
+      alerts.find(alert => alert.subject_id === subjectId),
+  };
+}

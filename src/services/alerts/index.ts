@@ -1,0 +1,2 @@
+export { wordAlert } from './alert-words';
+export { createAlerts } from './alerts';
