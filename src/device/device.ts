@@ -1,5 +1,6 @@
 import type { Attention } from './attention';
 import type { BackgroundService } from './background-service';
+import type { BarcodeCamera } from './barcode-camera';
 import type { CardCamera } from './card-camera';
 import type { Locale } from './locale';
 import type { Network } from './network';
@@ -39,6 +40,7 @@ export interface Device {
   pushChannel?: PushChannel;
   /** Android only. */
   backgroundService?: BackgroundService;
+  barcodeCamera: BarcodeCamera;
   pickers: Pickers;
   /** Absent where an app store delivers releases. */
   updates?: Updates;

@@ -1,5 +1,6 @@
 export type * from './attention';
 export type * from './background-service';
+export type * from './barcode-camera';
 export type * from './card-camera';
 export type * from './device';
 export type * from './locale';

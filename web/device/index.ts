@@ -1,6 +1,7 @@
 import { version } from '../../package.json';
 import type { Device } from '../../src/device';
 import { createAttention } from './attention';
+import { barcodeCamera } from './barcode-camera';
 import { cardCamera } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore, loadStorageKey } from './encrypted-store';
@@ -35,6 +36,7 @@ export function createBrowserDevice(): Device {
     textRecognition,
     notifications,
     attention: createAttention(),
+    barcodeCamera,
     pickers: { DateTimePicker },
     updates: createUpdates(),
     traits: { canChangeServer: false, isShared: true, appVersion: version },

@@ -10,6 +10,7 @@ import { network } from './network';
 import { createBackgroundService, notifications } from './notifee';
 import { permissions } from './permissions';
 import { print } from './print';
+import { QrViewfinder } from './QrViewfinder';
 import { random } from './random';
 import { secrets } from './secrets';
 import { share } from './share';
@@ -37,6 +38,7 @@ export function createPhoneDevice(): Device {
     notifications,
     attention,
     backgroundService: createBackgroundService(),
+    barcodeCamera: { Viewfinder: QrViewfinder },
     pickers: { DateTimePicker },
     traits: { canChangeServer: true, isShared: false, appVersion: version },
   };
