@@ -26,6 +26,13 @@ export const locationSchema = v.object({
 });
 export type Location = v.InferOutput<typeof locationSchema>;
 
+/** What hangs on a location or a host. */
+export const visitCountEntries = {
+  has_visits: v.boolean(),
+  /** Visitors on site, waiting or invited. */
+  open_visits: v.number(),
+};
+
 const locationInputSchema = v.object({
   name: nameSchema,
   timezone: timezoneSchema,
@@ -50,9 +57,7 @@ export const locationEndpoints = {
     params: idParams,
     reply: v.object({
       ...locationSchema.entries,
-      has_visits: v.boolean(),
-      /** Visitors on site, waiting or invited. */
-      open_visits: v.number(),
+      ...visitCountEntries,
     }),
   },
   createLocation: {
