@@ -54,9 +54,12 @@ export type FieldDesign = v.InferOutput<typeof fieldDesignSchema>;
 
 type Identity = Pick<FieldDesign, 'label' | 'ocr_key'>;
 
+const plainLabel = ({ label }: Identity) =>
+  label.trim().replace(/\s+/g, ' ').toLowerCase();
+
 /** Two fields with one label would share a column in an export. */
 export const sharesLabel = (one: Identity, other: Identity) =>
-  one.label.toLowerCase() === other.label.toLowerCase();
+  plainLabel(one) === plainLabel(other);
 
 export const sharesKey = (one: Identity, other: Identity) =>
   one.ocr_key !== 'none' && one.ocr_key === other.ocr_key;

@@ -30,7 +30,12 @@ export const hostSchema = v.object({
 });
 export type Host = v.InferOutput<typeof hostSchema>;
 
-export const STAFF_STATES = ['joined', 'invited', 'not_invited', 'deactivated'] as const;
+export const STAFF_STATES = [
+  'joined',
+  'invited',
+  'not_invited',
+  'deactivated',
+] as const;
 export type StaffState = (typeof STAFF_STATES)[number];
 
 const staffMemberSchema = v.object({
@@ -41,8 +46,11 @@ const staffMemberSchema = v.object({
 });
 export type StaffMember = v.InferOutput<typeof staffMemberSchema>;
 
-
-export const FIRST_STEPS = ['invite_staff', 'check_form', 'register_visitor'] as const;
+export const FIRST_STEPS = [
+  'invite_staff',
+  'check_form',
+  'register_visitor',
+] as const;
 export type FirstStep = (typeof FIRST_STEPS)[number];
 const doneStepsSchema = v.object({ done: v.array(v.picklist(FIRST_STEPS)) });
 

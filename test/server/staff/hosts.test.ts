@@ -1,18 +1,15 @@
 import { addDays, localDate, type Input } from '@anteroom/contract';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createOffice, type Office } from '../../support/office';
-import { startServer, type TestServer } from '../../support/server';
+import { startServer } from '../../support/server';
 
-let server: TestServer;
+const server = await startServer();
+afterAll(server.stop);
 let office: Office;
 
-beforeAll(async () => {
-  server = await startServer();
-});
 beforeEach(async () => {
   office = await createOffice(server, { timezone: 'Pacific/Auckland' });
 });
-afterAll(() => server.stop());
 
 const find = async (query: Input<'findHosts'>['query']) =>
   (await office.receptionist.call('findHosts', { query })).items;

@@ -7,8 +7,17 @@ export const getFirstSteps: Handler<'getFirstSteps'> = async (
   { caller: { org_id } },
 ) => {
   const [ticked, people, visited] = await Promise.all([
-    db.selectFrom('first_steps').select('step').where('org_id', '=', org_id).execute(),
-    db.selectFrom('users').select('id').where('org_id', '=', org_id).limit(2).execute(),
+    db
+      .selectFrom('first_steps')
+      .select('step')
+      .where('org_id', '=', org_id)
+      .execute(),
+    db
+      .selectFrom('users')
+      .select('id')
+      .where('org_id', '=', org_id)
+      .limit(2)
+      .execute(),
     hasVisits(db, { org_id }),
   ]);
   const evident: Record<FirstStep, boolean> = {

@@ -3,7 +3,12 @@ import type { Feature, Handlers } from '../feature';
 import { visitCounts } from '../locations/visit-counts';
 import { findHosts } from './find-hosts';
 import { finishFirstSteps, getFirstSteps } from './first-steps';
-import { addStaffMember, inviteRemainingStaff, resendStaffInvitation, withdrawStaff } from './invite';
+import {
+  addStaffMember,
+  inviteRemainingStaff,
+  resendStaffInvitation,
+  withdrawStaff,
+} from './invite';
 import { findStaffMember, listStaff } from './read';
 import { updateStaff } from './update';
 

@@ -45,10 +45,14 @@ export const addStaffMember: Handler<'inviteStaff'> = (ctx, { caller, body }) =>
       .onConflict(row => row.columns(['org_id', 'email']).doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(
-        () => new Refusal('already_staff', { fields: { email: 'already_staff' } }),
+        () =>
+          new Refusal('already_staff', { fields: { email: 'already_staff' } }),
       );
     await sendInvitations(ctx, trx, [id]);
-    await recordAudit(ctx, trx, caller, 'staff_invited', { id, name: body.full_name });
+    await recordAudit(ctx, trx, caller, 'staff_invited', {
+      id,
+      name: body.full_name,
+    });
     return findStaffMember(trx, org_id, id);
   });
 
@@ -64,22 +68,34 @@ export const resendStaffInvitation: Handler<'resendStaffInvitation'> = (
   { caller, params: { id } },
 ) =>
   ctx.db.transaction().execute(async trx => {
-    const { active, full_name: name } = await lockInvitee(trx, caller.org_id, id);
+    const { active, full_name: name } = await lockInvitee(
+      trx,
+      caller.org_id,
+      id,
+    );
     if (!active) throw new Refusal('host_inactive');
     await sendInvitations(ctx, trx, [id]);
     await recordAudit(ctx, trx, caller, 'staff_invited', { id, name });
     return findStaffMember(trx, caller.org_id, id);
   });
 
-export const inviteRemainingStaff: Handler<'inviteRemainingStaff'> = (ctx, { caller }) =>
+export const inviteRemainingStaff: Handler<'inviteRemainingStaff'> = (
+  ctx,
+  { caller },
+) =>
   ctx.db.transaction().execute(async trx => {
     await lockStaff(trx, caller.org_id);
     const remaining = await selectStaff(trx, caller.org_id)
       .where(STATE, '=', 'not_invited')
       .execute();
     const count = remaining.length;
-    await sendInvitations(ctx, trx, remaining.map(person => person.id));
-    if (count > 0) await recordAudit(ctx, trx, caller, 'staff_invited', { count });
+    await sendInvitations(
+      ctx,
+      trx,
+      remaining.map(person => person.id),
+    );
+    if (count > 0)
+      await recordAudit(ctx, trx, caller, 'staff_invited', { count });
     return { invited: count };
   });
 

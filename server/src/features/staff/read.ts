@@ -17,7 +17,11 @@ export const selectStaff = (db: Db, orgId: string) =>
   db
     .selectFrom('users')
     .leftJoin('staff_invitations', 'staff_invitations.user_id', 'users.id')
-    .select([...USER_COLUMNS, 'staff_invitations.invited_at', STATE.as('state')])
+    .select([
+      ...USER_COLUMNS,
+      'staff_invitations.invited_at',
+      STATE.as('state'),
+    ])
     .where('users.org_id', '=', orgId);
 
 export type StaffRow = InferResult<ReturnType<typeof selectStaff>>[number];
@@ -40,7 +44,10 @@ export const lockStaffMember = (trx: Db, orgId: string, id: string) =>
     .forUpdate('users')
     .executeTakeFirstOrThrow(notFound);
 
-export const listStaff: Handler<'listStaff'> = async (ctx, { caller, query }) => {
+export const listStaff: Handler<'listStaff'> = async (
+  ctx,
+  { caller, query },
+) => {
   const { q, role, state, cursor, limit } = query;
   const after = readCursor<string[]>(ctx, 'staff', cursor);
   let matching = selectStaff(ctx.db, caller.org_id)

@@ -2,6 +2,7 @@ import { fold, type User } from '@anteroom/contract';
 import type { Db } from '../../platform/database';
 import { Refusal } from '../../platform/http';
 import { endSessions } from '../accounts/sessions';
+import { passAlertsToAdmins } from '../alerts/deactivation';
 import { recordAudit } from '../audit/record';
 import type { Context, Member } from '../context';
 import { changedKeys } from '../edits';
@@ -58,7 +59,12 @@ export const updateStaff: Handler<'updateStaff'> = (
         .where('id', '=', id)
         .execute();
       if (before.role === 'admin') await requireAdministrator(trx, org_id);
-      await (after.active ? readmit(trx, [id]) : endSessions(trx, id));
+      if (before.active && !after.active) {
+        await endSessions(trx, id);
+        await passAlertsToAdmins(ctx, trx, org_id, id);
+      } else {
+        await readmit(trx, [id]);
+      }
       await recordChange(ctx, trx, caller, after, changed);
     }
     return findStaffMember(trx, org_id, id);
