@@ -1,1 +1,3 @@
+export * from './columns';
 export * from './endpoints';
+export * from './rows';
