@@ -24,3 +24,9 @@ export const visitFiltersSchema = v.object({
   waiting_on: v.optional(v.literal('me')),
 });
 export type VisitFilters = v.InferOutput<typeof visitFiltersSchema>;
+
+export const rangeProblems = ({
+  from,
+  to,
+}: Pick<VisitFilters, 'from' | 'to'>) =>
+  from && to && from > to ? { to: 'before_from' } : undefined;

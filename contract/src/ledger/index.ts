@@ -1,4 +1,5 @@
 export * from './dashboard';
+export * from './deletion';
 export * from './endpoints';
 export * from './export';
 export * from './filters';

@@ -2,6 +2,7 @@ import {
   datesOfPeriod,
   endOfDate,
   localDate,
+  rangeProblems,
   startOfDate,
   type VisitFilters,
 } from '@anteroom/contract';
@@ -50,7 +51,8 @@ export async function dayRange(
   { period, from, to, location_id }: VisitFilters,
 ) {
   if (!period && !from && !to) return undefined;
-  if (from && to && from > to) throw invalidInput({ to: 'before_from' });
+  const problems = rangeProblems({ from, to });
+  if (problems) throw invalidInput(problems);
   const [zones, notice] = await Promise.all([
     findZones(ctx.db, orgId, location_id),
     findNotice(ctx.db, orgId),

@@ -1,7 +1,10 @@
+import { RECORDS_DELETED } from '@anteroom/contract';
+import { publish } from '../../platform/bus';
 import { anyOf, type Db } from '../../platform/database';
 import { recordAudit } from '../audit/record';
 import type { Handler } from '../feature';
 import { claimVisit } from '../visits/change';
+import { audienceOf } from '../visits/scope';
 import { REF_COLUMNS, announceChange } from '../visits/timeline';
 import { removeUnusedVisitors } from '../visits/visitors';
 
@@ -37,6 +40,7 @@ export async function deleteVisits(trx: Db, orgId: string, ids: string[]) {
     .where('id', '=', anyOf(ids))
     .returning([...REF_COLUMNS, 'visits.visitor_id'])
     .execute();
+  if (deleted.length === 0) return 0;
   await removeUnusedVisitors(
     trx,
     deleted.flatMap(visit => visit.visitor_id ?? []),
@@ -44,6 +48,16 @@ export async function deleteVisits(trx: Db, orgId: string, ids: string[]) {
   await removeUnusedInvites(
     trx,
     deleted.flatMap(visit => visit.invite_id ?? []),
+  );
+  const audience = new Set(deleted.flatMap(visit => audienceOf(orgId, visit)));
+  await publish(
+    trx,
+    [...audience].map(room => ({
+      kind: 'emit',
+      rooms: [room],
+      event: RECORDS_DELETED,
+      payload: {},
+    })),
   );
   await announceChange(trx, deleted);
   return deleted.length;

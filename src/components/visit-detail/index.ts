@@ -1,0 +1,3 @@
+export { MainAction } from './MainAction';
+export { VisitPane } from './VisitPane';
+export { VisitRecord } from './VisitRecord';

@@ -1,0 +1,2 @@
+export { useExport } from './useExport';
+export { logSearch, useLogSearch } from './useLogSearch';

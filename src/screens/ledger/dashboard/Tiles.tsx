@@ -1,0 +1,57 @@
+import { TILES, type Tile } from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../components/buttons';
+import { Text } from '../../../components/text';
+import { useIsWide } from '../../../hooks/layout';
+import { useCardSurface } from '../../../hooks/theme';
+import { space, type ColorName } from '../../../themes';
+import type { LogFilters } from '../../../types/routes/ledger';
+
+const inks: [Tile, ColorName][] = [
+  ['on_site', 'success'],
+  ['checked_in_today', 'text'],
+  ['pending', 'warning'],
+  ['expected_today', 'info'],
+];
+
+interface TilesProps {
+  counts: Record<Tile, number>;
+  onOpen: (filters: LogFilters) => void;
+}
+
+export function Tiles({ counts, onOpen }: TilesProps) {
+  const { t } = useTranslation();
+  const surface = useCardSurface();
+  const isWide = useIsWide();
+  return (
+    <View style={styles.tiles}>
+      {inks.map(([tile, ink]) => (
+        <Touchable
+          key={tile}
+          label={`${t(`ledger.tiles.${tile}`)}: ${counts[tile]}`}
+          onPress={() =>
+            onOpen({ ...TILES[tile], status: TILES[tile].status.join() })
+          }
+          style={[surface, styles.tile, isWide && styles.quarter]}
+        >
+          <Text variant="figure" color={ink}>
+            {counts[tile]}
+          </Text>
+          <Text color="muted">{t(`ledger.tiles.${tile}`)}</Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  quarter: { flexBasis: '20%', paddingVertical: space.lg },
+});

@@ -1,0 +1,90 @@
+import {
+  PERIODS,
+  dateSchema,
+  clearable,
+  rangeProblems,
+} from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { Button } from '../../../components/buttons';
+import { ChipGroup } from '../../../components/choices';
+import { DateTimeField } from '../../../components/date-inputs';
+import { Section } from '../../../components/layout';
+import { Sheet } from '../../../components/sheets';
+import { useSchemaForm } from '../../../hooks/forms';
+import { space } from '../../../themes';
+import type { LogFilters } from '../../../types/routes/ledger';
+
+type Dates = Pick<LogFilters, 'period' | 'from' | 'to'>;
+
+const rangeSchema = v.object({
+  from: clearable(dateSchema),
+  to: clearable(dateSchema),
+});
+
+interface DatesSheetProps {
+  value: Dates;
+  onChoose: (dates: Dates) => void;
+  onClose: () => void;
+}
+
+export function DatesSheet({ value, onChoose, onClose }: DatesSheetProps) {
+  const { t } = useTranslation();
+  function choose({ period, from, to }: Dates) {
+    onClose();
+    onChoose({ period, from, to });
+  }
+  const form = useSchemaForm({
+    schema: rangeSchema,
+    initialValues: { from: value.from ?? '', to: value.to ?? '' },
+    validate: rangeProblems,
+    onSubmit: ({ from, to }) =>
+      choose({ from: from ?? undefined, to: to ?? undefined }),
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('ledger.filters.dates')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('ledger.filters.apply')}
+          disabled={!form.values.from && !form.values.to}
+          onPress={form.submit}
+        />
+      }
+    >
+      <ChipGroup
+        label={t('ledger.filters.dates')}
+        choices={(['any', ...PERIODS] as const).map(period => ({
+          value: period,
+          label: t(`ledger.periods.${period}`),
+        }))}
+        value={value.period ?? (value.from || value.to ? undefined : 'any')}
+        onChange={period => choose(period === 'any' ? {} : { period })}
+      />
+      <Section title={t('ledger.filters.range')}>
+        <View style={styles.range}>
+          {(['from', 'to'] as const).map(end => (
+            <View key={end} style={styles.end}>
+              <DateTimeField
+                mode="date"
+                label={t(`ledger.filters.${end}`)}
+                value={form.values[end]}
+                error={form.errorAt(end)}
+                onChange={date => form.setValue(end, date)}
+              />
+            </View>
+          ))}
+        </View>
+      </Section>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  end: { flexBasis: 160, flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import type { Visit } from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Touchable } from '../../../components/buttons';
+import { StatusTag } from '../../../components/cards';
+import { Text } from '../../../components/text';
+import { useVisitWords } from '../../../components/visits';
+import { useColors } from '../../../hooks/theme';
+import { useNow } from '../../../hooks/time';
+import { COLUMNS, table } from './table';
+import { useStayTimes } from './useStayTimes';
+
+export interface LogRowProps {
+  visit: Visit;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function LogRow({ visit, selected, onPress }: LogRowProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const words = useVisitWords();
+  const now = useNow();
+  const { came, left } = useStayTimes(visit, now);
+  const tag = words.tag(visit, now);
+  const cells = {
+    visitor: words.name(visit),
+    company: visit.visitor?.company,
+    host: visit.host.full_name,
+    status: tag.label,
+    in: came,
+    out: left,
+  };
+  const spoken = COLUMNS.filter(column => cells[column]).map(
+    column => `${t(`ledger.facts.${column}`)}: ${cells[column]}`,
+  );
+
+  return (
+    <Touchable
+      label={spoken.join(', ')}
+      corner={0}
+      onPress={onPress}
+      style={[
+        table.row,
+        { borderColor: colors.border },
+        selected && { backgroundColor: colors.input },
+      ]}
+    >
+      {COLUMNS.map(column => (
+        <View key={column} style={table[column]}>
+          {column === 'status' ? (
+            <StatusTag {...tag} />
+          ) : (
+            <Text
+              weight={column === 'visitor' ? 'medium' : undefined}
+              color={column === 'company' ? 'muted' : 'text'}
+              numberOfLines={2}
+            >
+              {cells[column]}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Touchable>
+  );
+}
