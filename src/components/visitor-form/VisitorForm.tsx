@@ -22,8 +22,8 @@ interface VisitorFormProps {
   hintFor?: (field: FormField) => string | undefined;
   afterName?: ReactNode;
   /** What the screen itself asks, drawn after the visitor's own details. */
-  afterDetails?: (enterKey: EnterKey) => ReactNode;
-  /** The input in `afterDetails` at which Next stops. */
+  renderAfterDetails?: (enterKey: EnterKey) => ReactNode;
+  /** The input in `renderAfterDetails` at which Next stops. */
   afterDetailsInput?: RefObject<TextInput | null>;
 }
 
@@ -32,7 +32,7 @@ export function VisitorForm({
   autoFocus,
   hintFor,
   afterName,
-  afterDetails,
+  renderAfterDetails,
   afterDetailsInput,
 }: VisitorFormProps) {
   const { fields, problems, submitCount } = form;
@@ -88,7 +88,7 @@ export function VisitorForm({
     ),
     field === lastDetail && (
       <Fragment key="afterDetails">
-        {afterDetails?.(enterKeyAfter(field))}
+        {renderAfterDetails?.(enterKeyAfter(field))}
       </Fragment>
     ),
   ]);

@@ -62,7 +62,7 @@ export function DetailsForm({ header, ...options }: DetailsFormProps) {
             ? t('desk.details.keepsId', { masked })
             : undefined
         }
-        afterDetails={() =>
+        renderAfterDetails={() =>
           !onlyMissing && (
             <PurposeField {...form.field('purpose', t('desk.form.purpose'))} />
           )

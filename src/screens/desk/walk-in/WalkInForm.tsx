@@ -66,7 +66,7 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
           />
         }
         afterDetailsInput={hostInput}
-        afterDetails={enterKey => (
+        renderAfterDetails={enterKey => (
           <>
             <HostField
               required
