@@ -5,7 +5,10 @@ import { Text } from '../text';
 import type { EntryForm } from './useEntryForm';
 
 interface SubmitFooterProps {
-  form: EntryForm;
+  form: Pick<
+    EntryForm,
+    'submitCount' | 'problems' | 'failure' | 'isSubmitting' | 'submit'
+  >;
   label: string;
   disabled?: boolean;
 }

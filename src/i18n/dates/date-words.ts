@@ -74,6 +74,8 @@ export function dateWords(language: string, t: TFunction) {
     elapsed,
     /** "Thu 7 Jan" */
     day: (at: Instant, zone: string) => calendarDate(dateAt(at, zone)),
+    /** "7 Jan 2027", for what is printed and kept. */
+    fullDay: (at: Instant, zone: string) => withYear(dateAt(at, zone)),
     /** "Thu 7 Jan", for a `YYYY-MM-DD`. */
     calendarDate,
     /** "Thu", for a `YYYY-MM-DD`. */

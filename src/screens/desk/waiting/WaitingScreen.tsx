@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { PrintBadge } from '../../../components/badges';
 import { Button } from '../../../components/buttons';
 import { Card } from '../../../components/cards';
 import { InnerHeader } from '../../../components/headers';
@@ -30,6 +31,7 @@ export function WaitingScreen({ route, navigation }: ScreenProps<'Waiting'>) {
             label={t('desk.waiting.next')}
             onPress={() => navigation.navigate('Desk')}
           />
+          {data && <PrintBadge visit={data} />}
           {data && !isOver && !data.held && <CallHostButton host={data.host} />}
         </>
       }
