@@ -1,4 +1,4 @@
-import { SETUP_CHANGED } from '@anteroom/contract';
+import { RECORDS_DELETED, SETUP_CHANGED } from '@anteroom/contract';
 import { AppState } from 'react-native';
 import { ignore } from '../utils/ignore';
 import type { Unsubscribe } from '../utils/signal';
@@ -25,6 +25,12 @@ export function keepFresh({
     void catchUp();
   }
 
+  function followEvent({ name }: { name: string }) {
+    if (name === RECORDS_DELETED) queries.dropUnshown();
+    if (name === SETUP_CHANGED) void catchUp();
+    else queries.refreshLive();
+  }
+
   async function followOtherTab() {
     const before = session.userId.get();
     const after = await session.restore().catch(ignore);
@@ -43,9 +49,7 @@ export function keepFresh({
     () => clearInterval(healing),
     () => appState.remove(),
     session.onChangeElsewhere(followOtherTab),
-    live.onEvent(({ name }) =>
-      name === SETUP_CHANGED ? catchUp() : queries.refreshLive(),
-    ),
+    live.onEvent(followEvent),
     live.connected.subscribe(connected => connected && catchUp()),
     connection.onReachableChange(reachable => reachable && resume()),
     connection.watch(),

@@ -1,8 +1,10 @@
 import type { Device } from '../device';
 import { ignore } from '../utils/ignore';
+import { createAlerts } from './alerts';
 import { createApi, createTransport } from './api';
 import { createConnection, createLive } from './live';
 import { createQueries } from './queries';
+import { createRollCalls } from './roll-call';
 import { createServerAddress } from './server-address';
 import { createSession } from './session';
 
@@ -20,6 +22,8 @@ export function createServices(device: Device, defaultServerUrl: string) {
   const refreshProfile = () =>
     api.call('getMe', {}).then(session.updateProfile, ignore);
   const live = createLive(server, session, refreshProfile);
+  const connection = createConnection(device.network, server, live);
+  const queries = createQueries(device, session);
 
   return {
     device,
@@ -29,7 +33,9 @@ export function createServices(device: Device, defaultServerUrl: string) {
     api,
     refreshProfile,
     live,
-    connection: createConnection(device.network, server, live),
-    queries: createQueries(device, session),
+    connection,
+    queries,
+    alerts: createAlerts({ device, api, session, live }),
+    rollCalls: createRollCalls({ device, session, api, connection, queries }),
   };
 }

@@ -66,6 +66,7 @@ const DOWNLOAD_CODES: Record<number, FailureCode> = {
   401: 'unauthenticated',
   403: 'forbidden',
   404: 'not_found',
+  413: 'export_too_large',
 };
 
 export const errorFromDownload = (error: unknown) =>

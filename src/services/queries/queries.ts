@@ -1,9 +1,12 @@
+import type { QueryFilters } from '@tanstack/react-query';
 import type { Device } from '../../device';
 import { ignore } from '../../utils/ignore';
 import type { Session } from '../session';
 import { createQueryClient } from './query-client';
 import { createQueryPersistence } from './query-persistence';
 import { createQueryRefresher } from './query-refresher';
+
+const LIVE: QueryFilters = { predicate: query => query.meta?.live !== false };
 
 export type Queries = ReturnType<typeof createQueries>;
 
@@ -23,8 +26,8 @@ export function createQueries(device: Device, session: Session) {
     restore,
     keepSaving,
     refreshAll: createQueryRefresher(client, {}),
-    refreshLive: createQueryRefresher(client, {
-      predicate: query => query.meta?.live !== false,
-    }),
+    refreshLive: createQueryRefresher(client, LIVE),
+    /** What no screen shows is not refetched, so it would keep a deleted visitor's details. */
+    dropUnshown: () => client.removeQueries({ ...LIVE, type: 'inactive' }),
   };
 }
