@@ -36,6 +36,7 @@ describe('calls', () => {
 
   test('silence is a timeout, and a server that is gone is offline', async () => {
     const { api, device, services } = await start(lena);
+    jest.spyOn(device.network, 'recheck');
     api.neverAnswer('getMe');
     await expect(
       services.api.call('getMe', {}, { timeoutMs: 50 }),

@@ -15,6 +15,13 @@ import { Server } from 'socket.io';
 import { headOffice } from './samples';
 import { Refusal, createScriptedHttp } from './scripted-http';
 
+// What the app asks for on every screen.
+const EMPTY_LISTS = [
+  'listRosters',
+  'listOpenRollCalls',
+  'listGuestsOnRollCall',
+] as const;
+
 export type FakeApi = Awaited<ReturnType<typeof startFakeApi>>;
 
 /** The API and socket that the app's tests talk to. It knows tokens and decisions; tests script the rest. */
@@ -71,6 +78,8 @@ export async function startFakeApi() {
   on('getSignInOptions', () => ({ sign_up_open: false }));
   on('getMe', (_input, caller) => caller);
   on('listLocations', () => ({ items: [headOffice], next_cursor: null }));
+  for (const name of EMPTY_LISTS)
+    on(name, () => ({ items: [], next_cursor: null }));
   on('getVisit', ({ params }) => findVisit(params.id));
   on('decideVisit', ({ params, body }) => {
     const visit = findVisit(params.id);

@@ -107,6 +107,8 @@ export function anInvitation(host: User): VisitDetail {
       send_status: 'queued',
       send_failure: null,
       repeats: false,
+      filled_ahead: false,
+      language: 'en',
     },
   });
 }

@@ -63,7 +63,7 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
         listener(reachable.get());
         return reachable.subscribe(listener);
       },
-      recheck: jest.fn(),
+      recheck: () => {},
     },
     locale: { languages: () => ['en-GB'], timezone: () => 'Europe/Berlin' },
     permissions: {
@@ -71,21 +71,22 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
       request: async name =>
         (statuses[name] =
           statuses[name] === 'askable' ? 'granted' : statuses[name]),
-      openSettings: jest.fn(async () => {}),
+      openSettings: async () => {},
     },
-    splash: { hide: jest.fn(async () => {}) },
+    splash: { hide: async () => {} },
     random: { uuid: randomUUID },
     share: {
-      text: jest.fn(async () => 'shared'),
-      file: jest.fn(async () => 'shared'),
-      download: jest.fn(async () => 'shared'),
+      text: async () => 'shared',
+      file: async () => 'shared',
+      download: async () => 'shared',
     },
     print: {
-      label: jest.fn(async () => {}),
-      document: jest.fn(async () => {}),
+      label: async () => {},
+      document: async () => {},
     },
     cardCamera: { pick: async () => undefined },
     textRecognition: { recognise: async () => ({ lines: [], barcodes: [] }) },
+    barcodeCamera: { Viewfinder: () => null },
     pickers: { DateTimePicker: () => null },
     traits: { canChangeServer: true, isShared: false, appVersion: '1.2.3' },
     ...overrides,

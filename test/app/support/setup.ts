@@ -13,6 +13,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// Replies come over a real socket, at moments that no `act` can enclose.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // A cached query's timer runs for days, and must not keep Jest alive.

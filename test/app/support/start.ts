@@ -1,5 +1,6 @@
 import type { User } from '@anteroom/contract';
 import { cleanup } from '@testing-library/react-native';
+import { setLanguage } from '../../../src/i18n';
 import { createServices, type Services } from '../../../src/services';
 import { startFakeApi, type FakeApi } from '../../fake-api';
 import { createMemoryDevice, type MemoryDevice } from './memory-device';
@@ -8,6 +9,7 @@ const stops: (() => unknown)[] = [];
 
 afterEach(async () => {
   cleanup();
+  await setLanguage('en');
   for (const stop of stops.splice(0).reverse()) await stop();
 });
 
