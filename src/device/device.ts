@@ -2,6 +2,7 @@ import type { Attention } from './attention';
 import type { BackgroundService } from './background-service';
 import type { BarcodeCamera } from './barcode-camera';
 import type { CardCamera } from './card-camera';
+import type { FilePicker } from './file-picker';
 import type { Locale } from './locale';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
@@ -41,6 +42,7 @@ export interface Device {
   /** Android only. */
   backgroundService?: BackgroundService;
   barcodeCamera: BarcodeCamera;
+  filePicker: FilePicker;
   pickers: Pickers;
   /** Absent where an app store delivers releases. */
   updates?: Updates;

@@ -3,6 +3,7 @@ export type * from './background-service';
 export type * from './barcode-camera';
 export type * from './card-camera';
 export type * from './device';
+export type * from './file-picker';
 export type * from './locale';
 export * from './network';
 export type * from './notifications';

@@ -5,6 +5,7 @@ import { barcodeCamera } from './barcode-camera';
 import { cardCamera } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore, loadStorageKey } from './encrypted-store';
+import { filePicker } from './file-picker';
 import { locale } from './locale';
 import { network } from './network';
 import { notifications } from './notifications';
@@ -37,6 +38,7 @@ export function createBrowserDevice(): Device {
     notifications,
     attention: createAttention(),
     barcodeCamera,
+    filePicker,
     pickers: { DateTimePicker },
     updates: createUpdates(),
     traits: { canChangeServer: false, isShared: true, appVersion: version },

@@ -37,7 +37,7 @@ export function PrintBadge({ visit }: PrintBadgeProps) {
     name: visitor.full_name,
     company: visitor.company,
     host: t('rollCall.person.hostedBy', { name: visit.host.full_name }),
-    date: dates.day(arrival, visit.location.timezone),
+    date: dates.fullDay(arrival, visit.location.timezone),
     code: badgeCode(visit.id),
     hint: t('rollCall.badge.hint'),
   };

@@ -5,6 +5,7 @@ import { attention } from './attention';
 import { cardCamera, deleteCardPhotos } from './card-camera';
 import { DateTimePicker } from './DateTimePicker';
 import { createEncryptedStore } from './encrypted-store';
+import { filePicker } from './file-picker';
 import { locale } from './locale';
 import { network } from './network';
 import { createBackgroundService, notifications } from './notifee';
@@ -39,6 +40,7 @@ export function createPhoneDevice(): Device {
     attention,
     backgroundService: createBackgroundService(),
     barcodeCamera: { Viewfinder: QrViewfinder },
+    filePicker,
     pickers: { DateTimePicker },
     traits: { canChangeServer: true, isShared: false, appVersion: version },
   };
