@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { userSchema } from '../accounts';
 import {
   ROLES,
   clearable,
@@ -11,6 +10,7 @@ import {
   type EndpointTable,
   type ErrorTable,
 } from '../core';
+import { hostSchema } from '../staff';
 import { onVisit, visitEndpoints } from '../visits';
 import { alertSchema } from './alert';
 
@@ -22,6 +22,9 @@ const onAlert = {
   params: idParams,
   body: v.pick(alertSchema, ['round']),
 } as const;
+
+const awaySchema = v.pick(hostSchema, ['away_until', 'cover']);
+export type Away = v.InferOutput<typeof awaySchema>;
 
 export const alertEndpoints = {
   listAlerts: {
@@ -59,16 +62,23 @@ export const alertEndpoints = {
       address: v.pipe(lineSchema(LONGEST_PUSH_ADDRESS), v.nonEmpty('required')),
     }),
   },
+  getAway: {
+    method: 'GET',
+    path: '/me/away',
+    summary: "The caller's latest absence, and who covers it",
+    access: ROLES,
+    reply: awaySchema,
+  },
   setAway: {
     method: 'PUT',
     path: '/me/away',
     summary: 'Set the last day of an absence and who covers it, or clear both',
     access: ROLES,
     body: v.object({
-      away_until: clearable(dateSchema),
+      away_until: v.nullable(dateSchema),
       cover_id: clearable(idSchema),
     }),
-    reply: userSchema,
+    reply: awaySchema,
   },
 } satisfies EndpointTable;
 

@@ -1,1 +1,2 @@
+export { useBacklogInList } from './useBacklogInList';
 export { MY_VISITS_TABS, useMyVisits, type MyVisitsTab } from './useMyVisits';

@@ -1,7 +1,7 @@
 import { may, type Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DecisionButtons } from '../../components/decisions';
+import { DecisionButtons, LeftButton } from '../../components/decisions';
 import { Text } from '../../components/text';
 import { VisitCard } from '../../components/visits';
 import { useUser } from '../../hooks/session';
@@ -32,7 +32,7 @@ export function MyVisitCard({ visit }: MyVisitCardProps) {
         )
       }
     >
-      {may(user, 'decide', visit, now) && (
+      {may(user, 'decide', visit, now) ? (
         <>
           {host.id !== user.id && (
             <Text variant="caption" color="warning">
@@ -46,6 +46,8 @@ export function MyVisitCard({ visit }: MyVisitCardProps) {
           )}
           <DecisionButtons visit={visit} />
         </>
+      ) : (
+        may(user, 'confirm_left', visit, now) && <LeftButton visit={visit} />
       )}
     </VisitCard>
   );

@@ -11,11 +11,13 @@ import { ListGap, listStyles, Screen } from '../../components/layout';
 import { QueryState } from '../../components/queries';
 import {
   MY_VISITS_TABS,
+  useBacklogInList,
   useMyVisits,
   type MyVisitsTab,
 } from '../../hooks/my-visits';
 import type { ScreenProps } from '../../types/routes';
 import { MyVisitCard } from './MyVisitCard';
+import { NotificationsNotice } from './NotificationsNotice';
 
 const emptyIcons = {
   waiting: CircleCheck,
@@ -27,6 +29,7 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const { t } = useTranslation();
   const [tab, setTab] = useState<MyVisitsTab>('waiting');
   const lists = useMyVisits();
+  useBacklogInList();
   const invite = {
     label: t('host.myVisits.invite'),
     onPress: () => navigation.navigate('PreRegister'),
@@ -48,6 +51,7 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
         value={tab}
         onChange={setTab}
       />
+      <NotificationsNotice />
       <QueryState query={lists[tab]}>
         {visits =>
           visits.length > 0 ? (

@@ -11,4 +11,5 @@ export const hostArea: Area = {
       load: async () => (await import('./MyVisitsScreen')).MyVisitsScreen,
     },
   ],
+  overlays: [async () => (await import('./AlertBanners')).AlertBanners],
 };

@@ -1,7 +1,7 @@
 import type { alertEndpoints } from '@anteroom/contract';
 import type { Feature, Handlers } from '../feature';
 import { mountAnswerPage } from './answer-page';
-import { setAway } from './away';
+import { getAway, setAway } from './away';
 import { followVisits } from './follow';
 import { raiseGathered } from './groups';
 import { removeLapsed } from './lapsed';
@@ -18,6 +18,7 @@ const handlers: Handlers<typeof alertEndpoints> = {
   confirmLeft: (ctx, { caller, params, body }) =>
     sayLeft(ctx, caller, params.id, body.left_at),
   registerPushDevice,
+  getAway,
   setAway,
 };
 

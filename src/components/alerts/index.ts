@@ -1,0 +1,2 @@
+export { AwayRow } from './AwayRow';
+export { BackgroundRows } from './BackgroundRows';
