@@ -28,7 +28,7 @@ export const alertSchema = v.object({
   /** A device has confirmed showing this round. */
   shown: v.boolean(),
   visit: visitSchema,
-  group: v.nullable(v.object({ arrived: v.number(), invited: v.number() })),
+  group: v.nullable(v.object({ arrived: v.number(), guests: v.number() })),
 });
 export type Alert = v.InferOutput<typeof alertSchema>;
 

@@ -55,9 +55,10 @@ export function createFeed(
       device.attention.onReturn(refresh),
       live.connected.subscribe(connected => connected && refresh()),
       live.onEvent(({ name }) => name === ALERTS_SIGNAL && refresh()),
-      live.onVisit((_name, { host_id, visit_id }) => {
-        const isOwn = host_id === session.userId.get();
-        if (isOwn || alerts.some(({ visit }) => visit.id === visit_id)) {
+      live.onVisit((_name, { host_id, visit_id, status }) => {
+        const mayRaise =
+          host_id === session.userId.get() && status !== 'invited';
+        if (mayRaise || alerts.some(({ visit }) => visit.id === visit_id)) {
           void refresh();
         }
       }),

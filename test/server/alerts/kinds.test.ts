@@ -13,7 +13,7 @@ import {
   linkIn,
   passTime,
 } from '../../support/alerts';
-import { invitesOf } from '../../support/invites';
+import { invitesOf, someGuest } from '../../support/invites';
 import { createOffice, type Office, type Person } from '../../support/office';
 import { startServer, type TestServer } from '../../support/server';
 import { listen } from '../../support/socket';
@@ -150,6 +150,28 @@ test("a guest's arrival is mailed without buttons, unless a device showed it", a
       subject: expect.stringContaining('has arrived at HQ'),
       text: expect.not.stringContaining('/answer/'),
     },
+  ]);
+});
+
+test("a group's first arrival alerts at once, and the next ones together", async () => {
+  const guests = ['Ana', 'Ben', 'Cai', 'Dee'].map(someGuest);
+  const { group_id } = await office.host.call('createGroup', {
+    body: { ...invitesOf(server, office).occasion(), guests },
+  });
+  const { items } = await office.host.call('listVisits', {
+    query: { group_id: group_id ?? '' },
+  });
+  for (const { id } of items.slice(0, 3)) {
+    await office.receptionist.call('checkInByHand', { params: { id } });
+    await passTime(server, 10_000);
+  }
+  expect(subjectsTo(office.host)).toEqual(['1 of 4 arrived at HQ']);
+
+  await passTime(server, 3 * MINUTE);
+  await passTime(server, 5 * MINUTE);
+  expect(subjectsTo(office.host).slice(1)).toEqual(['3 of 4 arrived at HQ']);
+  expect(await alertsOf(office.host)).toMatchObject([
+    { round: 2, group: { arrived: 3, guests: 4 } },
   ]);
 });
 

@@ -1,8 +1,9 @@
-import { MINUTE, endOfDate, localDate, startOfDate } from '@anteroom/contract';
+import { MINUTE } from '@anteroom/contract';
 import { sql } from 'kysely';
 import { anyOf, type Db } from '../../platform/database';
 import type { Context } from '../context';
 import type { Sweep } from '../feature';
+import { summariseGroup } from '../groups/summary';
 import { raiseAlerts, type Cause } from './raise';
 import type { Addressed } from './read';
 
@@ -55,21 +56,9 @@ export const raiseGathered: Sweep = {
     }),
 };
 
-/** "9 of 14", among the group's guests of that day. Null for any other kind of alert. */
+/** "9 of 14". Null for any other kind of alert. */
 export async function countGroup(ctx: Context, alert: Addressed) {
   if (alert.kind !== 'group_arrived') return null;
-  const { checked_in_at, location } = alert.visit;
-  const day = localDate(checked_in_at ?? alert.raised_at, location.timezone);
-  return ctx.db
-    .selectFrom('visits')
-    .select([
-      sql<number>`count(checked_in_at)::int`.as('arrived'),
-      sql<number>`count(*)::int`.as('invited'),
-    ])
-    .where('org_id', '=', alert.org_id)
-    .where('group_id', '=', alert.subject_id)
-    .where('status', '!=', 'cancelled')
-    .where('day_at', '>=', startOfDate(day, location.timezone))
-    .where('day_at', '<', endOfDate(day, location.timezone))
-    .executeTakeFirstOrThrow();
+  const group = await summariseGroup(ctx, ctx.db, alert.user, alert.subject_id);
+  return { arrived: group.arrived, guests: group.guests };
 }

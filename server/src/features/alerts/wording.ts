@@ -36,7 +36,7 @@ export function wordAlert(
       location: location.name,
       host: host.full_name,
       arrived: group?.arrived ?? 0,
-      invited: group?.invited ?? 0,
+      guests: group?.guests ?? 0,
     }),
     // A roll call is about all of a host's guests, of whom this visit is one.
     facts: kind === 'roll_call' ? [] : facts.filter(([, value]) => value),

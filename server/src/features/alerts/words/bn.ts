@@ -8,8 +8,8 @@ export const bn: Words = {
     escalated: ({ visitor, location, host }) =>
       `${visitor} ${location}-এ ${host}-এর অপেক্ষায় আছেন`,
     arrived: ({ visitor, location }) => `${visitor} ${location}-এ পৌঁছেছেন`,
-    group_arrived: ({ invited, arrived, location }) =>
-      `${invited} জনের মধ্যে ${arrived} জন ${location}-এ পৌঁছেছেন`,
+    group_arrived: ({ guests, arrived, location }) =>
+      `${guests} জনের মধ্যে ${arrived} জন ${location}-এ পৌঁছেছেন`,
     cancelled: ({ visitor, location }) =>
       `${visitor} আর ${location}-এ অপেক্ষা করছেন না`,
     held: ({ location }) =>

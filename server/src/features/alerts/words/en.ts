@@ -6,7 +6,7 @@ interface Blanks {
   location: string;
   host: string;
   arrived: number;
-  invited: number;
+  guests: number;
 }
 
 type Notice = [title: string, text: string];
@@ -44,8 +44,8 @@ export const en: Words = {
     escalated: ({ visitor, location, host }) =>
       `${visitor} is waiting at ${location} for ${host}`,
     arrived: ({ visitor, location }) => `${visitor} has arrived at ${location}`,
-    group_arrived: ({ arrived, invited, location }) =>
-      `${arrived} of ${invited} arrived at ${location}`,
+    group_arrived: ({ arrived, guests, location }) =>
+      `${arrived} of ${guests} arrived at ${location}`,
     cancelled: ({ visitor, location }) =>
       `${visitor} is no longer waiting at ${location}`,
     held: ({ location }) => `A visit at ${location} needs security review`,

@@ -7,8 +7,8 @@ export const es: Words = {
     escalated: ({ visitor, host, location }) =>
       `${visitor} espera a ${host} en ${location}`,
     arrived: ({ visitor, location }) => `${visitor} ha llegado a ${location}`,
-    group_arrived: ({ arrived, invited, location }) =>
-      `Han llegado ${arrived} de ${invited} a ${location}`,
+    group_arrived: ({ arrived, guests, location }) =>
+      `Han llegado ${arrived} de ${guests} a ${location}`,
     cancelled: ({ visitor, location }) =>
       `${visitor} ya no espera en ${location}`,
     held: ({ location }) =>

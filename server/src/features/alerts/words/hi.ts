@@ -7,8 +7,8 @@ export const hi: Words = {
     escalated: ({ visitor, location, host }) =>
       `${visitor} ${location} पर ${host} की प्रतीक्षा में हैं`,
     arrived: ({ visitor, location }) => `${visitor} ${location} पहुँच गए हैं`,
-    group_arrived: ({ invited, arrived, location }) =>
-      `${invited} में से ${arrived} अतिथि ${location} पहुँचे`,
+    group_arrived: ({ guests, arrived, location }) =>
+      `${guests} में से ${arrived} अतिथि ${location} पहुँचे`,
     cancelled: ({ visitor, location }) =>
       `${visitor} अब ${location} पर प्रतीक्षा में नहीं हैं`,
     held: ({ location }) => `${location} पर एक विज़िट की सुरक्षा समीक्षा ज़रूरी है`,
