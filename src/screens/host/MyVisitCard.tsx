@@ -1,5 +1,4 @@
 import { may, type Visit } from '@anteroom/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { DecisionButtons, LeftButton } from '../../components/decisions';
 import { Text } from '../../components/text';
@@ -10,14 +9,15 @@ import { dotted } from '../../utils/dotted';
 
 interface MyVisitCardProps {
   visit: Visit;
+  selected: boolean;
+  onPress: () => void;
 }
 
-export function MyVisitCard({ visit }: MyVisitCardProps) {
+export function MyVisitCard({ visit, ...card }: MyVisitCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const user = useUser();
   const now = useNow();
-  const { id, host, status } = visit;
+  const { host } = visit;
 
   return (
     <VisitCard
@@ -25,12 +25,7 @@ export function MyVisitCard({ visit }: MyVisitCardProps) {
       subtitle={
         dotted(visit.visitor?.company, visit.purpose) || visit.location.name
       }
-      onPress={() =>
-        navigation.navigate(
-          status === 'invited' ? 'InviteDetail' : 'VisitDetail',
-          { id },
-        )
-      }
+      {...card}
     >
       {may(user, 'decide', visit, now) ? (
         <>

@@ -14,7 +14,7 @@ import { createServices } from '../../../src/services/services';
 import { createMemoryDevice } from '../../app/support/memory-device';
 import { linkIn } from '../../support/alerts';
 import { startStage, type Stage } from '../../support/browser';
-import { button, onSiteCard } from '../../support/desk';
+import { button, fillWalkIn, heading, onSiteCard } from '../../support/desk';
 import { createOffice, type Office } from '../../support/office';
 
 const pushChannel = createLocalPushChannel('phone');
@@ -33,16 +33,13 @@ afterEach(() => stage.closePages());
 afterAll(() => stage.stop());
 
 async function submitWalkIn() {
-  await button(desk, 'New walk-in').click();
-  await desk.getByLabel('Full name').fill('Amara Okafor');
-  await desk.getByPlaceholder('Search staff by name').fill('Lena');
-  await button(desk, /^Lena Fischer/).click();
+  await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
   await button(desk, 'Alert host').click();
-  await desk.getByRole('heading', { name: 'Waiting for host' }).waitFor();
+  await heading(desk, 'Waiting for host').waitFor();
 }
 
 async function expectAcceptedAtDesk() {
-  await desk.getByRole('heading', { name: 'Accepted' }).waitFor();
+  await heading(desk, 'Accepted').waitFor();
   await desk.goto('./desk');
   await expect.poll(() => onSiteCard(desk, 'Amara Okafor').count()).toBe(1);
 }
@@ -100,6 +97,6 @@ test("with no app at all, the e-mail's page admits the visitor", async () => {
     linkIn(stage.server.inbox.to(office.host.email)[0], 'Accept'),
   );
   await button(page, 'Accept').click();
-  await page.getByRole('heading', { name: 'Accepted' }).waitFor();
+  await heading(page, 'Accepted').waitFor();
   await expectAcceptedAtDesk();
 });

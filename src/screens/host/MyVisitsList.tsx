@@ -1,0 +1,70 @@
+import type { Visit } from '@anteroom/contract';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/feedback';
+import { ListGap, listStyles } from '../../components/layout';
+import type { MyVisitsTab } from '../../hooks/my-visits';
+import { MyVisitCard } from './MyVisitCard';
+
+const emptyIcons = {
+  waiting: CircleCheck,
+  upcoming: CalendarPlus,
+  past: Clock,
+};
+
+interface MyVisitsListProps {
+  tab: MyVisitsTab;
+  visits: Visit[];
+  selectedId?: string;
+  onOpen: (visit: Visit) => void;
+  onEndReached: () => void;
+}
+
+export function MyVisitsList({
+  tab,
+  visits,
+  selectedId,
+  onOpen,
+  onEndReached,
+}: MyVisitsListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const invite = {
+    label: t('host.myVisits.invite'),
+    onPress: () => navigation.navigate('PreRegister'),
+  };
+
+  if (visits.length === 0) {
+    return (
+      <EmptyState
+        icon={emptyIcons[tab]}
+        title={t(`host.myVisits.${tab}.empty`)}
+        message={t(`host.myVisits.${tab}.emptyHelp`)}
+        action={tab === 'upcoming' ? invite : undefined}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={visits}
+      keyExtractor={visit => visit.id}
+      renderItem={({ item }) => (
+        <MyVisitCard
+          visit={item}
+          selected={item.id === selectedId}
+          onPress={() => onOpen(item)}
+        />
+      )}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      // The sheets of a row are its children, and must get the first tap while a keyboard is up.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={listStyles.content}
+      ItemSeparatorComponent={ListGap}
+    />
+  );
+}
