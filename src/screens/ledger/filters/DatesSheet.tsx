@@ -38,7 +38,7 @@ export function DatesSheet({ value, onChoose, onClose }: DatesSheetProps) {
   const form = useSchemaForm({
     schema: rangeSchema,
     initialValues: { from: value.from ?? '', to: value.to ?? '' },
-    validate: rangeProblems,
+    validate: range => rangeProblems(range),
     onSubmit: ({ from, to }) =>
       choose({ from: from ?? undefined, to: to ?? undefined }),
   });
