@@ -7,6 +7,8 @@ import {
   idSchema,
   instantSchema,
   languageSchema,
+  listOf,
+  pageQuery,
   type EndpointTable,
   type ErrorTable,
 } from '../core';
@@ -47,6 +49,15 @@ export const inviteEndpoints = {
     body: v.object({ ...occasionSchema.entries, visitor: guestSchema }),
     reply: visitSchema,
     status: 201,
+  },
+  listInvites: {
+    method: 'GET',
+    path: '/invites',
+    summary:
+      "The caller's own invitations to come, soonest first. A series or a group is listed once",
+    access: ROLES,
+    query: v.object(pageQuery),
+    reply: listOf(visitSchema),
   },
   rescheduleInvite: {
     ...onVisit,

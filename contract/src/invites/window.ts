@@ -26,7 +26,7 @@ export interface Slot {
   scheduled_end: Date;
 }
 
-const clockTime = (instant: Date | string, timezone: string) =>
+export const clockTime = (instant: Date | string, timezone: string) =>
   moment.tz(instant, timezone).locale('en').format('HH:mm');
 
 /** Null for a time that a clock change skips. One that occurs twice means the first. */

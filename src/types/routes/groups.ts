@@ -1,1 +1,3 @@
-export type GroupsParams = Record<never, never>;
+export type GroupsParams = {
+  Group: { id: string };
+};

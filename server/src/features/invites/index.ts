@@ -13,9 +13,11 @@ import {
 import { expireInvites } from './expire';
 import { mailChanges, mailGuest } from './mail/job';
 import { mountPassPages } from './pass/routes';
+import { listInvites } from './upcoming';
 
 const handlers: Handlers<typeof inviteEndpoints> = {
   createInvite,
+  listInvites,
   rescheduleInvite,
   readdressInvite,
   resendInvite,

@@ -1,0 +1,59 @@
+import type { Visit } from '@anteroom/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../hooks/api';
+import { useNow } from '../../hooks/time';
+import { useFailureToast, useToast } from '../../hooks/toast';
+import { Button } from '../buttons';
+import { VisitCard } from '../visits';
+import { useInviteWords } from './useInviteWords';
+
+interface ExpectedCardProps {
+  visit: Visit;
+  onCheckedIn?: () => void;
+}
+
+/** An invited guest at the desk, who can be checked in without their code. */
+export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const words = useInviteWords();
+  const now = useNow();
+  const { id } = visit;
+  const checkIn = useAction('checkInByHand', {
+    onSuccess(arrived) {
+      toast(t('invites.expected.done', { name: words.name(arrived) }));
+      onCheckedIn?.();
+      if (arrived.details_missing) {
+        navigation.navigate('MissingDetails', { id: arrived.id });
+      }
+    },
+    onError: useFailureToast(),
+  });
+
+  const button = visit.host.active
+    ? {
+        label: t('invites.expected.checkIn'),
+        accessibilityLabel: t('invites.expected.checkInNamed', {
+          name: words.name(visit),
+        }),
+        // A list hands this card on to other visits as it changes.
+        busy: checkIn.isPending && checkIn.variables.params.id === id,
+        onPress: () => checkIn.mutate({ params: { id } }),
+      }
+    : {
+        label: t('invites.scan.otherHost'),
+        onPress: () => navigation.navigate('WalkIn', { fromVisitId: id }),
+      };
+
+  return (
+    <VisitCard
+      visit={visit}
+      tags={[words.tag(visit, now)]}
+      onPress={() => navigation.navigate('VisitDetail', { id })}
+    >
+      {!visit.held && <Button compact variant="accent" {...button} />}
+    </VisitCard>
+  );
+}

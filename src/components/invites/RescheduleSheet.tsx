@@ -1,0 +1,61 @@
+import {
+  checkSchedule,
+  localWindow,
+  windowSchema,
+  type LocalWindow,
+  type Visit,
+} from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/forms';
+import { Button } from '../buttons';
+import { Notice } from '../feedback';
+import { Sheet } from '../sheets';
+import { Text } from '../text';
+import { WindowFields } from './WindowFields';
+
+interface RescheduleSheetProps {
+  visit: Visit;
+  /** Says whom the change reaches. */
+  message: string;
+  onSave: (window: LocalWindow) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function RescheduleSheet({
+  visit: { scheduled_start, scheduled_end, created_at, location },
+  message,
+  onSave,
+  onClose,
+}: RescheduleSheetProps) {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: windowSchema,
+    initialValues: localWindow(
+      scheduled_start ?? created_at,
+      scheduled_end ?? created_at,
+      location.timezone,
+    ),
+    validate: window =>
+      checkSchedule(window, location.timezone, new Date()).problems,
+    onSubmit: window => onSave(window).then(onClose),
+  });
+  return (
+    <Sheet
+      visible
+      title={t('invites.detail.reschedule')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('invites.detail.saveAndSend')}
+          busy={form.isSubmitting}
+          disabled={!form.dirty}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Text color="muted">{message}</Text>
+      <WindowFields form={form} location={location} />
+      <Notice tone="danger" message={form.failure} />
+    </Sheet>
+  );
+}

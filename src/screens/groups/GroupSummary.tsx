@@ -1,0 +1,104 @@
+import type { Group } from '@anteroom/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow } from '../../components/buttons';
+import { Card } from '../../components/cards';
+import { Notice } from '../../components/feedback';
+import {
+  CancelButton,
+  RescheduleSheet,
+  useInviteWords,
+} from '../../components/invites';
+import { Text } from '../../components/text';
+import { useAction } from '../../hooks/api';
+import { useUser } from '../../hooks/session';
+import { useColors } from '../../hooks/theme';
+import { radius, space } from '../../themes';
+import { dotted } from '../../utils/dotted';
+
+interface GroupSummaryProps {
+  group: Group;
+}
+
+export function GroupSummary({ group }: GroupSummaryProps) {
+  const { t } = useTranslation();
+  const user = useUser();
+  const colors = useColors();
+  const words = useInviteWords();
+  const [isMoving, setMoving] = useState(false);
+  const reschedule = useAction('rescheduleGroup');
+  const cancel = useAction('cancelGroup');
+  const { visit, guests, arrived, invited, queued, failed } = group;
+  const params = { id: group.id };
+  const mayChange =
+    invited > 0 && (user.role === 'admin' || user.id === visit.host_id);
+
+  return (
+    <>
+      <Card>
+        <Text variant="figure" heading={2}>
+          {guests > 0 ? words.arrivals(group) : t('common.status.cancelled')}
+        </Text>
+        <View style={[styles.track, { backgroundColor: colors.barEdge }]}>
+          <View
+            style={{
+              flex: arrived / Math.max(guests, 1),
+              backgroundColor: colors.success,
+            }}
+          />
+        </View>
+        <View>
+          <Text variant="row">{words.window(visit)}</Text>
+          <Text color="muted">
+            {dotted(visit.purpose, visit.location.name, visit.host.full_name)}
+          </Text>
+        </View>
+      </Card>
+      <Notice message={queued > 0 && t('groups.queued', { count: queued })} />
+      <Notice
+        tone="danger"
+        message={failed > 0 && t('groups.failed', { count: failed })}
+      />
+      <Notice
+        tone="success"
+        message={invited > 0 && queued + failed + arrived === 0 && t('groups.allSent')}
+      />
+      {mayChange && (
+        <ButtonRow>
+          <Button
+            variant="outline"
+            label={t('groups.moveAll')}
+            onPress={() => setMoving(true)}
+          />
+          <CancelButton
+            label={t('groups.cancelAll')}
+            question={t('groups.cancelQuestion', { count: invited })}
+            message={t('groups.cancelMessage')}
+            repeats={visit.invite?.repeats}
+            onCancel={every_date =>
+              cancel.mutateAsync({ params, body: { every_date } })
+            }
+          />
+        </ButtonRow>
+      )}
+      {isMoving && (
+        <RescheduleSheet
+          visit={visit}
+          message={t('groups.moveMessage')}
+          onSave={body => reschedule.mutateAsync({ params, body })}
+          onClose={() => setMoving(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    height: space.sm,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});

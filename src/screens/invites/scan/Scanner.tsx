@@ -1,0 +1,57 @@
+import type { Location } from '@anteroom/contract';
+import { useIsFocused } from '@react-navigation/native';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../../hooks/layout';
+import { space } from '../../../themes';
+import { Arrival } from './Arrival';
+import { CameraPane } from './CameraPane';
+import { HandScannerField } from './HandScannerField';
+import { RefusedScan } from './RefusedScan';
+import { useScanning } from './useScanning';
+import { Verdict } from './Verdict';
+
+interface ScannerProps {
+  location: Location;
+}
+
+export function Scanner({ location }: ScannerProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const { outcome, clear, isChecking, submit, see } = useScanning(location.id);
+
+  return (
+    <>
+      <View style={[styles.panes, isWide && styles.sideBySide]}>
+        <View role="status" aria-live="polite" style={isWide && styles.half}>
+          {outcome?.visit && <Arrival visit={outcome.visit} />}
+          {outcome?.refusal && (
+            <RefusedScan refusal={outcome.refusal} onDone={clear} />
+          )}
+          {!outcome && (
+            <Verdict
+              quiet
+              tone="neutral"
+              icon={ScanQrCode}
+              title={t(isChecking ? 'invites.scan.checking' : 'invites.scan.ready')}
+              detail={location.name}
+            />
+          )}
+        </View>
+        <View style={isWide ? styles.half : styles.rest}>
+          {isFocused && <CameraPane onCode={see} />}
+        </View>
+      </View>
+      {isFocused && <HandScannerField onCode={submit} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flexGrow: 1, gap: space.md },
+  sideBySide: { flexDirection: 'row-reverse' },
+  half: { flex: 1 },
+  rest: { flexGrow: 1 },
+});
