@@ -6,6 +6,7 @@ import {
   type Input,
   type Visit,
 } from '@anteroom/contract';
+import type { ReceivedMail } from '../../dev/inbox/inbox';
 import type { Office } from './office';
 import type { TestServer } from './server';
 
@@ -73,4 +74,40 @@ export function invitesOf(server: TestServer, office: Office) {
       return server.inbox.to(visitor?.email ?? '');
     },
   };
+}
+
+export const qrImageOf = (mail?: ReceivedMail) =>
+  mail?.attachments.find(file => file.cid === 'qr-code');
+
+/** The lines of a mail's calendar file. */
+export const calendarOf = (mail?: ReceivedMail) =>
+  String(mail?.attachments.find(file => file.filename === 'invitation.ics')?.content)
+    .replaceAll('\r\n ', '')
+    .split('\r\n');
+
+/** Gives the office's form a field of each type, after the four that it starts with. */
+export async function askEverything({ admin, location }: Office) {
+  const params = { id: location.id };
+  const { items } = await admin.call('getForm', { params });
+  const asked = { required: true, options: [], ocr_key: 'none' as const };
+  const form = await admin.call('saveForm', {
+    params,
+    body: {
+      items: [
+        ...items,
+        { ...asked, label: 'Vehicle plate', type: 'text' },
+        { ...asked, label: 'Emergency number', type: 'phone' },
+        { ...asked, label: 'Receipt to', type: 'email', required: false },
+        { ...asked, label: 'Lunch', type: 'select', options: ['Fish', 'Vegan'] },
+        { ...asked, label: 'I will wear my badge', type: 'checkbox' },
+        {
+          ...asked,
+          label: 'Confidentiality',
+          type: 'signature-acknowledge',
+          text: 'What I see here stays here.',
+        },
+      ],
+    },
+  });
+  return form.items;
 }

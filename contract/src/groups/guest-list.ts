@@ -95,7 +95,7 @@ function detailsOf(entry: string, address: string) {
   };
 }
 
-const HEADING = /mail|correo|मेल|মেইল|মেল/i;
+const HEADING = /\b(e-?)?mail|correo|ई-?मेल|ই-?মেই?ল/i;
 
 /** Reads guests as people type or paste them. Whatever gives no guest is reported, never dropped. */
 export function readGuestList(text: string) {

@@ -12,7 +12,11 @@ export function useInviteWords() {
   return {
     name: words.name,
 
-    window: ({ scheduled_start: start, scheduled_end: end, location }: Visit) =>
+    window: ({
+      scheduled_start: start,
+      scheduled_end: end,
+      location,
+    }: Visit) =>
       start && end ? dates.span(start, end, location.timezone) : '',
 
     /** For a guest who is expected, what there is to know beyond that. */

@@ -62,7 +62,9 @@ export function GroupSummary({ group }: GroupSummaryProps) {
       />
       <Notice
         tone="success"
-        message={invited > 0 && queued + failed + arrived === 0 && t('groups.allSent')}
+        message={
+          invited > 0 && queued + failed + arrived === 0 && t('groups.allSent')
+        }
       />
       {mayChange && (
         <ButtonRow>

@@ -80,7 +80,7 @@ async function visitOfToken(ctx: Context, orgId: string, token: string) {
     .innerJoin('locations', 'locations.id', 'visits.location_id')
     .select('locations.timezone')
     .where('invites.org_id', '=', orgId)
-    .where('invites.token_hash', '=', hashToken(ctx, token))
+    .where('invites.token_hash', '=', hashToken(token))
     .execute();
   return dates[0] && visitMeantNow(dates, dates[0].timezone, ctx.clock.now());
 }

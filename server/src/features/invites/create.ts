@@ -49,7 +49,7 @@ export const inviteGuests = (
         invited.map(({ id }) => ({
           id,
           org_id,
-          ...issueToken(ctx, cipher, id),
+          ...issueToken(cipher, id),
           expires_at: expiryOf(slots.at(-1)!.scheduled_end),
           series: repeat ? { date, start, end, repeat, timezone } : null,
           language: occasion.language ?? caller.language,

@@ -75,7 +75,7 @@ export const readdressInvite: Handler<'readdressInvite'> = (ctx, call) =>
       // Whoever reads the old address must not keep a code that works.
       await trx
         .updateTable('invites')
-        .set({ ...issueToken(ctx, cipher, inviteId), sent_at: null })
+        .set({ ...issueToken(cipher, inviteId), sent_at: null })
         .where('id', '=', inviteId)
         .execute();
     }

@@ -18,7 +18,7 @@ export async function readInvitation(ctx: Context, db: Db, which: Which) {
     .where(is =>
       'id' in which
         ? is('invites.id', '=', which.id)
-        : is('token_hash', '=', hashToken(ctx, which.token)),
+        : is('token_hash', '=', hashToken(which.token)),
     )
     .executeTakeFirst();
   if (!invite) return undefined;

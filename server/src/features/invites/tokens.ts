@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { createHash, randomInt } from 'node:crypto';
 import type { Cipher } from '../../platform/crypto';
 import type { Context } from '../context';
 
@@ -7,18 +7,18 @@ const ALPHABET =
   'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
 const TOKEN_LENGTH = 32;
 
-// Under the server's key, as the pass page knows no organisation until it has found the token.
-export const hashToken = (ctx: Context, token: string) =>
-  ctx.keys.server.hash('invite', token);
+// 190 random bits need no key, so codes outlive a change of SECRET_KEY.
+export const hashToken = (token: string) =>
+  createHash('sha256').update(token).digest();
 
 /** A new token as it is stored: hashed for look-up, and encrypted to be sent again. */
-export function issueToken(ctx: Context, cipher: Cipher, inviteId: string) {
+export function issueToken(cipher: Cipher, inviteId: string) {
   const token = Array.from(
     { length: TOKEN_LENGTH },
     () => ALPHABET[randomInt(ALPHABET.length)],
   ).join('');
   return {
-    token_hash: hashToken(ctx, token),
+    token_hash: hashToken(token),
     token_encrypted: cipher.seal(inviteId, token),
   };
 }

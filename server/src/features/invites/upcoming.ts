@@ -32,14 +32,19 @@ export const listInvites: Handler<'listInvites'> = async (
     .orderBy('seq');
   const rows = await selectVisits(ctx.db)
     .where('visits.id', 'in', firstOfEachParty)
-    .where(sql<SqlBool>`(visits.scheduled_start, visits.seq) > (${start}, ${seq})`)
+    .where(
+      sql<SqlBool>`(visits.scheduled_start, visits.seq) > (${start}, ${seq})`,
+    )
     .orderBy('visits.scheduled_start')
     .orderBy('visits.seq')
     .limit(limit + 1)
     .execute();
 
   const cipher = await ctx.keys.of(ctx.db, caller.org_id);
-  const page = toPage(ctx, LIST, rows, limit, row => [row.scheduled_start, row.seq]);
+  const page = toPage(ctx, LIST, rows, limit, row => [
+    row.scheduled_start,
+    row.seq,
+  ]);
   return {
     ...page,
     items: page.items.map(row => shownTo(caller, openVisit(cipher, row))),

@@ -86,7 +86,9 @@ export function Invitation({ visit }: InvitationProps) {
       {mayEdit && (
         <CancelButton
           label={t(
-            invite?.repeats ? 'groups.repeat.cancelDate' : 'invites.cancel.label',
+            invite?.repeats
+              ? 'groups.repeat.cancelDate'
+              : 'invites.cancel.label',
           )}
           question={t('invites.cancel.question')}
           message={t('invites.cancel.message', {

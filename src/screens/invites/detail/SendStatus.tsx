@@ -34,7 +34,11 @@ export function SendStatus({ visit: { invite, status } }: SendStatusProps) {
     return <Notice tone="danger" icon={MailX} message={message} />;
   }
   return failure ? (
-    <Notice tone="warning" icon={MailWarning} message={t('invites.mail.retrying')} />
+    <Notice
+      tone="warning"
+      icon={MailWarning}
+      message={t('invites.mail.retrying')}
+    />
   ) : (
     <Notice icon={Mail} message={t('invites.mail.queued')} />
   );

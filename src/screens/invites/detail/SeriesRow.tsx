@@ -23,7 +23,11 @@ export function SeriesRow({ visit: { id, location } }: SeriesRowProps) {
     () =>
       series?.map(date => ({
         value: date.id,
-        label: dates.span(date.scheduled_start, date.scheduled_end, location.timezone),
+        label: dates.span(
+          date.scheduled_start,
+          date.scheduled_end,
+          location.timezone,
+        ),
         detail: t(`common.status.${date.status}`),
       })),
     [dates, location.timezone, series, t],

@@ -26,8 +26,18 @@ export function GuestFields({ form }: GuestFieldsProps) {
   });
   return (
     <>
-      <TextField required kind="name" icon={User} {...field('full_name', 'email')} />
-      <TextField required kind="email" icon={Mail} {...field('email', 'company')} />
+      <TextField
+        required
+        kind="name"
+        icon={User}
+        {...field('full_name', 'email')}
+      />
+      <TextField
+        required
+        kind="email"
+        icon={Mail}
+        {...field('email', 'company')}
+      />
       <ButtonRow minWidth={160}>
         <TextField kind="name" icon={Building} {...field('company', 'phone')} />
         <TextField kind="phone" icon={Phone} {...field('phone')} />

@@ -11,7 +11,12 @@ interface GuestListFieldProps {
   error?: string;
 }
 
-export function GuestListField({ text, onChangeText, list, error }: GuestListFieldProps) {
+export function GuestListField({
+  text,
+  onChangeText,
+  list,
+  error,
+}: GuestListFieldProps) {
   const { t } = useTranslation();
   return (
     <>

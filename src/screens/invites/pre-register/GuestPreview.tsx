@@ -20,7 +20,9 @@ interface GuestPreviewProps {
 }
 
 /** Who will be invited, after the lines that need mending. */
-export function GuestPreview({ list: { guests, problems, repeats } }: GuestPreviewProps) {
+export function GuestPreview({
+  list: { guests, problems, repeats },
+}: GuestPreviewProps) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const rows = [...problems, ...guests];
@@ -33,7 +35,10 @@ export function GuestPreview({ list: { guests, problems, repeats } }: GuestPrevi
         key={key}
         icon={CircleAlert}
         color="danger"
-        label={t('groups.list.line', { line: row.line, text: row.text.slice(0, 80) })}
+        label={t('groups.list.line', {
+          line: row.line,
+          text: row.text.slice(0, 80),
+        })}
         detail={wordProblem(row.problem)}
       />
     ) : (
@@ -55,9 +60,18 @@ export function GuestPreview({ list: { guests, problems, repeats } }: GuestPrevi
       )}
       {rows.slice(0, SHOWN_AT_FIRST).map(draw)}
       {rows.length > SHOWN_AT_FIRST && (
-        <LinkButton label={t('groups.list.showAll')} onPress={() => setShowsAll(true)} />
+        <LinkButton
+          label={t('groups.list.showAll')}
+          onPress={() => setShowsAll(true)}
+        />
       )}
-      <Sheet tall scroll={false} visible={showsAll} title={title} onClose={() => setShowsAll(false)}>
+      <Sheet
+        tall
+        scroll={false}
+        visible={showsAll}
+        title={title}
+        onClose={() => setShowsAll(false)}
+      >
         <FlashList data={rows} renderItem={({ item }) => draw(item)} />
       </Sheet>
     </Card>

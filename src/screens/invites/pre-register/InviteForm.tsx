@@ -25,7 +25,11 @@ interface InviteFormProps {
   earlier?: Visit;
 }
 
-export function InviteForm({ header, firstLocation, earlier }: InviteFormProps) {
+export function InviteForm({
+  header,
+  firstLocation,
+  earlier,
+}: InviteFormProps) {
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
   const { open } = useLocations();
@@ -36,7 +40,9 @@ export function InviteForm({ header, firstLocation, earlier }: InviteFormProps) 
   return (
     <Screen
       header={header}
-      footer={<SubmitFooter form={form} label={t('invites.form.send', { count })} />}
+      footer={
+        <SubmitFooter form={form} label={t('invites.form.send', { count })} />
+      }
     >
       <SegmentedTabs
         tabs={[
@@ -76,11 +82,16 @@ export function InviteForm({ header, firstLocation, earlier }: InviteFormProps) 
       <SelectField
         icon={Languages}
         label={t('invites.form.language')}
-        choices={languages.map(value => ({ value, label: languageNames[value] }))}
+        choices={languages.map(value => ({
+          value,
+          label: languageNames[value],
+        }))}
         value={form.values.language}
         onChange={language => form.setValue('language', language)}
       />
-      <UnsavedGuard when={(form.dirty || !!guests.text) && !form.isSubmitting} />
+      <UnsavedGuard
+        when={(form.dirty || !!guests.text) && !form.isSubmitting}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,11 @@ export function PreRegisterScreen({ route }: ScreenProps<'PreRegister'>) {
   const user = useUser();
   const { open, query } = useLocations();
   const id = route.params?.fromVisitId ?? '';
-  const earlier = useEndpoint('getVisit', { params: { id } }, { enabled: !!id });
+  const earlier = useEndpoint(
+    'getVisit',
+    { params: { id } },
+    { enabled: !!id },
+  );
   const awaitsEarlier = !!id && !earlier.data;
   const location =
     open.find(each => each.id === earlier.data?.location_id) ??

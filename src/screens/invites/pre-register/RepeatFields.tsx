@@ -35,7 +35,9 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
   const toggle = (day: number) =>
     form.setValue(
       'repeat.weekdays',
-      WEEKDAYS.filter(each => repeat.weekdays.includes(each) !== (each === day)),
+      WEEKDAYS.filter(
+        each => repeat.weekdays.includes(each) !== (each === day),
+      ),
     );
 
   return (
@@ -51,7 +53,11 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
         onChange={choose}
       />
       {repeat.rhythm === 'weekdays' && (
-        <View role="group" aria-label={t('groups.repeat.rhythms.weekdays')} style={styles.days}>
+        <View
+          role="group"
+          aria-label={t('groups.repeat.rhythms.weekdays')}
+          style={styles.days}
+        >
           {WEEKDAYS.map(day => (
             <Chip
               key={day}

@@ -47,7 +47,12 @@ export function startingValues(
   };
 }
 
-export function scheduleOf({ date, start, end, repeat }: InviteValues): Schedule {
+export function scheduleOf({
+  date,
+  start,
+  end,
+  repeat,
+}: InviteValues): Schedule {
   const weekdays = {
     once: undefined,
     daily: WEEKDAYS,

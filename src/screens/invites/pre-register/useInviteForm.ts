@@ -45,7 +45,9 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
   const createGroup = useAction('createGroup');
   const checkSchedule = useScheduleCheck(isGroup ? list.guests.length : 1);
   const attempt = useRef({ request: '', idempotencyKey: '' });
-  const suggested = useRef(initialValues.date + initialValues.start + initialValues.end);
+  const suggested = useRef(
+    initialValues.date + initialValues.start + initialValues.end,
+  );
 
   const locationOf = (id: string) =>
     locations.all.find(each => each.id === id) ?? firstLocation;
@@ -58,7 +60,10 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
     if (attempt.current.request !== request) {
       attempt.current = { request, idempotencyKey: random.uuid() };
     }
-    return { body, options: { idempotencyKey: attempt.current.idempotencyKey } };
+    return {
+      body,
+      options: { idempotencyKey: attempt.current.idempotencyKey },
+    };
   }
 
   const form = useSchemaForm({
@@ -70,10 +75,16 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
       ...(!values.host && { host: 'required' }),
     }),
     async onSubmit(checked, values) {
-      const occasion = { ...checked, ...scheduleOf(values), host_id: values.host?.id };
+      const occasion = {
+        ...checked,
+        ...scheduleOf(values),
+        host_id: values.host?.id,
+      };
       const { id, group_id } = await (isGroup
         ? createGroup.mutateAsync(once({ ...occasion, guests: list.guests }))
-        : createInvite.mutateAsync(once({ ...occasion, visitor: values.visitor })));
+        : createInvite.mutateAsync(
+            once({ ...occasion, visitor: values.visitor }),
+          ));
       if (!navigation.isFocused()) return;
       navigation.dispatch(
         group_id
@@ -89,7 +100,11 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
     const there = defaultWindow(new Date(), locationOf(location_id).timezone);
     const isUntouched = suggested.current === date + start + end;
     suggested.current = there.date + there.start + there.end;
-    void form.setValues({ ...form.values, ...(isUntouched && there), location_id });
+    void form.setValues({
+      ...form.values,
+      ...(isUntouched && there),
+      location_id,
+    });
   }
 
   return {

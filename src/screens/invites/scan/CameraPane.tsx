@@ -63,7 +63,13 @@ export function CameraPane({ onCode }: CameraPaneProps) {
       )}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.guide]}>
         <Svg viewBox="0 0 100 100" width="100%" height="100%">
-          <Path d={CORNERS} fill="none" stroke={colors.primary} strokeWidth={1.2} strokeLinecap="round" />
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={1.2}
+            strokeLinecap="round"
+          />
         </Svg>
       </View>
     </View>

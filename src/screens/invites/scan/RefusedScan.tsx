@@ -39,7 +39,11 @@ export function RefusedScan({ refusal, onDone }: RefusedScanProps) {
   const navigation = useNavigation();
   const words = useInviteWords();
   const id = refusal.visitId ?? '';
-  const visit = useEndpoint('getVisit', { params: { id } }, { enabled: !!id }).data;
+  const visit = useEndpoint(
+    'getVisit',
+    { params: { id } },
+    { enabled: !!id },
+  ).data;
   if (visit && refusal.code === 'already_checked_in') {
     return <Departure visit={visit} onDone={onDone} />;
   }
@@ -56,7 +60,9 @@ export function RefusedScan({ refusal, onDone }: RefusedScanProps) {
     >
       {offersWalkIn && (
         <Button
-          label={t(needsHost ? 'invites.scan.otherHost' : 'invites.scan.walkIn')}
+          label={t(
+            needsHost ? 'invites.scan.otherHost' : 'invites.scan.walkIn',
+          )}
           onPress={() => {
             onDone();
             navigation.navigate('WalkIn', { fromVisitId: id });

@@ -27,7 +27,10 @@ export function ScanQrScreen() {
           tone="warning"
           title={t('common.offline.desk')}
           message={t('invites.scan.offlineHelp')}
-          action={{ label: t('common.retry'), onPress: () => network.recheck() }}
+          action={{
+            label: t('common.retry'),
+            onPress: () => network.recheck(),
+          }}
         />
       ) : (
         desk

@@ -35,7 +35,9 @@ export function Scanner({ location }: ScannerProps) {
               quiet
               tone="neutral"
               icon={ScanQrCode}
-              title={t(isChecking ? 'invites.scan.checking' : 'invites.scan.ready')}
+              title={t(
+                isChecking ? 'invites.scan.checking' : 'invites.scan.ready',
+              )}
               detail={location.name}
             />
           )}

@@ -21,17 +21,32 @@ interface VerdictProps {
 }
 
 /** The result of a scan, large enough to read from a metre away. */
-export function Verdict({ tone, icon, title, name, detail, quiet, children }: VerdictProps) {
+export function Verdict({
+  tone,
+  icon,
+  title,
+  name,
+  detail,
+  quiet,
+  children,
+}: VerdictProps) {
   const colors = useColors();
   const surface = useCardSurface();
   const isWide = useIsWide();
   useAnnouncement(!quiet && dotted(title, name, detail));
-  const tinted = { borderColor: colors[tone], backgroundColor: `${colors[tone]}14` };
+  const tinted = {
+    borderColor: colors[tone],
+    backgroundColor: `${colors[tone]}14`,
+  };
   const iconSize = (quiet ? 40 : 80) * (isWide ? 2 : 1);
   return (
     <View style={[surface, styles.panel, !quiet && [styles.edged, tinted]]}>
       <Icon icon={icon} color={tone} size={iconSize} />
-      <Text variant={quiet ? 'name' : 'figure'} color={quiet ? 'text' : tone} centered>
+      <Text
+        variant={quiet ? 'name' : 'figure'}
+        color={quiet ? 'text' : tone}
+        centered
+      >
         {title}
       </Text>
       {!!name && (
@@ -40,7 +55,12 @@ export function Verdict({ tone, icon, title, name, detail, quiet, children }: Ve
         </Text>
       )}
       {!!detail && (
-        <Text variant={quiet ? 'row' : 'button'} weight="regular" color="muted" centered>
+        <Text
+          variant={quiet ? 'row' : 'button'}
+          weight="regular"
+          color="muted"
+          centered
+        >
           {detail}
         </Text>
       )}
