@@ -63,29 +63,38 @@ const visitAt = (slot: Slot, timezone: string) => ({
 test('an invitation admits on its local day, until two hours past its end', () => {
   const seen = new Set<string | null>();
   fc.assert(
-    fc.property(anyPlace, anyTime, anyTime, anyShift, (place, start, end, shift) => {
-      const { timeZone, wallClock, date } = place;
-      const slot = slotOf({ date, start, end }, timeZone).value;
-      fc.pre(slot !== undefined);
-      expect(wallClock(slot.scheduled_start)).toBe(`${date} ${start}`);
-      expect(wallClock(slot.scheduled_end)).toBe(
-        `${addDays(date, end < start ? 1 : 0)} ${end}`,
-      );
+    fc.property(
+      anyPlace,
+      anyTime,
+      anyTime,
+      anyShift,
+      (place, start, end, shift) => {
+        const { timeZone, wallClock, date } = place;
+        const slot = slotOf({ date, start, end }, timeZone).value;
+        fc.pre(slot !== undefined);
+        expect(wallClock(slot.scheduled_start)).toBe(`${date} ${start}`);
+        expect(wallClock(slot.scheduled_end)).toBe(
+          `${addDays(date, end < start ? 1 : 0)} ${end}`,
+        );
 
-      const now = new Date(+slot.scheduled_start + shift);
-      const byDay = wallClock(now).startsWith(date) ? null : 'wrong_day';
-      const isLate = +now - +slot.scheduled_end > 2 * HOUR;
-      const refusal = scanRefusal(visitAt(slot, timeZone), 'here', now);
-      expect(refusal).toBe(isLate ? 'invite_expired' : byDay);
-      seen.add(refusal);
-    }),
+        const now = new Date(+slot.scheduled_start + shift);
+        const byDay = wallClock(now).startsWith(date) ? null : 'wrong_day';
+        const isLate = +now - +slot.scheduled_end > 2 * HOUR;
+        const refusal = scanRefusal(visitAt(slot, timeZone), 'here', now);
+        expect(refusal).toBe(isLate ? 'invite_expired' : byDay);
+        seen.add(refusal);
+      },
+    ),
     RUNS,
   );
   expect(seen).toEqual(new Set([null, 'wrong_day', 'invite_expired']));
 });
 
 test('of several reasons to refuse, the weightiest is given', () => {
-  const slot = slotOf({ date: '2027-05-03', start: '09:00', end: '10:00' }, 'UTC');
+  const slot = slotOf(
+    { date: '2027-05-03', start: '09:00', end: '10:00' },
+    'UTC',
+  );
   const visit = { ...visitAt(slot.value!, 'UTC'), host: { active: false } };
   const scan = (status: VisitStatus, day: string, desk = 'here') =>
     scanRefusal({ ...visit, status }, desk, new Date(`2027-05-${day}T09:00Z`));
@@ -102,23 +111,30 @@ test('of several reasons to refuse, the weightiest is given', () => {
 test("a series' code means today's visit, else the next, else the last", () => {
   const anyDays = fc.subarray(WEEKDAYS, { minLength: 1 });
   fc.assert(
-    fc.property(anyPlace, anyDays, fc.nat(14 * 48), (place, weekdays, halves) => {
-      const { timeZone, wallClock } = place;
-      const date = addDays(place.date, -4);
-      const repeat = { weekdays, until: addDays(date, 8) };
-      const now = new Date(Date.parse(date) + (halves - 96) * 30 * MINUTE);
-      const dayOf = (instant: Date) => wallClock(instant).slice(0, 10);
-      const schedule = { date, start: '09:00', end: '17:00', repeat };
-      // No one ever checked out.
-      const visits = slotsOf(schedule, timeZone).value!.map(slot => ({
-        ...slot,
-        status: (slot.scheduled_start < now ? 'checked_in' : 'invited') as VisitStatus,
-      }));
-      expect(visitMeantNow(visits, timeZone, now)).toBe(
-        visits.find(visit => dayOf(visit.scheduled_start) >= dayOf(now)) ??
-          visits.at(-1),
-      );
-    }),
+    fc.property(
+      anyPlace,
+      anyDays,
+      fc.nat(14 * 48),
+      (place, weekdays, halves) => {
+        const { timeZone, wallClock } = place;
+        const date = addDays(place.date, -4);
+        const repeat = { weekdays, until: addDays(date, 8) };
+        const now = new Date(Date.parse(date) + (halves - 96) * 30 * MINUTE);
+        const dayOf = (instant: Date) => wallClock(instant).slice(0, 10);
+        const schedule = { date, start: '09:00', end: '17:00', repeat };
+        // No one ever checked out.
+        const visits = slotsOf(schedule, timeZone).value!.map(slot => ({
+          ...slot,
+          status: (slot.scheduled_start < now
+            ? 'checked_in'
+            : 'invited') as VisitStatus,
+        }));
+        expect(visitMeantNow(visits, timeZone, now)).toBe(
+          visits.find(visit => dayOf(visit.scheduled_start) >= dayOf(now)) ??
+            visits.at(-1),
+        );
+      },
+    ),
     RUNS,
   );
 });
@@ -144,7 +160,9 @@ test('the morning after a night shift means that shift, and the evening the next
 test('a time that the clocks skip is refused, and one that occurs twice means the first', () => {
   const inNewYork = (date: string, start: string) =>
     slotOf({ date, start, end: '04:00' }, 'America/New_York');
-  expect(inNewYork('2027-03-14', '02:30').problems).toEqual({ start: 'skipped_time' });
+  expect(inNewYork('2027-03-14', '02:30').problems).toEqual({
+    start: 'skipped_time',
+  });
   expect(inNewYork('2027-11-07', '01:30').value?.scheduled_start).toEqual(
     new Date('2027-11-07T05:30Z'),
   );
@@ -155,9 +173,12 @@ test.each([
   ['2027-05-03T09:05Z', 'Asia/Kathmandu', '2027-05-03', '15:00', '16:00'],
   ['2027-05-03T23:10Z', 'UTC', '2027-05-03', '23:30', '00:30'],
   ['2027-05-03T23:40Z', 'UTC', '2027-05-04', '00:00', '01:00'],
-])('at %s in %s the next half hour is suggested', (now, zone, date, start, end) => {
-  expect(defaultWindow(new Date(now), zone)).toEqual({ date, start, end });
-});
+])(
+  'at %s in %s the next half hour is suggested',
+  (now, zone, date, start, end) => {
+    expect(defaultWindow(new Date(now), zone)).toEqual({ date, start, end });
+  },
+);
 
 test('a series reaches a year ahead and no further', () => {
   const until = (last: string, guests?: number) =>
@@ -173,7 +194,9 @@ test('a series reaches a year ahead and no further', () => {
       guests,
     );
   expect(until('2028-05-03').value).toHaveLength(367);
-  expect(until('2028-05-04').problems).toEqual({ 'repeat.until': 'over_a_year' });
+  expect(until('2028-05-04').problems).toEqual({
+    'repeat.until': 'over_a_year',
+  });
   expect(until('2027-05-02').problems).toEqual({ 'repeat.until': 'no_dates' });
   expect(until('2028-05-03', 9).problems).toEqual({
     'repeat.until': 'too_many_visits:3000',

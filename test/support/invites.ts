@@ -81,7 +81,9 @@ export const qrImageOf = (mail?: ReceivedMail) =>
 
 /** The lines of a mail's calendar file. */
 export const calendarOf = (mail?: ReceivedMail) =>
-  String(mail?.attachments.find(file => file.filename === 'invitation.ics')?.content)
+  String(
+    mail?.attachments.find(file => file.filename === 'invitation.ics')?.content,
+  )
     .replaceAll('\r\n ', '')
     .split('\r\n');
 
@@ -98,7 +100,12 @@ export async function askEverything({ admin, location }: Office) {
         { ...asked, label: 'Vehicle plate', type: 'text' },
         { ...asked, label: 'Emergency number', type: 'phone' },
         { ...asked, label: 'Receipt to', type: 'email', required: false },
-        { ...asked, label: 'Lunch', type: 'select', options: ['Fish', 'Vegan'] },
+        {
+          ...asked,
+          label: 'Lunch',
+          type: 'select',
+          options: ['Fish', 'Vegan'],
+        },
         { ...asked, label: 'I will wear my badge', type: 'checkbox' },
         {
           ...asked,

@@ -12,9 +12,16 @@ const guestsOf = (length: number) =>
 async function inviteGroup({ days = 1 } = {}) {
   const office = await createOffice(server);
   const invites = invitesOf(server, office);
-  const repeat = { weekdays: [1, 2, 3, 4, 5, 6, 7], until: invites.day(days - 1) };
+  const repeat = {
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    until: invites.day(days - 1),
+  };
   const first = await office.host.call('createGroup', {
-    body: { ...invites.occasion(), guests: guestsOf(4), ...(days > 1 && { repeat }) },
+    body: {
+      ...invites.occasion(),
+      guests: guestsOf(4),
+      ...(days > 1 && { repeat }),
+    },
   });
   await server.settle();
   const params = { id: first.group_id! };
@@ -43,13 +50,18 @@ test('each guest has their own code and mail, and arrivals are counted', async (
 });
 
 test('moving and cancelling all reach only those who are still expected', async () => {
-  const { host, params, visits, passOf, mailsOf, scan, day } = await inviteGroup();
+  const { host, params, visits, passOf, mailsOf, scan, day } =
+    await inviteGroup();
   await scan((await passOf(visits[0]!)).code);
   const body = { date: day(1), start: '14:00', end: '15:00' };
   const moved = await host.call('rescheduleGroup', { params, body });
   expect(moved.visit.scheduled_start).toContain(day(1));
   await server.settle();
-  expect(await host.call('cancelGroup', { params })).toMatchObject({ guests: 1, arrived: 1, invited: 0 });
+  expect(await host.call('cancelGroup', { params })).toMatchObject({
+    guests: 1,
+    arrived: 1,
+    invited: 0,
+  });
 
   expect(await mailsOf(visits[0]!)).toHaveLength(1);
   expect((await mailsOf(visits[3]!)).map(mail => mail.subject)).toEqual([
@@ -63,7 +75,9 @@ test("a group is its host's to change, and unknown to other hosts and organisati
   const { receptionist, addPerson, params } = await inviteGroup();
   const colleague = await addPerson('host', 'Sam Osei');
   const outsider = (await createOffice(server)).admin;
-  expect((await receptionist.refusal('cancelGroup', { params })).status).toBe(403);
+  expect((await receptionist.refusal('cancelGroup', { params })).status).toBe(
+    403,
+  );
   for (const other of [colleague, outsider]) {
     expect((await other.refusal('getGroup', { params })).status).toBe(404);
     expect((await other.refusal('cancelGroup', { params })).status).toBe(404);
@@ -75,15 +89,22 @@ test('a group that repeats is listed once, and is cancelled for one date or all'
   const single = await invite({ date: day(5) });
   const page = await host.call('listInvites', { query: { limit: 1 } });
   expect(page.items).toMatchObject([{ group_id: params.id }]);
-  expect(await host.call('listInvites', { query: { cursor: page.next_cursor! } })).toMatchObject({
+  expect(
+    await host.call('listInvites', { query: { cursor: page.next_cursor! } }),
+  ).toMatchObject({
     items: [{ id: single.id }],
     next_cursor: null,
   });
 
   await host.call('cancelGroup', { params });
   const [tomorrow] = (await host.call('listInvites')).items;
-  await host.call('cancelGroup', { params: { id: tomorrow!.group_id! }, body: { every_date: true } });
-  expect((await host.call('listInvites')).items).toMatchObject([{ id: single.id }]);
+  await host.call('cancelGroup', {
+    params: { id: tomorrow!.group_id! },
+    body: { every_date: true },
+  });
+  expect((await host.call('listInvites')).items).toMatchObject([
+    { id: single.id },
+  ]);
 });
 
 test('too many guests, or one bad address, saves no one', async () => {
@@ -93,7 +114,9 @@ test('too many guests, or one bad address, saves no one', async () => {
     return (await office.host.refusal('createGroup', { body })).fields;
   };
   expect(await problemsOf(guestsOf(1001))).toEqual({ guests: 'too_many:1000' });
-  expect(await problemsOf([someGuest(), { ...someGuest(), email: 'mei@' }])).toEqual({
+  expect(
+    await problemsOf([someGuest(), { ...someGuest(), email: 'mei@' }]),
+  ).toEqual({
     'guests.1.email': 'invalid_email',
   });
   expect((await office.host.call('listInvites')).items).toEqual([]);

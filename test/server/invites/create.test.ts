@@ -26,9 +26,14 @@ test.each([
   [{ start: '15:00', end: '15:00' }, { end: 'same_as_start' }],
   [{ date: '2027-03-14', start: '02:30' }, { start: 'skipped_time' }],
   [{ date: '2027-02-30' }, { date: 'invalid_date' }],
-  [{ visitor: { full_name: 'Mei', email: '' } }, { 'visitor.email': 'required' }],
+  [
+    { visitor: { full_name: 'Mei', email: '' } },
+    { 'visitor.email': 'required' },
+  ],
 ])('%j is refused with its reason', async (given, fields) => {
-  expect(await host.refusal('createInvite', { body: inviteBody(given) })).toMatchObject({
+  expect(
+    await host.refusal('createInvite', { body: inviteBody(given) }),
+  ).toMatchObject({
     status: 400,
     fields,
   });
@@ -36,7 +41,9 @@ test.each([
 
 test('only an administrator invites for someone else', async () => {
   const body = inviteBody();
-  expect((await receptionist.refusal('createInvite', { body })).status).toBe(403);
+  expect((await receptionist.refusal('createInvite', { body })).status).toBe(
+    403,
+  );
   expect((await admin.call('createInvite', { body })).host_id).toBe(host.id);
   const own = await receptionist.call('createInvite', {
     body: { ...body, host_id: undefined },

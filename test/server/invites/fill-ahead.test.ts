@@ -26,10 +26,12 @@ const pageAt = async (url: string) => (await fetch(url)).text();
 /** Opens the form, and gives a way to send it with values by their labels. */
 async function openForm(url: string) {
   const page = await pageAt(`${url}/form`);
-  const [, wording = '', revision = ''] = /name="(wording[^"]+)"\s+value="(\d+)"/.exec(page) ?? [];
+  const [, wording = '', revision = ''] =
+    /name="(wording[^"]+)"\s+value="(\d+)"/.exec(page) ?? [];
   return (values: Record<string, string>) => {
     const body = new URLSearchParams({ [wording]: revision });
-    for (const field of fields) body.set(pathOfField(field), values[field.label] ?? '');
+    for (const field of fields)
+      body.set(pathOfField(field), values[field.label] ?? '');
     return fetch(`${url}/form`, { method: 'POST', body });
   };
 }
@@ -51,16 +53,26 @@ test('answers reach every date of the invitation, and are never shown back', asy
   const last = await read(items[2]!.id);
   expect(last.visitor?.company).toBe('Heron Works');
   expect(last.invite?.filled_ahead).toBe(true);
-  expect(Object.values(last.answers)).toEqual(['KT19 RLM', '02079460555', 'Vegan', true, 'M. Signed']);
+  expect(Object.values(last.answers)).toEqual([
+    'KT19 RLM',
+    '02079460555',
+    'Vegan',
+    true,
+    'M. Signed',
+  ]);
   for (const page of [await pageAt(url), await pageAt(`${url}/form`)]) {
-    expect(page).not.toMatch(/Heron Works|KT19 RLM|7946 ?0555|M\. Signed|selected|checked\b/);
+    expect(page).not.toMatch(
+      /Heron Works|KT19 RLM|7946 ?0555|M\. Signed|selected|checked\b/,
+    );
   }
   expect((await scan(code)).details_missing).toBe(false);
 });
 
 test("the desk's rules apply: nothing is saved, and what was typed stays", async () => {
   const { id, url } = await invite();
-  const response = await (await openForm(url))({
+  const response = await (
+    await openForm(url)
+  )({
     ...ANSWERS,
     'Vehicle plate': '"><i>KT19',
     'Emergency number': '12',
@@ -77,7 +89,9 @@ test("the desk's rules apply: nothing is saved, and what was typed stays", async
 
 test('a guest cannot hand the invitation to someone else', async () => {
   const { id, url, visitor } = await invite();
-  await (await openForm(url))({ ...ANSWERS, 'Full name': 'Jo Berg', 'E-mail': 'jo@fjord.example' });
+  await (
+    await openForm(url)
+  )({ ...ANSWERS, 'Full name': 'Jo Berg', 'E-mail': 'jo@fjord.example' });
   expect((await read(id)).visitor).toMatchObject({
     full_name: visitor?.full_name,
     email: visitor?.email,
@@ -98,8 +112,14 @@ test('a text that changed while the guest read it is shown before they are held 
   const send = await openForm(url);
   await admin.call('saveForm', {
     params: { id: office.location.id },
-    body: { items: fields.map(field => (field.text ? { ...field, text: 'No photos.' } : field)) },
+    body: {
+      items: fields.map(field =>
+        field.text ? { ...field, text: 'No photos.' } : field,
+      ),
+    },
   });
-  expect(await (await send(ANSWERS)).text()).toMatch(/No photos\..*has just changed/s);
+  expect(await (await send(ANSWERS)).text()).toMatch(
+    /No photos\..*has just changed/s,
+  );
   expect((await read(id)).answers).toEqual({});
 });

@@ -1,5 +1,10 @@
 import { afterAll, expect, test } from 'vitest';
-import { calendarOf, invitesOf, qrImageOf, someGuest } from '../../support/invites';
+import {
+  calendarOf,
+  invitesOf,
+  qrImageOf,
+  someGuest,
+} from '../../support/invites';
 import { createOffice } from '../../support/office';
 import { startServer } from '../../support/server';
 
@@ -8,7 +13,10 @@ afterAll(server.stop);
 server.clock.set('2027-05-03T07:00Z');
 const office = await createOffice(server);
 const { admin, host } = office;
-const { invite, mailsOf, passOf, scan, refusedScan } = invitesOf(server, office);
+const { invite, mailsOf, passOf, scan, refusedScan } = invitesOf(
+  server,
+  office,
+);
 
 const sendingOf = async ({ id }: { id: string }) =>
   (await host.call('getVisit', { params: { id } })).invite;
@@ -24,7 +32,13 @@ test('the mail says who, where and when, with the code inline and replies to the
   expect(mail?.subject).toBe('Your invitation to Northwind: 3 May 2027');
   expect(mail?.from?.value[0]?.name).toBe('Northwind');
   expect(mail?.replyTo?.value[0]?.address).toBe(host.email);
-  for (const part of ['Lena Fischer', '09:00–10:00', '1 Quay Street', 'side door', visit.url]) {
+  for (const part of [
+    'Lena Fischer',
+    '09:00–10:00',
+    '1 Quay Street',
+    'side door',
+    visit.url,
+  ]) {
     expect(mail?.text).toContain(part);
   }
   expect(mail?.html).toContain('src="cid:qr-code"');
@@ -46,12 +60,19 @@ test('a resend and a change keep the code, and each calendar file replaces the l
   await host.call('cancelVisit', { params });
 
   const mails = await mailsOf(visit);
-  expect(mails.map(mail => mail.text?.includes(visit.url))).toEqual([true, true, true, false]);
+  expect(mails.map(mail => mail.text?.includes(visit.url))).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
   expect(mails[2]?.subject).toContain('has changed');
   expect(mails[3]?.subject).toContain('is cancelled');
   const uid = `UID:${visit.invite?.id}`;
   expect(
-    mails.map(mail => calendarOf(mail).filter(line => /^(METHOD|UID|SEQ|DTSTART)/.test(line))),
+    mails.map(mail =>
+      calendarOf(mail).filter(line => /^(METHOD|UID|SEQ|DTSTART)/.test(line)),
+    ),
   ).toEqual([
     ['METHOD:REQUEST', uid, 'SEQUENCE:0', 'DTSTART:20270503T080000Z'],
     ['METHOD:REQUEST', uid, 'SEQUENCE:1', 'DTSTART:20270503T080000Z'],
@@ -107,11 +128,14 @@ test.each([
   ['es', 'Su invitación a Northwind: 3 de mayo de 2027', 'Muestre este código'],
   ['hi', 'Northwind में आपका आमंत्रण: 3 मई 2027', 'यह कोड दिखाएँ'],
   ['bn', 'Northwind-এ আপনার আমন্ত্রণ: 3 মে', 'এই কোডটি দেখান'],
-] as const)('mail and pass come in %s when the host picks it', async (language, subject, words) => {
-  const visit = await invite({ language });
-  expect((await mailsOf(visit))[0]?.subject).toContain(subject);
-  expect(await (await fetch(visit.url)).text()).toContain(words);
-});
+] as const)(
+  'mail and pass come in %s when the host picks it',
+  async (language, subject, words) => {
+    const visit = await invite({ language });
+    expect((await mailsOf(visit))[0]?.subject).toContain(subject);
+    expect(await (await fetch(visit.url)).text()).toContain(words);
+  },
+);
 
 test('a name stays text in the mail, its header, the calendar and the pass', async () => {
   const visitor = someGuest('<b>Mei</b>", x@y.example;\nEND:VEVENT');
@@ -119,7 +143,9 @@ test('a name stays text in the mail, its header, the calendar and the pass', asy
   const [mail] = await mailsOf(visit);
   expect(mail?.recipients).toEqual([visitor.email]);
   expect(mail?.html).toContain('&lt;b&gt;Mei');
-  expect(calendarOf(mail).filter(line => line === 'END:VEVENT')).toHaveLength(1);
+  expect(calendarOf(mail).filter(line => line === 'END:VEVENT')).toHaveLength(
+    1,
+  );
   expect(await (await fetch(visit.url)).text()).toContain('&lt;b&gt;Mei');
 });
 

@@ -50,7 +50,10 @@ test("a forgotten checkout doesn't turn the next arrival into one", async () => 
   server.clock.set('2027-03-22T08:00Z');
   expect((await scan(first.code)).id).toBe(ids[0]);
   server.clock.set('2027-03-24T08:00Z');
-  expect(await refusedScan(first.code)).toMatchObject({ code: 'wrong_day', visit_id: ids[1] });
+  expect(await refusedScan(first.code)).toMatchObject({
+    code: 'wrong_day',
+    visit_id: ids[1],
+  });
   server.clock.set('2027-03-29T07:00Z');
   expect((await scan(first.code)).id).toBe(ids[1]);
   server.clock.set('2027-04-13T07:00Z');
@@ -63,21 +66,27 @@ test('one date is moved and one cancelled, and the others stay', async () => {
     params: { id: ids[1]! },
     body: { date, start: '14:00', end: '15:00' },
   });
-  expect(await host.refusal('rescheduleInvite', moveTo('2027-04-05'))).toMatchObject({
+  expect(
+    await host.refusal('rescheduleInvite', moveTo('2027-04-05')),
+  ).toMatchObject({
     fields: { date: 'date_taken' },
   });
   await host.call('rescheduleInvite', moveTo('2027-03-30'));
   await server.settle();
   await host.call('cancelVisit', { params: { id: ids[2]! } });
 
-  expect((await readDates()).map(date => [date.scheduled_start, date.status])).toEqual([
+  expect(
+    (await readDates()).map(date => [date.scheduled_start, date.status]),
+  ).toEqual([
     ['2027-03-22T08:00:00.000Z', 'invited'],
     ['2027-03-30T12:00:00.000Z', 'invited'],
     ['2027-04-05T07:00:00.000Z', 'cancelled'],
     ['2027-04-12T07:00:00.000Z', 'invited'],
   ]);
   const last = (await mailsOf(first)).at(-1);
-  expect(last?.text).toMatch(/Not on: .*29 March.*\n.*5 April.*\nMoved to: .*30 March/);
+  expect(last?.text).toMatch(
+    /Not on: .*29 March.*\n.*5 April.*\nMoved to: .*30 March/,
+  );
   expect(calendarOf(last)).toEqual(
     expect.arrayContaining([
       'METHOD:REQUEST',
@@ -89,7 +98,8 @@ test('one date is moved and one cancelled, and the others stay', async () => {
 });
 
 test('cancelling the series sends one mail, and leaves a date that was kept', async () => {
-  const { host, first, ids, scan, readDates, mailsOf } = await inviteForMondays();
+  const { host, first, ids, scan, readDates, mailsOf } =
+    await inviteForMondays();
   server.clock.set('2027-03-22T08:00Z');
   await scan(first.code);
   await host.call('cancelSeries', { params: { id: ids[2]! } });
