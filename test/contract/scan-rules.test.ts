@@ -18,17 +18,18 @@ import { expect, test } from 'vitest';
 
 const RUNS = { seed: 20270314, numRuns: 600 };
 
-// Each with the days on which its clocks change. Santiago, Havana and Beirut change at midnight.
+// Days on which the clocks changed; in Santiago, Havana and Beirut, at midnight. They lie in the past, where
+// every release of the timezone data agrees.
 const CHANGES = {
-  'Europe/Berlin': ['2027-03-28', '2027-10-31'],
-  'America/Los_Angeles': ['2027-03-14', '2027-11-07'],
-  'America/Santiago': ['2027-04-04', '2027-09-05'],
-  'America/Havana': ['2027-03-14', '2027-11-07'],
-  'Asia/Beirut': ['2027-03-28', '2027-10-31'],
-  'Australia/Lord_Howe': ['2027-04-04', '2027-10-03'],
-  'Asia/Kathmandu': ['2027-12-31'],
-  'Pacific/Kiritimati': ['2028-02-29'],
-  'Pacific/Pago_Pago': ['2027-06-30'],
+  'Europe/Berlin': ['2024-03-31', '2024-10-27'],
+  'America/Los_Angeles': ['2024-03-10', '2024-11-03'],
+  'America/Santiago': ['2024-04-07', '2024-09-08'],
+  'America/Havana': ['2024-03-10', '2024-11-03'],
+  'Asia/Beirut': ['2024-03-31', '2024-10-27'],
+  'Australia/Lord_Howe': ['2024-04-07', '2024-10-06'],
+  'Asia/Kathmandu': ['2023-12-31'],
+  'Pacific/Kiritimati': ['2024-02-29'],
+  'Pacific/Pago_Pago': ['2024-06-30'],
 };
 
 /** `YYYY-MM-DD HH:mm` by Intl, which shares no code with the rules. */

@@ -6,10 +6,9 @@ import {
   type EndpointTable,
   type ErrorTable,
 } from '../core';
+import { LIST_LIMITS } from '../imports';
 import { guestSchema, occasionSchema, windowSchema } from '../invites';
 import { visitSchema } from '../visits';
-
-export const MOST_GUESTS = 1_000;
 
 /** Its guests are listed by `GET /visits?group_id=`. */
 const groupSchema = v.object({
@@ -47,7 +46,7 @@ export const groupEndpoints = {
         // Counted before they are read, so that a list past the limit is refused at once.
         v.array(v.unknown()),
         v.nonEmpty('no_guests'),
-        v.maxLength(MOST_GUESTS, `too_many:${MOST_GUESTS}`),
+        v.maxLength(LIST_LIMITS.guests, `too_many:${LIST_LIMITS.guests}`),
         v.array(guestSchema),
       ),
     }),

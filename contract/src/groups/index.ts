@@ -1,2 +1,2 @@
 export * from './endpoints';
-export * from './guest-list';
+export * from './repeats';

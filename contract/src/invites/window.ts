@@ -89,3 +89,7 @@ export const startingAt = (
     sinceMidnight(start) - sinceMidnight(window.start),
   ),
 });
+
+/** "Los Angeles", of America/Los_Angeles. */
+export const cityOf = (timezone: string) =>
+  timezone.replace(/.*\//, '').replace(/_/g, ' ');

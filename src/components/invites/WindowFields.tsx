@@ -1,4 +1,5 @@
 import {
+  cityOf,
   clockTime,
   endsNextDay,
   localDate,
@@ -74,7 +75,7 @@ export function WindowFields({ form, location }: WindowFieldsProps) {
           isElsewhere &&
           t('invites.window.otherZone', {
             location: location.name,
-            zone: location.timezone.replace(/.*\//, '').replace(/_/g, ' '),
+            zone: cityOf(location.timezone),
             time: dates.when(begins, ownZone),
           })
         }

@@ -1,4 +1,11 @@
-import { WEEKDAYS, type Slot } from '@anteroom/contract';
+import {
+  WEEKDAYS,
+  endsNextDay,
+  localDate,
+  localWindow,
+  type Slot,
+} from '@anteroom/contract';
+import moment from 'moment-timezone';
 import type { Invitation } from './invitation';
 import { seriesChanges } from './series-changes';
 import type { SeriesRule } from './tables';
@@ -7,64 +14,64 @@ import { WORDS } from './words';
 type Fact = [label: string, value: string | null];
 
 const DAY = { day: 'numeric', month: 'long', year: 'numeric' } as const;
-const CLOCK = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
 
-const formatter = (
-  { language, location }: Invitation,
-  options: Intl.DateTimeFormatOptions,
+// Intl only words a date. Its timezone data may be older than moment's, by which visits are scheduled.
+const wordDate = (
+  { language }: Invitation,
+  date: string,
+  options: Intl.DateTimeFormatOptions = DAY,
 ) =>
-  new Intl.DateTimeFormat(WORDS[language].locale, {
-    timeZone: location.timezone,
+  new Date(date).toLocaleDateString(WORDS[language].locale, {
     ...options,
+    timeZone: 'UTC',
   });
 
 /** The day of the nearest date, for a subject. */
-export const dayOf = (invitation: Invitation) =>
-  formatter(invitation, DAY).format(invitation.nearest.scheduled_start);
+export function dayOf(invitation: Invitation) {
+  const { nearest, location } = invitation;
+  return wordDate(
+    invitation,
+    localDate(nearest.scheduled_start, location.timezone),
+  );
+}
 
-function slotLines(invitation: Invitation, slots: Slot[]) {
-  const day = formatter(invitation, { ...DAY, weekday: 'long' });
-  const clock = formatter(invitation, CLOCK);
-  const { nextDay } = WORDS[invitation.language];
-  return slots
-    .map(({ scheduled_start: start, scheduled_end: end }) => {
-      const line = `${day.format(start)}, ${clock.format(start)}–${clock.format(end)}`;
-      return day.format(start) === day.format(end)
-        ? line
-        : `${line} (${nextDay})`;
-    })
-    .join('\n');
+function wordSlot(invitation: Invitation, slot: Slot) {
+  const { language, location } = invitation;
+  const window = localWindow(
+    slot.scheduled_start,
+    slot.scheduled_end,
+    location.timezone,
+  );
+  const day = wordDate(invitation, window.date, { ...DAY, weekday: 'long' });
+  const line = `${day}, ${window.start}–${window.end}`;
+  return endsNextDay(window) ? `${line} (${WORDS[language].nextDay})` : line;
 }
 
 function seriesFacts(invitation: Invitation, rule: SeriesRule): Fact[] {
   const words = WORDS[invitation.language];
   const { weekdays, until } = rule.repeat;
-  const weekday = formatter(invitation, { weekday: 'long', timeZone: 'UTC' });
+  // 2024 began on a Monday.
+  const names = weekdays.map(day =>
+    wordDate(invitation, `2024-01-0${day}`, { weekday: 'long' }),
+  );
   const days =
     weekdays.length === WEEKDAYS.length
       ? words.everyDay
-      : words.every(
-          new Intl.ListFormat(words.locale).format(
-            // 2024 began on a Monday.
-            weekdays.map(day => weekday.format(Date.UTC(2024, 0, day))),
-          ),
-        );
-  const lastDay = formatter(invitation, { ...DAY, timeZone: 'UTC' }).format(
-    new Date(until),
-  );
-  const { dropped, added } = seriesChanges(rule, invitation.dates);
-  const ahead = (slots: Slot[]) =>
-    slotLines(
-      invitation,
-      slots.filter(slot => slot.scheduled_end > invitation.now),
-    );
+      : words.every(new Intl.ListFormat(words.locale).format(names));
   const repeats: Fact = [
     words.repeats,
-    `${days}, ${rule.start}–${rule.end}, ${words.until(lastDay)}`,
+    `${days}, ${rule.start}–${rule.end}, ${words.until(wordDate(invitation, until))}`,
   ];
   if (invitation.toCome.length === 0) return [repeats];
+
+  const { dropped, added } = seriesChanges(rule, invitation.dates);
+  const ahead = (slots: Slot[]) =>
+    slots
+      .filter(slot => slot.scheduled_end > invitation.now)
+      .map(slot => wordSlot(invitation, slot))
+      .join('\n');
   return [
-    [words.next, slotLines(invitation, [invitation.nearest])],
+    [words.next, wordSlot(invitation, invitation.nearest)],
     repeats,
     [words.notOn, ahead(dropped)],
     [words.alsoOn, ahead(added)],
@@ -75,15 +82,15 @@ function seriesFacts(invitation: Invitation, rule: SeriesRule): Fact[] {
 export function factsOf(invitation: Invitation) {
   const { location, series, nearest, isLive } = invitation;
   const words = WORDS[invitation.language];
-  const zone = formatter(invitation, { timeZoneName: 'longGeneric' })
-    .formatToParts(nearest.scheduled_start)
-    .find(part => part.type === 'timeZoneName');
+  const offset = moment
+    .tz(nearest.scheduled_start, location.timezone)
+    .format('Z');
   const when: Fact[] = series
     ? seriesFacts(invitation, series)
-    : [[words.when, slotLines(invitation, [nearest])]];
+    : [[words.when, wordSlot(invitation, nearest)]];
   const facts: Fact[] = [
     ...when,
-    [words.timezone, zone?.value ?? null],
+    [words.timezone, `${cityOf(location.timezone)} (UTC${offset})`],
     [words.where, [location.name, location.address].filter(Boolean).join('\n')],
     [words.host, invitation.host.full_name],
     [words.onArrival, isLive ? location.arrival_notes : null],

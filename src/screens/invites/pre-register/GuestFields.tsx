@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/buttons';
 import { TextField } from '../../../components/inputs';
 import type { SchemaForm } from '../../../hooks/forms';
-import type { InviteValues } from './invite-values';
+import type { GuestValues } from './invite-values';
 
-type Detail = keyof InviteValues['visitor'];
+type Detail = keyof GuestValues;
 
 interface GuestFieldsProps {
-  form: SchemaForm<InviteValues>;
+  form: Pick<SchemaForm<{ visitor: GuestValues }>, 'field'>;
 }
 
 export function GuestFields({ form }: GuestFieldsProps) {

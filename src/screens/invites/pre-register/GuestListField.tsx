@@ -1,29 +1,35 @@
-import type { GuestList } from '@anteroom/contract';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { Button, ButtonRow } from '../../../components/buttons';
+import { Notice } from '../../../components/feedback';
 import { TextField } from '../../../components/inputs';
-import { GuestPreview } from './GuestPreview';
+import { useAction } from '../../../hooks/api';
+import { errorText } from '../../../services/api';
+import { GuestRoster } from './GuestRoster';
+import type { GuestList } from './useGuestList';
 
 interface GuestListFieldProps {
-  text: string;
-  onChangeText: (text: string) => void;
-  /** What the text reads as. */
   list: GuestList;
   error?: string;
 }
 
-export function GuestListField({
-  text,
-  onChangeText,
-  list,
-  error,
-}: GuestListFieldProps) {
+export function GuestListField({ list, error }: GuestListFieldProps) {
   const { t } = useTranslation();
+  const { text, setText, unreadDetails } = list;
+  const readText = useAction('readGuestText', {
+    refresh: false,
+    onSuccess({ rows }, { body }) {
+      list.add(rows);
+      // What was typed while the server read stays.
+      setText(now => now.replace(body.text, '').trimStart());
+    },
+  });
+
   return (
     <>
       <TextField
         required
         multiline
-        numberOfLines={5}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -31,10 +37,31 @@ export function GuestListField({
         placeholder={t('groups.list.example')}
         help={t('groups.list.help')}
         value={text}
-        error={error}
-        onChangeText={onChangeText}
+        error={readText.error ? errorText(readText.error) : error}
+        onChangeText={typed => {
+          if (readText.error) readText.reset();
+          setText(typed);
+        }}
       />
-      <GuestPreview list={list} />
+      <ButtonRow>
+        <Button
+          compact
+          variant="accent"
+          icon={UserPlus}
+          label={t('groups.list.add')}
+          disabled={!text.trim()}
+          busy={readText.isPending}
+          onPress={() => readText.mutate({ body: { text } })}
+        />
+      </ButtonRow>
+      <Notice
+        tone="warning"
+        message={
+          unreadDetails > 0 &&
+          t('groups.list.unreadDetails', { count: unreadDetails })
+        }
+      />
+      {list.guests.length > 0 && <GuestRoster list={list} />}
     </>
   );
 }

@@ -33,9 +33,9 @@ export function InviteForm({
   const { t } = useTranslation();
   const isAdmin = useUser().role === 'admin';
   const { open } = useLocations();
-  const { form, location, chooseLocation, dates, isGroup, setGroup, guests } =
+  const { form, location, chooseLocation, dates, isGroup, setGroup, list } =
     useInviteForm(firstLocation, earlier);
-  const count = (isGroup && guests.list.guests.length) || 1;
+  const count = (isGroup && list.guests.length) || 1;
 
   return (
     <Screen
@@ -53,7 +53,7 @@ export function InviteForm({
         onChange={tab => setGroup(tab === 'group')}
       />
       {isGroup ? (
-        <GuestListField {...guests} error={form.errorAt('guests')} />
+        <GuestListField list={list} error={form.errorAt('guests')} />
       ) : (
         <GuestFields form={form} />
       )}
@@ -90,7 +90,7 @@ export function InviteForm({
         onChange={language => form.setValue('language', language)}
       />
       <UnsavedGuard
-        when={(form.dirty || !!guests.text) && !form.isSubmitting}
+        when={(form.dirty || !list.isEmpty) && !form.isSubmitting}
       />
     </Screen>
   );

@@ -14,8 +14,16 @@ import type { ChosenHost } from '../../../components/hosts';
 export const RHYTHMS = ['once', 'daily', 'weekly', 'weekdays'] as const;
 export type Rhythm = (typeof RHYTHMS)[number];
 
+export const GUEST_DETAILS = [
+  'full_name',
+  'email',
+  'company',
+  'phone',
+] as const;
+export type GuestValues = Record<(typeof GUEST_DETAILS)[number], string>;
+
 export interface InviteValues extends LocalWindow {
-  visitor: Record<'full_name' | 'email' | 'company' | 'phone', string>;
+  visitor: GuestValues;
   location_id: string;
   host: ChosenHost | null;
   purpose: string;

@@ -1,33 +1,24 @@
 import {
-  MOST_GUESTS,
   defaultWindow,
   endpoints,
   occasionSchema,
-  readGuestList,
-  type GuestList,
   type Location,
-  type Problems,
   type Visit,
 } from '@anteroom/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import * as v from 'valibot';
 import { useAction } from '../../../hooks/api';
 import { useSchemaForm } from '../../../hooks/forms';
 import { useDevice } from '../../../hooks/services';
 import { useLocations, usePreferences, useUser } from '../../../hooks/session';
 import { scheduleOf, startingValues, type InviteValues } from './invite-values';
+import { useGuestList } from './useGuestList';
 import { useScheduleCheck } from './useScheduleCheck';
 
 // The form holds a repeat in a shape of its own, which `checkSchedule` judges.
 const ONE_GUEST = v.omit(endpoints.createInvite.body, ['repeat']);
 const GROUP = v.omit(occasionSchema, ['repeat']);
-
-function problemsOfList({ guests, problems }: GuestList): Problems {
-  if (problems.length > 0) return { guests: 'unread_guests' };
-  if (guests.length > MOST_GUESTS) return { guests: `too_many:${MOST_GUESTS}` };
-  return guests.length > 0 ? {} : { guests: 'no_guests' };
-}
 
 export function useInviteForm(firstLocation: Location, earlier?: Visit) {
   const navigation = useNavigation();
@@ -36,8 +27,7 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
   const { random } = useDevice();
   const locations = useLocations();
   const [isGroup, setGroup] = useState(false);
-  const [guestText, setGuestText] = useState('');
-  const list = useMemo(() => readGuestList(guestText), [guestText]);
+  const list = useGuestList();
   const [initialValues] = useState(() =>
     startingValues(user, language, firstLocation, earlier),
   );
@@ -71,7 +61,7 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
     initialValues,
     validate: values => ({
       ...slotsOf(values).problems,
-      ...(isGroup && problemsOfList(list)),
+      ...(isGroup && list.problem && { guests: list.problem }),
       ...(!values.host && { host: 'required' }),
     }),
     async onSubmit(checked, values) {
@@ -114,6 +104,6 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
     dates: slotsOf(form.values).value?.length ?? 0,
     isGroup,
     setGroup,
-    guests: { text: guestText, onChangeText: setGuestText, list },
+    list,
   };
 }
