@@ -1,5 +1,6 @@
 import {
   WEEKDAYS,
+  cityOf,
   endsNextDay,
   localDate,
   localWindow,
