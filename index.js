@@ -7,6 +7,9 @@ import { createServices } from './src/services';
 
 const services = createServices(createPhoneDevice(), Config.SERVER_URL ?? '');
 
+// Outside React: a notification's button may be pressed while no screen is open.
+services.alerts.start();
+
 function PhoneApp() {
   return (
     <>

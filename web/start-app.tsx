@@ -22,7 +22,7 @@ export function startApp(abilities: Partial<Device> = {}): void {
   }
   element('insecure').remove();
   const device = { ...createBrowserDevice(), ...abilities };
-  createRoot(element('root')).render(
-    <App services={createServices(device, location.origin)} />,
-  );
+  const services = createServices(device, location.origin);
+  services.alerts.start();
+  createRoot(element('root')).render(<App services={services} />);
 }
