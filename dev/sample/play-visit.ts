@@ -69,7 +69,7 @@ async function insertInvite(ctx: Context, trx: Db, story: Story) {
     .values({
       id,
       org_id,
-      ...issueToken(ctx, await ctx.keys.of(trx, org_id), id),
+      ...issueToken(await ctx.keys.of(trx, org_id), id),
       expires_at: expiryOf(scheduled_end),
       send_status: 'sent',
       sent_at: ctx.clock.now(),

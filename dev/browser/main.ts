@@ -1,0 +1,4 @@
+import { startApp } from '../../web/start-app';
+import { joinLocalGateway } from './push-channel';
+
+startApp({ pushChannel: joinLocalGateway() });
