@@ -1,0 +1,82 @@
+import { afterAll, expect, test } from 'vitest';
+import { createOffice } from '../../support/office';
+import { startServer } from '../../support/server';
+
+const server = await startServer();
+afterAll(server.stop);
+const office = await createOffice(server);
+const desk = office.receptionist;
+
+const correct = ({ id }, body) =>
+  desk.call('correctVisit', { params: { id }, body });
+const read = ({ id }) => desk.call('getVisit', { params: { id } });
+const found = async q =>
+  (await desk.call('listVisits', { query: { q } })).items.map(({ id }) => id);
+
+test('a correction changes what was sent, keeps the rest, and says who made it', async () => {
+  const visit = await office.onSite({
+    visitor: {
+      full_name: 'Hanna Kimm',
+      company: 'Lumen',
+      phone: '0201234567',
+      id_number: 'K7734821',
+    },
+  });
+  await correct(visit, { visitor: { full_name: 'Hana Kim', phone: '' } });
+
+  const corrected = await read(visit);
+  expect(corrected.purpose).toBe('Meeting');
+  expect(corrected.visitor).toMatchObject({
+    full_name: 'Hana Kim',
+    company: 'Lumen',
+    phone: null,
+    id_number: '•••• 4821',
+  });
+  expect(corrected.events).toContainEqual(
+    expect.objectContaining({ type: 'corrected', actor_name: 'Rosa Ortiz' }),
+  );
+  expect(await found('hana kim')).toEqual([visit.id]);
+  expect(await found('kimm')).toEqual([]);
+  const oldRow = server.ctx.db
+    .selectFrom('visitors')
+    .select('id')
+    .where('id', '=', visit.visitor_id);
+  expect(await oldRow.execute()).toEqual([]);
+});
+
+test('a correction rewrites no other visit of the same visitor', async () => {
+  const first = await office.onSite();
+  const second = await office.onSite({ returning_visit_id: first.id });
+  await correct(second, { visitor: { company: 'Okafor & Co' } });
+  expect((await read(first)).visitor.company).toBe('Brightwater Legal');
+});
+
+test('corrections end at checkout', async () => {
+  const params = { id: (await office.onSite()).id };
+  await desk.call('checkOut', { params });
+  expect(
+    (await desk.refusal('correctVisit', { params, body: { purpose: 'Lunch' } }))
+      .status,
+  ).toBe(409);
+});
+
+test('a required answer can be changed, but not taken away', async () => {
+  const { admin, location, onSite } = await createOffice(server);
+  const { items } = await admin.call('saveForm', {
+    params: { id: location.id },
+    body: { items: [{ label: 'Vehicle plate', type: 'text', required: true }] },
+  });
+  const plate = items[0].id;
+  const params = { id: (await onSite({ answers: { [plate]: 'KT19' } })).id };
+
+  const emptied = await admin.refusal('correctVisit', {
+    params,
+    body: { answers: { [plate]: '' } },
+  });
+  expect(emptied.fields).toEqual({ [`answers.${plate}`]: 'required' });
+  const changed = await admin.call('correctVisit', {
+    params,
+    body: { answers: { [plate]: 'KT19 RLM' } },
+  });
+  expect(changed.answers).toEqual({ [plate]: 'KT19 RLM' });
+});
