@@ -1,1 +1,1 @@
-export type ImportsParams = Record<never, never>;
+export type ImportsParams = { ImportStaff: undefined };

@@ -1,0 +1,1 @@
+export { usePickedFile } from './usePickedFile';
