@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../components/buttons';
+import { Notice } from '../../components/feedback';
+import { InnerHeader } from '../../components/headers';
+import { Screen } from '../../components/layout';
+import { UnsavedGuard } from '../../components/sheets';
+import type { SchemaForm } from '../../hooks/forms';
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  form: Pick<
+    SchemaForm<object>,
+    'dirty' | 'failure' | 'isSubmitting' | 'submit'
+  >;
+  children: ReactNode;
+}
+
+/** A screen that is one form: its button stays at the foot, and leaving it unsaved asks first. */
+export function FormScreen({
+  title,
+  submitLabel,
+  form,
+  children,
+}: FormScreenProps) {
+  return (
+    <Screen
+      header={<InnerHeader title={title} />}
+      footer={
+        <>
+          <Notice tone="danger" message={form.failure} />
+          <Button
+            label={submitLabel}
+            busy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+      <UnsavedGuard when={form.dirty && !form.isSubmitting} />
+    </Screen>
+  );
+}

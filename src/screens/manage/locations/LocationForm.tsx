@@ -1,0 +1,74 @@
+import {
+  endpoints,
+  type CheckedInput,
+  type Location,
+} from '@anteroom/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TimezoneField } from '../../../components/accounts';
+import { TextField } from '../../../components/inputs';
+import { useSchemaForm } from '../../../hooks/forms';
+import { useDevice } from '../../../hooks/services';
+import { FormScreen } from '../FormScreen';
+
+interface LocationFormProps {
+  title: string;
+  /** Absent for a new one. */
+  location?: Location;
+  onSubmit: (
+    details: CheckedInput<'createLocation'>['body'],
+  ) => Promise<unknown>;
+  children?: ReactNode;
+}
+
+export function LocationForm({
+  title,
+  location,
+  onSubmit,
+  children,
+}: LocationFormProps) {
+  const { t } = useTranslation();
+  const { locale } = useDevice();
+  const form = useSchemaForm({
+    schema: endpoints.createLocation.body,
+    initialValues: {
+      name: location?.name ?? '',
+      timezone: location?.timezone ?? locale.timezone(),
+      address: location?.address ?? '',
+      arrival_notes: location?.arrival_notes ?? '',
+    },
+    onSubmit,
+  });
+
+  return (
+    <FormScreen title={title} submitLabel={t('common.save')} form={form}>
+      <TextField
+        {...form.field('name', t('manage.locations.name'), 'address')}
+        required
+        kind="name"
+        icon={MapPin}
+        autoComplete="off"
+        autoFocus={!location}
+      />
+      <TimezoneField
+        value={form.values.timezone}
+        error={form.errorAt('timezone')}
+        onChange={timezone => form.setValue('timezone', timezone)}
+      />
+      <TextField
+        {...form.field('address', t('manage.locations.address'))}
+        multiline
+        onSubmitEditing={undefined}
+        help={t('manage.locations.addressHelp')}
+      />
+      <TextField
+        {...form.field('arrival_notes', t('manage.locations.notes'))}
+        multiline
+        onSubmitEditing={undefined}
+        help={t('manage.locations.notesHelp')}
+      />
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useAction, useEndpoint } from '../../../hooks/api';
+import type { ScreenProps } from '../../../types/routes';
+import { useLeaveWith } from '../useLeaveWith';
+import { WhenLoaded } from '../WhenLoaded';
+import { StaffForm } from './StaffForm';
+
+export function EditStaffScreen({
+  route: { params },
+}: ScreenProps<'EditStaff'>) {
+  const { t } = useTranslation();
+  const leaveWith = useLeaveWith();
+  const query = useEndpoint('getStaffMember', { params });
+  const update = useAction('updateStaff', {
+    onSuccess: () => leaveWith(t('manage.saved')),
+  });
+  const title = t('manage.member.edit');
+
+  return (
+    <WhenLoaded title={title} query={query}>
+      {person => (
+        <StaffForm
+          title={title}
+          submitLabel={t('common.save')}
+          initialValues={{ ...person, phone: person.phone ?? '' }}
+          onSubmit={body => update.mutateAsync({ params, body })}
+        />
+      )}
+    </WhenLoaded>
+  );
+}

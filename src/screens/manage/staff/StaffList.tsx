@@ -1,0 +1,130 @@
+import {
+  ROLES,
+  STAFF_STATES,
+  type Role,
+  type StaffState,
+} from '@anteroom/contract';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatusCard } from '../../../components/cards';
+import { EmptyState } from '../../../components/feedback';
+import { SearchBox } from '../../../components/inputs';
+import { ListGap, listStyles } from '../../../components/layout';
+import { QueryState } from '../../../components/queries';
+import { usePagedEndpoint } from '../../../hooks/api';
+import { useDebounced } from '../../../hooks/time';
+import { space } from '../../../themes';
+import { dotted } from '../../../utils/dotted';
+import { FilterChip } from '../FilterChip';
+import { stateTones } from './state-tones';
+import { UninvitedNotice } from './UninvitedNotice';
+
+interface StaffListProps {
+  selectedId?: string;
+  onOpen: (id: string) => void;
+}
+
+export function StaffList({ selectedId, onOpen }: StaffListProps) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [role, setRole] = useState<Role>();
+  const [state, setState] = useState<StaffState>();
+  const q = useDebounced(text.trim()) || undefined;
+  const staff = usePagedEndpoint(
+    'listStaff',
+    { query: { q, role, state } },
+    { keepPrevious: true, live: false },
+  );
+
+  return (
+    <View style={styles.column}>
+      <SearchBox
+        label={t('manage.staff.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      <View style={styles.filters}>
+        <FilterChip
+          title={t('manage.member.role')}
+          value={role}
+          onChoose={setRole}
+          choices={[
+            { value: undefined, label: t('manage.staff.anyRole') },
+            ...ROLES.map(value => ({
+              value,
+              label: t(`common.roles.${value}`),
+            })),
+          ]}
+        />
+        <FilterChip
+          title={t('manage.staff.state')}
+          value={state}
+          onChoose={setState}
+          choices={[
+            { value: undefined, label: t('manage.staff.anyState') },
+            ...STAFF_STATES.map(value => ({
+              value,
+              label: t(`manage.states.${value}`),
+            })),
+          ]}
+        />
+      </View>
+      <QueryState query={staff}>
+        {people => (
+          <FlashList
+            // A new search starts at the top.
+            key={[q, role, state].join()}
+            data={people}
+            keyExtractor={person => person.id}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={listStyles.content}
+            ItemSeparatorComponent={ListGap}
+            onEndReached={staff.loadMore}
+            ListHeaderComponent={q ? null : <UninvitedNotice />}
+            ListEmptyComponent={
+              <EmptyState
+                icon={SearchX}
+                title={t('common.noMatches.title')}
+                message={t('manage.staff.noMatches')}
+              />
+            }
+            renderItem={({ item: person }) => (
+              <StatusCard
+                tone={stateTones[person.state]}
+                title={person.full_name}
+                subtitle={dotted(
+                  t(`common.roles.${person.role}`),
+                  person.email,
+                )}
+                tags={
+                  person.state === 'joined'
+                    ? []
+                    : [
+                        {
+                          label: t(`manage.states.${person.state}`),
+                          tone: stateTones[person.state],
+                        },
+                      ]
+                }
+                note={
+                  person.fire_warden ? t('manage.member.fireWarden') : undefined
+                }
+                selected={person.id === selectedId}
+                onPress={() => onOpen(person.id)}
+              />
+            )}
+          />
+        )}
+      </QueryState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: space.md },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});
