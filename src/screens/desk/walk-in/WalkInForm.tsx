@@ -52,7 +52,7 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
       />
       <VisitorForm
         form={form}
-        autoFocus={!options.initialValues.visitor.full_name}
+        autoFocus={!options.draft && !options.untouched.earlier}
         hintFor={field =>
           isFromScan(field) ? t('desk.walkIn.fromScan') : undefined
         }

@@ -47,9 +47,9 @@ export function WalkInLoader({
       key={String(startedOver)}
       locationId={locationId}
       fields={withName(fields.data.items, t('desk.form.fullName'))}
-      initialValues={
-        saved ??
-        (earlier.data ? fillFrom(earlier.data, blankWalkIn) : blankWalkIn)
+      draft={saved}
+      untouched={
+        earlier.data ? fillFrom(earlier.data, blankWalkIn) : blankWalkIn
       }
       keepDraft={draft.keep}
     >

@@ -9,19 +9,17 @@ import type { WalkInValues } from './walk-in-values';
 export interface WalkInOptions {
   locationId: string;
   fields: FormField[];
-  initialValues: WalkInValues;
+  /** The form before anything is typed: blank, or filled from an earlier visit. */
+  untouched: WalkInValues;
+  draft: WalkInValues | undefined;
   keepDraft: (values?: WalkInValues) => void;
 }
-
-const holdsAnything = ({ visitor, answers, host, purpose }: WalkInValues) =>
-  [host, purpose, ...Object.values(visitor), ...Object.values(answers)].some(
-    Boolean,
-  );
 
 export function useWalkInForm({
   locationId,
   fields,
-  initialValues,
+  untouched,
+  draft,
   keepDraft,
 }: WalkInOptions) {
   const navigation = useNavigation();
@@ -48,7 +46,7 @@ export function useWalkInForm({
 
   const form = useEntryForm({
     fields,
-    initialValues,
+    initialValues: draft ?? untouched,
     validate: values =>
       check(endpoints.registerWalkIn.body, bodyOf(values)).problems,
     async onSubmit(values): Promise<void> {
@@ -71,11 +69,12 @@ export function useWalkInForm({
   });
 
   const { values } = form;
+  const isUntouched = JSON.stringify(values) === JSON.stringify(untouched);
   useEffect(() => {
     if (!isOver.current) {
-      keepDraft(holdsAnything(values) ? values : undefined);
+      keepDraft(isUntouched ? undefined : values);
     }
-  }, [keepDraft, values]);
+  }, [isUntouched, keepDraft, values]);
 
   return { form, dropDraft };
 }
