@@ -1,0 +1,7 @@
+/** The browser's page around the app. */
+export interface Page {
+  /** For screen readers' pronunciation, and the colour of scroll bars. */
+  describe(look: { language: string; colorScheme: 'light' | 'dark' }): void;
+  /** Has the browser ask before a reload or a close, until the result is called. */
+  askBeforeLeaving(): () => void;
+}

@@ -1,0 +1,13 @@
+import type { Page } from '../../src/device/page';
+
+export const page: Page = {
+  describe({ language, colorScheme }) {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = colorScheme;
+  },
+  askBeforeLeaving() {
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
+};
