@@ -5,7 +5,7 @@ import { useColors } from '../hooks/theme';
 import { radius } from '../themes';
 import { useMainAction } from './useMainAction';
 
-const SIZE = 60;
+const SIZE = 56;
 
 interface RaisedActionProps {
   /** The bar scales itself to the phone; the notch is as tall as it came out. */

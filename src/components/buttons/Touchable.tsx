@@ -1,6 +1,7 @@
 import './absolute-fill';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   type AccessibilityProps,
   type StyleProp,
@@ -9,6 +10,9 @@ import {
 import Ripple from 'react-native-material-ripple';
 import { useColors } from '../../hooks/theme';
 import { radius, sizes, type ColorName } from '../../themes';
+import { Wave } from './Wave';
+
+const RIPPLE_OPACITY = 0.2;
 
 interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
@@ -36,10 +40,21 @@ export function Touchable({
   corner = radius.card,
   ripple = 'text',
   style,
+  children,
   ...rest
 }: TouchableProps) {
   const colors = useColors();
   const [pressed, setPressed] = useState(false);
+  const [waving, setWaving] = useState(false);
+  const endWave = useCallback(() => setWaving(false), []);
+
+  const inBrowser = Platform.OS === 'web' && {
+    onRippleAnimation(_unstarted: unknown, done: () => void) {
+      setWaving(true);
+      // The library lists its ripple only after this returns.
+      setTimeout(done, 0);
+    },
+  };
 
   // In a browser only buttons answer Space by themselves.
   const spaceKey = role !== 'button' && {
@@ -55,6 +70,7 @@ export function Touchable({
     <Ripple
       {...rest}
       {...spaceKey}
+      {...inBrowser}
       role={role}
       accessibilityLabel={label}
       disabled={disabled}
@@ -64,7 +80,7 @@ export function Touchable({
       // A key press has no position for the ripple to start from.
       rippleCentered
       rippleColor={colors[ripple]}
-      rippleOpacity={0.2}
+      rippleOpacity={RIPPLE_OPACITY}
       rippleContainerBorderRadius={corner}
       style={[
         styles.target,
@@ -72,7 +88,17 @@ export function Touchable({
         style,
         pressed && styles.pressed,
       ]}
-    />
+    >
+      {children}
+      {waving && (
+        <Wave
+          color={colors[ripple]}
+          opacity={RIPPLE_OPACITY}
+          corner={corner}
+          onEnd={endWave}
+        />
+      )}
+    </Ripple>
   );
 }
 

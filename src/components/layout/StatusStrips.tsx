@@ -54,5 +54,5 @@ export function StatusStrips({ offlineMessage }: StatusStripsProps) {
 }
 
 const styles = StyleSheet.create({
-  strips: { gap: space.sm, paddingTop: space.sm },
+  strips: { gap: space.sm, paddingVertical: space.sm },
 });

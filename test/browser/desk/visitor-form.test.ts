@@ -9,6 +9,7 @@ import {
   onSiteCard,
   swipeLeft,
 } from '../../support/desk';
+import { invitesOf } from '../../support/invites';
 import { createOffice, type Office } from '../../support/office';
 
 let stage: Stage;
@@ -141,5 +142,31 @@ test('a correction asks before it is dropped, and leaves the ID number alone', a
   expect((await newestVisit()).visitor).toMatchObject({
     full_name: 'Mei Tanaka',
     id_number: expect.stringMatching(/4821$/),
+  });
+});
+
+test("a typed name finds today's invitation, and the desk then takes what the form still needs", async () => {
+  await editForm(fields => [
+    ...fields,
+    { label: 'Plate', type: 'text', required: true },
+  ]);
+  const { id } = await invitesOf(stage.server, office).invite({
+    visitor: { full_name: 'Chloé Marchand', email: 'chloe@sept.example' },
+  });
+  const desk = await stage.open(office.receptionist, { path: 'desk/walk-in' });
+
+  await field(desk, 'Full name').fill('chloe');
+  await button(desk, 'Check in Chloé Marchand').click();
+  await button(desk, 'Later').click();
+  await onSiteCard(desk, 'Chloé Marchand.*Details missing').waitFor();
+  await button(desk, 'Take details: Chloé Marchand').click();
+  await field(desk, 'Plate').fill('KT19 RLM');
+  await button(desk, 'Save').click();
+
+  await desk.getByText('Details saved').waitFor();
+  expect(await newestVisit()).toMatchObject({
+    id,
+    details_missing: false,
+    byLabel: { Plate: 'KT19 RLM' },
   });
 });

@@ -1,6 +1,7 @@
 import type { Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ExpectedCard } from '../../../components/invites';
 import { Text } from '../../../components/text';
 import { VisitCard } from '../../../components/visits';
 import { useNameOffers } from '../../../hooks/desk';
@@ -9,9 +10,16 @@ interface NameOffersProps {
   name: string;
   locationId: string;
   onReturning: (visit: Visit) => void;
+  /** The visitor had an invitation, and is in without a walk-in. */
+  onCheckedIn: () => void;
 }
 
-export function NameOffers({ name, locationId, onReturning }: NameOffersProps) {
+export function NameOffers({
+  name,
+  locationId,
+  onReturning,
+  onCheckedIn,
+}: NameOffersProps) {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const offers = useNameOffers(name, locationId);
@@ -29,7 +37,7 @@ export function NameOffers({ name, locationId, onReturning }: NameOffersProps) {
     <>
       {captionOf('invited')}
       {offers.invited.map(visit => (
-        <VisitCard key={visit.id} visit={visit} />
+        <ExpectedCard key={visit.id} visit={visit} onCheckedIn={onCheckedIn} />
       ))}
       {captionOf('onSite')}
       {offers.onSite.map(visit => (

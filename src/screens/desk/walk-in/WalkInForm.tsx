@@ -19,7 +19,7 @@ interface WalkInFormProps extends WalkInOptions {
 
 export function WalkInForm({ children, ...options }: WalkInFormProps) {
   const { t } = useTranslation();
-  const { form } = useWalkInForm(options);
+  const { form, abandon } = useWalkInForm(options);
   const isOffline = useConnection() === 'offline';
   const hostInput = useRef<TextInput>(null);
   const { visitor, scanned, earlier, host } = form.values;
@@ -60,6 +60,7 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
           <NameOffers
             name={earlier?.name === visitor.full_name ? '' : visitor.full_name}
             locationId={options.locationId}
+            onCheckedIn={abandon}
             onReturning={visit =>
               form.setValues(values => fillFrom(visit, values))
             }

@@ -76,5 +76,12 @@ export function useWalkInForm({
     }
   }, [isUntouched, keepDraft, values]);
 
-  return { form, dropDraft };
+  function abandon() {
+    dropDraft();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return { form, abandon };
 }
