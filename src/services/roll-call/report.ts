@@ -38,6 +38,7 @@ export const reportAsText = ({
 
 const STYLE = `
   main { color: #000; font: 10pt/1.45 NotoSans-Regular, 'Noto Sans', sans-serif; overflow-wrap: anywhere }
+  h1, h2, th { font-family: NotoSans-Bold, 'Noto Sans', sans-serif; font-synthesis: none }
   h1 { margin: 0; font-size: 18pt }
   h2 { margin: 16pt 0 4pt; font-size: 13pt; break-after: avoid }
   p { margin: 2pt 0 }

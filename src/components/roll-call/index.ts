@@ -1,0 +1,1 @@
+export { RollCallButton } from './RollCallButton';

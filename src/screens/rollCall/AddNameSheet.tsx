@@ -1,0 +1,58 @@
+import { markSchema, type RollCall } from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { Button } from '../../components/buttons';
+import { Checkbox, TextField } from '../../components/inputs';
+import { Sheet } from '../../components/sheets';
+import { useSchemaForm } from '../../hooks/forms';
+import { useRollCallActions } from '../../hooks/roll-call';
+import { useDevice } from '../../hooks/services';
+
+const schema = v.pick(markSchema, ['full_name', 'safe']);
+
+interface AddNameSheetProps {
+  visible: boolean;
+  rollCall: RollCall;
+  onClose: () => void;
+}
+
+export function AddNameSheet({
+  visible,
+  rollCall,
+  onClose,
+}: AddNameSheetProps) {
+  const { t } = useTranslation();
+  const { random } = useDevice();
+  const { mark } = useRollCallActions();
+  const form = useSchemaForm({
+    schema,
+    // No one counts as safe unless someone says so.
+    initialValues: { full_name: '', safe: false },
+    onSubmit(person) {
+      mark(rollCall, { ...person, person_id: random.uuid() });
+      form.reset();
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t('rollCall.add.title')}
+      onClose={onClose}
+      footer={<Button label={t('rollCall.add.action')} onPress={form.submit} />}
+    >
+      <TextField
+        {...form.field('full_name', t('rollCall.add.name'))}
+        kind="name"
+        autoComplete="off"
+        autoFocus
+      />
+      <Checkbox
+        label={t('rollCall.add.safe')}
+        value={form.values.safe}
+        onChange={safe => form.setValue('safe', safe)}
+      />
+    </Sheet>
+  );
+}
