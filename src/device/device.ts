@@ -6,6 +6,7 @@ import type { FilePicker } from './file-picker';
 import type { Locale } from './locale';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
+import type { Page } from './page';
 import type { Permissions } from './permissions';
 import type { Pickers } from './pickers';
 import type { Print } from './print';
@@ -46,5 +47,7 @@ export interface Device {
   pickers: Pickers;
   /** Absent where an app store delivers releases. */
   updates?: Updates;
+  /** Browsers only. */
+  page?: Page;
   traits: Traits;
 }

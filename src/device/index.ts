@@ -7,6 +7,7 @@ export type * from './file-picker';
 export type * from './locale';
 export * from './network';
 export type * from './notifications';
+export type * from './page';
 export type * from './permissions';
 export type * from './pickers';
 export type * from './print';

@@ -9,6 +9,7 @@ import { filePicker } from './file-picker';
 import { locale } from './locale';
 import { network } from './network';
 import { notifications } from './notifications';
+import { page } from './page';
 import { permissions } from './permissions';
 import { print } from './print';
 import { createSecrets } from './secrets';
@@ -41,6 +42,7 @@ export function createBrowserDevice(): Device {
     filePicker,
     pickers: { DateTimePicker },
     updates: createUpdates(),
+    page,
     traits: { canChangeServer: false, isShared: true, appVersion: version },
   };
 }

@@ -84,3 +84,9 @@ body {
     display: none;
   }
 }
+
+@media (hover: hover) {
+  :is(button, [role='radio'], [role='tab']):not([aria-disabled='true']):hover {
+    background-image: linear-gradient(#8882, #8882);
+  }
+}
