@@ -5,6 +5,8 @@ export interface Conditions {
   degrees?: number;
   paper?: string;
   ink?: string;
+  /** The colour of a dark band across the top, with light print on it. */
+  band?: string;
   font?: string;
   /** In pixels. */
   blur?: number;
@@ -20,6 +22,17 @@ const toMarkup = ({ text, box }: PrintedLine) => {
   return `<p style="left:${box.left}px;top:${box.top}px;font-size:${box.height}px;${font.replace(/"/g, "'")}">${text.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</p>`;
 };
 
+/** A band of this height would lie behind the top lines and cut through none. */
+const bandHeight = (lines: PrintedLine[]) =>
+  [150, 130, 110, 90, 200].find(height =>
+    lines.every(
+      ({ box }) => height < box.top - 12 || height > box.top + box.height + 12,
+    ),
+  ) ?? 0;
+
+const bandMarkup = (lines: PrintedLine[], colour: string) =>
+  `<div style="position:absolute;width:100%;height:${bandHeight(lines)}px;overflow:hidden;background:${colour};color:#fff">${lines.map(toMarkup).join('')}</div>`;
+
 /** A JPEG of the lines printed on a card that lies on a desk, in uneven light, as a webcam would frame it. */
 export async function photograph(
   page: Page,
@@ -28,8 +41,9 @@ export async function photograph(
     degrees = 0,
     paper = '#f4f1ea',
     ink = '#23262b',
-    font = 'sans-serif',
+    font = 'Arial, sans-serif',
     blur = 0.6,
+    band,
     extra = '',
   }: Conditions = {},
 ): Promise<Buffer> {
@@ -42,6 +56,22 @@ export async function photograph(
         color: ${ink}; font-family: ${font}; rotate: ${degrees}deg; filter: blur(${blur}px) }
       p { position: absolute; margin: 0; line-height: 1; white-space: pre }
     </style>
-    <main>${lines.map(toMarkup).join('')}${extra}</main>`);
+    <main>${lines.map(toMarkup).join('')}${band ? bandMarkup(lines, band) : ''}${extra}</main>`);
   return page.screenshot({ type: 'jpeg', quality: 70 });
 }
+
+/** A head and shoulders, where an ID has its portrait. */
+export const PORTRAIT = `<div style="position:absolute;left:40px;top:200px;width:230px;height:290px;z-index:-1;background:
+  radial-gradient(9px 5px at 38% 36%, #222 90%, #0000), radial-gradient(9px 5px at 62% 36%, #222 90%, #0000),
+  radial-gradient(28% 30% at 50% 40%, #c99a7a 70%, #3a2a20 95%, #0000), radial-gradient(50% 30% at 50% 100%, #234 95%, #0000), #bcd"></div>`;
+
+export const CONDITIONS: Record<string, Conditions> = {
+  'dark on light': { degrees: 2 },
+  'light on dark': { paper: '#16233f', ink: '#e9e2c8', degrees: -4 },
+  'sideways, serif': { degrees: 91, font: 'serif' },
+  'sideways, two colours, blurred': {
+    degrees: -93,
+    band: '#1d4f91',
+    blur: 1.1,
+  },
+};

@@ -1,8 +1,16 @@
 import languageUrl from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
-import { createWorker, OEM, PSM, type Word, type Worker } from 'tesseract.js';
+import {
+  createWorker,
+  OEM,
+  PSM,
+  type Word as FullWord,
+  type Worker,
+} from 'tesseract.js';
 import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import type { Greys } from './greys';
+
+export type Word = Pick<FullWord, 'text' | 'confidence' | 'bbox'>;
 
 let engine: Promise<Worker> | undefined;
 

@@ -7,6 +7,7 @@ const RADIUS = 14;
 // Differences under the floor are the camera's noise.
 const NOISE_FLOOR = 10;
 const LEAST_CONTRAST = 40;
+const EDGE_CONTRAST = 16;
 
 /** The value below which this many of the counted pixels lie. */
 function valueAtRank(counts: Uint32Array, rank: number): number {
@@ -50,6 +51,23 @@ function paperOf(picture: Greys): Greys {
   return { width, height, values };
 }
 
+/** A median cuts corners, which leaves marks wherever the paper ends. */
+function eraseEdges(ink: Greys, { width, values }: Greys) {
+  for (const [at, value] of values.entries()) {
+    const beside = (at + 1) % width ? values[at + 1] : undefined;
+    if (
+      [beside, values[at + width]].some(
+        (next = value) => Math.abs(next - value) > EDGE_CONTRAST,
+      )
+    ) {
+      const corner = STEP * (Math.floor(at / width) * ink.width + (at % width));
+      for (let step = 0; step <= STEP; step++) {
+        eraseBlob(ink, corner + step * (ink.width + 1), 230);
+      }
+    }
+  }
+}
+
 /**
  * Whatever differs from the paper around it, drawn dark on white. Light print on a dark card,
  * a card of two colours and a shadow across one all come out alike.
@@ -70,18 +88,20 @@ export function inkOf(picture: Greys): Greys {
       counts[difference] = (counts[difference] ?? 0) + 1;
     }
   }
-  // Print at two thirds of the strongest contrast is already black, so that grey small print survives.
+  // Print at four fifths of the strongest contrast is already black, so that grey small print survives.
   const black = Math.max(
     LEAST_CONTRAST,
-    (valueAtRank(counts, 0.998 * differences.length) * 2) / 3,
+    (valueAtRank(counts, 0.998 * differences.length) * 4) / 5,
   );
   const shades = Uint8ClampedArray.from(
     counts,
     (_, difference) => (255 * (black - difference)) / (black - NOISE_FLOOR),
   );
-  return {
+  const ink = {
     width,
     height,
     values: differences.map(difference => shades[difference] ?? 0),
   };
+  eraseEdges(ink, paper);
+  return ink;
 }

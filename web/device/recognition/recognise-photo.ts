@@ -1,7 +1,7 @@
-import type { Word } from 'tesseract.js';
 import type { RecognisedLine, Recognition } from '../../../src/device';
 import { decodeBarcodes } from '../barcode-decoder';
-import { forgetPicture, recogniseWords } from './engine';
+import { forgetPicture, recogniseWords, type Word } from './engine';
+import { liftFillers, withFillers } from './fillers';
 import { levelled, pixelsOf, toGreys } from './greys';
 import { inkOf } from './ink';
 import { textAngles } from './text-angle';
@@ -24,12 +24,16 @@ async function readText(
   try {
     for (const [index, degrees] of textAngles(ink).entries()) {
       onProgress(1 - 0.5 ** (index + 1));
-      const lines = await recogniseWords(levelled(ink, degrees));
+      const upright = levelled(ink, degrees);
+      const fillers = liftFillers(upright);
+      const lines = withFillers(await recogniseWords(upright), fillers);
       const { letters, share } = legibility(lines);
-      if (letters > clearest.letters) {
+      // Fillers point left only when a zone is the right way up.
+      const isUpright = fillers.length > 0 || (letters >= 20 && share >= 0.45);
+      if (isUpright || letters > clearest.letters) {
         clearest = { lines, letters };
       }
-      if (letters >= 20 && share >= 0.45) {
+      if (isUpright) {
         break;
       }
     }

@@ -1,5 +1,5 @@
-import type { Word } from 'tesseract.js';
 import type { RecognisedLine } from '../../../src/device';
+import type { Word } from './engine';
 
 const SURE = 75;
 const DOUBTFUL = 45;
@@ -9,7 +9,7 @@ const WIDEST_SPACE = 1.6;
 const heightOf = ({ bbox }: Word) => bbox.y1 - bbox.y0;
 
 // The engine has no words like these, and doubts them even when it reads them well. Check digits judge them later.
-const isZoneRow = (text: string) => /<.*<|^[A-Z\d<]{28,}$/.test(text);
+const isZoneRow = (text: string) => /^[A-Z\d]{24,}$/.test(text);
 
 function splitColumns(words: Word[]): Word[][] {
   const columns: Word[][] = [];
@@ -60,10 +60,6 @@ export function legibility(lines: Word[][]): {
   const count = (words: Word[]) =>
     words.reduce((sum, word) => sum + word.text.length, 0);
   const words = lines.flat().filter(word => /\w{3}/.test(word.text));
-  const letters = count(
-    words.filter(
-      word => word.confidence >= SURE || /[A-Z]<<[A-Z]/.test(word.text),
-    ),
-  );
+  const letters = count(words.filter(word => word.confidence >= SURE));
   return { letters, share: letters / Math.max(1, count(words)) };
 }

@@ -104,6 +104,7 @@ function wordingScore(words: Word[]): number {
     [words.length > 7, -1],
     [words.every(word => hasKind([word], 'place', 'street')), -4],
     [keyOf(words).length < 3, -2],
+    [/'s /.test(text), 1],
     [/[^\p{L}\p{M}\d &.,'()+/!-]/u.test(text), -1.5],
   );
 }

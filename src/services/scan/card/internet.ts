@@ -8,9 +8,10 @@ const WEBSITE =
 
 const sharedHosts = new Set(
   wordsOf(`gmail googlemail yahoo ymail hotmail outlook live msn aol icloud me mac proton protonmail gmx web mail zoho yandex
-    rediffmail rediff vsnl sify bsnl qq 163 naver orange wanadoo free libero uol bol comcast verizon att sbcglobal btinternet tonline
-    linkedin facebook twitter instagram github youtube behance`),
+    rediffmail rediff vsnl sify bsnl qq 163 naver orange wanadoo free libero uol bol comcast verizon att sbcglobal btinternet tonline`),
 );
+const SOCIAL_SITE =
+  /linkedin|facebook|twitter|instagram|github|youtube|behance/i;
 const domainEndings = new Set(
   wordsOf('com co net org edu ac gov nic res ad ne or go gob'),
 );
@@ -105,10 +106,25 @@ export function findInternet(lines: Line[]): Internet {
     domains: [
       ...new Set([
         ...emails.flatMap(email => email.domains),
-        ...sites.flatMap(ownLabels),
+        ...sites.filter(site => !SOCIAL_SITE.test(site)).flatMap(ownLabels),
       ]),
     ],
   };
+}
+
+const outline = (text: string) =>
+  text.replace(/rn/g, 'm').replace(/[i1]/g, 'l').replace(/0/g, 'o');
+
+/** Mends look-alike letters where the owner's name, in its larger print, or a well-known host shows the spelling. */
+export function respell(address: string, nameKeys: string[]): string {
+  const pairs = nameKeys.flatMap(first =>
+    nameKeys.flatMap(second => [first + second, first.charAt(0) + second]),
+  );
+  const known = [...nameKeys, ...pairs, ...sharedHosts];
+  return address.replace(
+    /[a-z\d]{4,}/g,
+    part => known.find(word => outline(word) === outline(part)) ?? part,
+  );
 }
 
 /** The line with a bar in place of each address and social handle. */

@@ -2,6 +2,7 @@ import { isCapitals, isLowerCase } from '../text/fold';
 import { isParticle } from '../text/name-case';
 import { weigh } from '../text/ranking';
 import { hasKind, textOf, type Word } from './phrases';
+import { isAlsoName } from './vocabulary';
 
 export const isInitials = ({ text }: Word) =>
   /^\.?(?:(?:\p{Lu}\.){0,4}\p{Lu}|[B-DF-HJ-NP-TV-XZ]{2,3})[.,]{0,2}$/u.test(
@@ -14,14 +15,16 @@ export function canBeInName(word: Word): boolean {
     return true;
   }
   return (
-    (!word.kind || hasKind([word], 'street', 'place')) &&
+    (!word.kind ||
+      hasKind([word], 'street', 'place') ||
+      (isAlsoName(word.key) && !isLowerCase(word.text))) &&
     /^[.'"“]?\p{L}[\p{L}\p{M}.'-]*[,:;"”]?$/u.test(word.text)
   );
 }
 
 const isUnpronounceable = ({ key }: Word) =>
   /^[^aeiouy]{3,}$|[^aeiouy]{6}|(.)\1\1|^[aeiou]{2,}$/.test(key) &&
-  /^[a-z]+$/.test(key);
+  /^(?!iii?$)[a-z]+$/.test(key);
 
 const hasOddCapitals = ({ text }: Word) =>
   /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u.test(
@@ -59,7 +62,8 @@ export function nameShapeScore(words: Word[]): number {
       [words.some(word => isInitials(word) && word.text.includes('.')), 1],
       [full.length > 3, 3 - full.length],
       [!isEastAsian && full.every(word => word.key.length < 3), -3],
-      [!isEastAsian && full.every(word => word.key.length < 4), -1.5],
+      [!isEastAsian && full.every(word => word.key.length < 4), -0.5],
+      [full.length > 2 && full.every(word => word.key.endsWith('s')), -2],
       [lowerCase > 0, lowerCase === full.length ? -2.5 : -2],
       [capitals > 0 && capitals < full.length, -0.5],
       [

@@ -70,7 +70,10 @@ function closingScore(words: Word[], after: Word[], card: Card): number {
   if (next.kind === 'degree' || (endsClause && isDegree(next))) {
     return 2.5;
   }
-  if (hasKind(after, 'job') && (endsClause || !canBeInName(next))) {
+  if (
+    hasKind(after, 'job') &&
+    (endsClause || next.kind || !canBeInName(next))
+  ) {
     return words.length > 1 ? 0.5 : -3;
   }
   if (
@@ -213,8 +216,8 @@ function stackedPairs(card: Card): Phrase[] {
     );
     const isPair =
       lower &&
-      gapBetween(upper.line, lower.line) < 1 &&
-      Math.min(upper.line.size, lower.line.size) >= 1;
+      gapBetween(upper.line, lower.line) < 1.3 &&
+      Math.min(upper.line.size, lower.line.size) > 0.9;
     return isPair ? { ...lower, words: [...upper.words, ...lower.words] } : [];
   });
 }

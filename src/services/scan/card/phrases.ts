@@ -38,6 +38,7 @@ export const isSpeck = ({ text, key, kind }: Word) =>
     (/[\]{}\\=~<>*%£$§]|^[^(]*\)/.test(text) && key.length < 5) ||
     (key.length <= 2 &&
       kind !== 'legal' &&
+      !/^(?:St\.|Al|El|L[ae]|D[eu])$/.test(text) &&
       !/^\p{Lu}[\p{Lu}\d.&]*,?$|\p{Lo}/u.test(text)));
 
 const closeLetterSpacing = (text: string) =>

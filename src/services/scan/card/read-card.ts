@@ -3,6 +3,7 @@ import type { Line } from '../text/layout';
 import { best } from '../text/ranking';
 import { toCard } from './card';
 import { findCompany } from './company';
+import { respell } from './internet';
 import { findPerson } from './person';
 import { findPhone } from './phone';
 import { spells } from './spelling';
@@ -15,21 +16,15 @@ export function readCard(lines: Line[]): Reading {
   const card = toCard(lines);
   const person = findPerson(card);
   const owner = person?.words ?? [];
+  const nameKeys = owner.map(word => word.key);
   const emails = card.emails.map(({ address, mailbox }) => ({
     address,
-    score: mailbox
-      ? 1 +
-        Math.ceil(
-          spells(
-            owner.map(word => word.key),
-            mailbox,
-          ),
-        )
-      : 0,
+    score: mailbox ? 1 + Math.ceil(spells(nameKeys, mailbox)) : 0,
   }));
+  const email = best(emails, 0)?.address;
   const details = {
     company: findCompany(card, owner)?.name,
-    email: best(emails, 0)?.address,
+    email: email && respell(email, nameKeys),
     phone: findPhone(lines),
   };
   const isCard =

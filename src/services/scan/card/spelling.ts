@@ -15,7 +15,7 @@ export function spells(keys: string[], target: string): number {
     if (
       length >= 4 ||
       (length >= 2 && length === key.length) ||
-      (length === 3 && target.startsWith(start))
+      (length === 3 && rest.trimStart().startsWith(start))
     ) {
       rest = rest.replace(start, ' ');
       longest = Math.max(longest, length);

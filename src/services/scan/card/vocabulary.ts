@@ -16,7 +16,7 @@ const vocabulary = {
     attorney lawyer solicitor barrister advocate counsel counselor paralegal notary accountant auditor controller treasurer secretary
     physician surgeon dentist doctor nurse therapist physiotherapist pharmacist psychologist veterinarian practitioner
     technician electrician plumber mechanic contractor inspector surveyor planner estimator buyer recruiter operator
-    salesperson salesman stylist chef registrar superintendent commissioner incharge mgr exec expert freelance
+    dispatcher merchandiser translator interpreter salesperson salesman stylist chef registrar superintendent commissioner incharge mgr exec expert freelance
     geschaftsfuhrer geschaftsfuhrerin leiter leiterin inhaber inhaberin berater beraterin ingenieur rechtsanwalt rechtsanwaltin vorstand prokurist
     directeur directrice gerant gerante responsable avocat avocate ingenieure conseiller conseillere charge chargee fondateur fondatrice architecte
     gerente directora diretor diretora jefe jefa ingeniero ingeniera engenheiro engenheira abogado abogada advogado advogada consultor consultora
@@ -62,6 +62,15 @@ const vocabulary = {
     london manchester dublin paris berlin munich madrid barcelona milano roma amsterdam zurich istanbul ankara dubai tokyo osaka seoul beijing shanghai hanoi
     york chicago boston seattle angeles toronto vancouver melbourne delhi mumbai chennai kolkata bangalore bengaluru hyderabad pune ahmedabad noida gurgaon dhaka`,
 };
+
+const namesakes = new Set(
+  wordsOf(
+    `an to my as sa ing mon best more new free head lead power brand steel water coffee law bank chambers junior senior`,
+  ),
+);
+
+/** Whether a word above is also a common name. */
+export const isAlsoName = (key: string) => namesakes.has(key);
 
 export type WordKind = keyof typeof vocabulary;
 

@@ -10,8 +10,7 @@ const OTHER_NUMBER =
   /\b(?:phone|mobile|mob|tel|contact|house|flat|plot|door|h|audit|control|inventory|tax|vat|e-?mail)\b/;
 
 // On a European licence 5 is its number. On an American one that is 4d, and 5 is a stock code marked DD.
-const FIELD_5 =
-  /(?:^| )5[.,]?(?= |$)(?! ?(?:dd|ref))|(?:^| )5\.(?=[a-z]|\d{5})/;
+const FIELD_5 = /(?:^| )5[.,]?(?= |$)(?! ?(?:dd|ref))|(?:^| )5\.(?=\w{6})/;
 const FIELD_4D = /(?:^| )4 ?d\b\.?(?: ?[a-z]{2,3}\b)?/;
 
 /** The number with which a text opens, in however many groups it is printed. */
@@ -24,9 +23,8 @@ function numberIn(text: string, leastLength: number): string | undefined {
     const isPrefix =
       index === 0 && /^[A-Z]{1,3}-?$/.test(group) && /^\d/.test(next);
     const opensField =
-      index > 0 &&
-      (FIELD_NUMBER.test(word) ||
-        (/^\d\d?$/.test(word) && /^[A-Za-z]{3}/.test(next)));
+      FIELD_NUMBER.test(word) ||
+      (/^\d\d?$/.test(word) && /^[A-Za-z]{3}/.test(next));
     if (
       !isPrefix &&
       (opensField ||
@@ -43,7 +41,9 @@ function numberIn(text: string, leastLength: number): string | undefined {
     number.length >= leastLength &&
     number.length <= 24 &&
     digitsOf(number).length >= 2;
-  return fits && !/[a-z]{2}/.test(number) ? number.toUpperCase() : undefined;
+  return fits && !/[a-z]{2}/.test(number)
+    ? number.toUpperCase().replace(/\dO+(?=\d)/g, asDigits)
+    : undefined;
 }
 
 /** Numbers known by their shape, which also says where a look-alike is a letter and where a digit. */

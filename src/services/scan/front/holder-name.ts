@@ -10,6 +10,7 @@ import {
   FORM_WORDS,
   GIVEN_NAME,
   NAME,
+  NUMBERED_FIELD,
   OFFICIAL_TITLE,
   OTHER_NAME,
 } from './labels';
@@ -23,6 +24,7 @@ const NOT_A_NAME = [
   OFFICIAL_TITLE,
   /\b(?:father|mother|husband)|\b[sdw]\/[odw]/,
 ];
+const DATE = /\d\d[ ./-]\d\d[ ./-]\d\d/;
 const STREET_ADDRESS =
   /^(?:8\.? ?)?\d{1,6}(?:[-/]\d+)?[A-Z]? (?:[NSEW]\.? )?\w{2,}.* [A-Z]{2}|^P\.? ?O\.? BOX/i;
 
@@ -146,16 +148,16 @@ function fromOneLabel(lines: Line[]): string | undefined {
   return found && inOrder(lines, found);
 }
 
-/** North American and Australian licences print the name over the address, the family name first if on two lines. */
-function fromAboveAddress(lines: Line[]): string | undefined {
-  for (const address of lines.filter(line => STREET_ADDRESS.test(line.text))) {
-    const lower = lineAbove(lines, address);
+/** Licences print the name over the address, or in Europe the birth date; on two lines, the family name first. */
+function fromAbove(lines: Line[], anchor: RegExp): string | undefined {
+  for (const below of lines.filter(line => anchor.test(line.text))) {
+    const lower = lineAbove(lines, below);
     const name = wholeName(lower);
     if (lower && name) {
       const upper = lineAbove(lines, lower);
       const isPair =
         upper &&
-        gapBetween(upper, lower) < 1 &&
+        gapBetween(upper, lower) < 1.2 &&
         Math.abs(upper.left - lower.left) < 2 * lower.height;
       const family = isPair ? wholeName(upper) : undefined;
       return family ? joinName(name, family) : givenNameFirst(name);
@@ -164,7 +166,7 @@ function fromAboveAddress(lines: Line[]): string | undefined {
   return undefined;
 }
 
-/** With no label at all, the holder's name comes before a parent's. */
+/** With no label at all, the holder's name comes before a parent's, and before any date. */
 function fromFirstName(lines: Line[]): string | undefined {
   const names = lines.flatMap(line => {
     const value = wholeName(line) ?? '';
@@ -175,7 +177,10 @@ function fromFirstName(lines: Line[]): string | undefined {
       !(above && says(above, OTHER_NAME));
     return isHolders && !/^\d/.test(line.text) ? { value, line } : [];
   });
-  const found = names.find(({ value }) => /^\S+,/.test(value)) ?? names[0];
+  const firstDate = lines.find(line => DATE.test(line.text));
+  const found =
+    names.find(({ value }) => /^\S+,/.test(value)) ??
+    names.find(({ line }) => !firstDate || line.top < firstDate.top);
   return found && inOrder(lines, found);
 }
 
@@ -188,6 +193,9 @@ export function holderName(lines: Line[]): string | undefined {
   if (name !== undefined) {
     return name;
   }
-  const unlabelled = fromAboveAddress(lines) ?? fromFirstName(lines);
+  const isNumbered = lines.some(line => says(line, NUMBERED_FIELD));
+  const unlabelled =
+    fromAbove(lines, STREET_ADDRESS) ??
+    (isNumbered ? fromAbove(lines, DATE) : fromFirstName(lines));
   return unlabelled?.includes(' ') ? unlabelled : undefined;
 }

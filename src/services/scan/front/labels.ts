@@ -123,6 +123,8 @@ export const BIRTH = anyOf(
   'geburtstag',
 );
 
+export const NUMBERED_FIELD = /(?:^| )4[acd]\b/;
+
 export const OFFICIAL_TITLE = anyOf(
   'driv(?:er.?s?|ing) ?licen[cs]e',
   'licen[cs]e to drive',

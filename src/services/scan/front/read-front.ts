@@ -11,6 +11,7 @@ import {
   FAMILY_NAME,
   GIVEN_NAME,
   NAME,
+  NUMBERED_FIELD,
   OFFICIAL_TITLE,
   STAFF_NUMBER,
 } from './labels';
@@ -28,7 +29,7 @@ function isOfficial(lines: Line[]): boolean {
       [has(FAMILY_NAME) || has(GIVEN_NAME), 1],
       [has(NAME) || has(DOCUMENT_NUMBER), 0.5],
       [has(EXPIRY), 0.5],
-      [has(/(?:^| )4[acd]\b/), 1.5],
+      [has(NUMBERED_FIELD), 1.5],
       [has(/\d\d[./-]\d\d[./-]\d\d/), 1],
       [has(/\w@\w|www\./), -2],
       [

@@ -27,6 +27,8 @@ const tidy = (text: string) =>
     .slice(0, MAX_LINE_LENGTH)
     .replace(/[‐-―−]/g, '-')
     .replace(/[‘’`]/g, "'")
+    // A licence's tiny labels run into their values.
+    .replace(/^(?:[LF]N(?=[A-Z]{3})|DL(?=[A-Z]\d{7}))/, '$& ')
     .replace(/[\p{Cc}\p{Cf}]/gu, mark =>
       /[\u200c\u200d]/.test(mark) ? mark : ' ',
     )

@@ -8,6 +8,8 @@ export interface Zone {
   names: string;
   /** The document's number as recognised, without its check digit. */
   number: string;
+  /** Whether letters stand in its dates, which hold only digits. */
+  isGarbled: boolean;
   /** The zone's rows at their exact lengths, with this number in its place. */
   rowsWith(number: string): string[];
 }
@@ -17,12 +19,16 @@ const DATES = /^[\d<]{2}[01<][\d<][0-3<][\d<].\D\d\d[01]\d[0-3]\d/;
 const fit = (row: string, length: number) =>
   row.padEnd(length, '<').slice(0, length);
 
+/** A whole zone may come as one line, with spaces between its rows. */
+const splitRows = (text: string) =>
+  /\S{28} \S{28}/.test(text) ? text.split(' ') : [text];
+
 function toRow(text: string): string {
   return text
-    .replace(/^[^\p{L}\d]+/u, '')
+    .replace(/^[^\p{L}\d<]+/u, '')
     .replace(/«/g, '<<')
-    .replace(/[‹＜〈く({[>]/g, '<')
-    .replace(/[|!l]/g, 'I')
+    .replace(/[‹＜〈く({>]/g, '<')
+    .replace(/[|![\]]|l(?![a-z])/g, 'I')
     .replace(/\$/g, 'S')
     .toUpperCase()
     .replace(/[^A-Z\d<]/g, '');
@@ -49,6 +55,9 @@ function findDates(row: string, usualStart: number): number | undefined {
     });
 }
 
+const hasGarbledDates = (row: string, start: number) =>
+  /[A-Z].*[A-Z]/.test(row.slice(start, start + 15));
+
 function datesAt(row: string, start: number): string {
   const dates = fit(asDigits(row.slice(start, start + 15)), 15);
   return (
@@ -66,7 +75,7 @@ function fromDocumentCode(row: string): string {
       /[PVIAC1]/.test(row.charAt(at)) &&
       (row[at + 1] === '<' || isState(row.slice(at + 2, at + 5))),
   );
-  if (start === undefined && isState(row.slice(1, 4))) {
+  if (start !== 0 && isState(row.slice(1, 4))) {
     return `${row.charAt(0)}<${row.slice(1)}`;
   }
   return row.slice(start);
@@ -93,6 +102,7 @@ function twoRowZone(above: string, row: string): Zone | undefined {
   return {
     names: looksLikeNames(above) ? fromDocumentCode(above).slice(5) : '',
     number: row.slice(Math.max(0, checkAt - 9), checkAt),
+    isGarbled: hasGarbledDates(row, start),
     rowsWith: number => [fit('P', length), fit(number, 9) + afterNumber],
   };
 }
@@ -117,6 +127,7 @@ function threeRowZone(
   return {
     names: looksLikeNames(below) ? below : '',
     number: top.slice(5, 14) + overflow.slice(0, -1),
+    isGarbled: hasGarbledDates(row, start),
     rowsWith: number => [
       fit(
         fit(top, 5) + fit(number, 9) + check + number.slice(9) + afterNumber,
@@ -148,6 +159,7 @@ function frenchZone(above: string, row: string): Zone | undefined {
   return {
     names: `${family}<<${given}`,
     number: row.slice(0, 12),
+    isGarbled: false,
     rowsWith: number => [
       fit(`IDFRA${top.slice(5)}`, 36),
       fit(fit(number, 12) + row.slice(12), 36),
@@ -163,12 +175,14 @@ function swissZone(row: string, below: string): Zone | undefined {
   return {
     names: below,
     number: asDigits(row.slice(5, 17)),
+    isGarbled: false,
     rowsWith: number => [fit('', 9), fit(`FACHE${number}`, 30), fit('', 30)],
   };
 }
 
 export function findZone(texts: string[]): Zone | undefined {
   const rows = texts
+    .flatMap(splitRows)
     .map(toRow)
     .filter(row => row.length >= 15 || row.includes('<<'));
   for (const [index, row] of rows.entries()) {

@@ -1,60 +1,68 @@
-import { asDigits } from '../text/look-alikes';
+import { asDigits, asLetters } from '../text/look-alikes';
 
 // One guess in ten passes a check digit by chance, so only the few likeliest are tried.
 const MAX_GUESSES = 5;
-const MAX_DOUBTFUL_LETTERS = 9;
+const MAX_DOUBTFUL_CHARACTERS = 8;
+const PREFIX_LENGTH = 3;
 
-const firstLetterFor: Record<string, string> = {
-  0: 'O',
-  1: 'I',
-  2: 'Z',
-  5: 'S',
-  8: 'B',
-};
-
-/** Numbers are mostly a few letters and then digits, and issuers avoid O and I among digits. */
-function oddness(number: string): number {
-  const lettersAfterDigits =
-    number.replace(/^[A-Z]{0,2}/, '').match(/[A-Z]/g) ?? [];
-  return lettersAfterDigits.reduce(
-    (sum, letter) =>
-      sum + (/[OIQ]/.test(letter) ? 3 : /[SBZ]/.test(letter) ? 2 : 0.5),
-    0,
-  );
+interface Guess {
+  number: string;
+  /** Reads a digit as a letter, which is rare enough to need a second check. */
+  isBold: boolean;
+  cost: number;
 }
 
-/** The number as recognised, and with look-alike letters read as digits, likeliest first. */
-export function numberGuesses(recognised: string): string[] {
+const count = (text: string, pattern: RegExp) =>
+  text.match(pattern)?.length ?? 0;
+
+/** Numbers are mostly a few letters and then digits, and issuers avoid O and I. */
+const oddness = (number: string) =>
+  2 * count(number, /\d[A-Z]/g) +
+  2 * count(number, /[OIQ]/g) +
+  0.6 * count(number, /[SBZ]/g);
+
+/** What a recognised character may have been, and how unlikely that is. */
+function readingsOf(character: string, index: number): Guess[] {
+  const readings = [{ number: character, isBold: false, cost: 0 }];
+  // G counts as 6 and L as 1 towards the check digit, so it could never confirm those exchanges.
+  if (asDigits(character) !== character && !/[GL]/.test(character)) {
+    readings.push({
+      number: asDigits(character),
+      isBold: false,
+      cost: /[OIQSBZ]/.test(character) ? 0.5 : 1.8,
+    });
+  } else if (index < PREFIX_LENGTH && /[01258]/.test(character)) {
+    readings.push({ number: asLetters(character), isBold: true, cost: 0.5 });
+  }
+  return readings;
+}
+
+/** The number as recognised and with look-alikes exchanged, likeliest first. */
+export function numberGuesses(recognised: string, isGarbled: boolean): Guess[] {
   // K and the filler count alike towards the check digit, so only its place tells them apart.
   const number = recognised.replace(/[K<]{2,}$|<$/, '');
-  let guesses = [{ text: '', changes: 0 }];
-  for (const character of number) {
-    const digit = asDigits(character);
-    const canBranch =
-      digit !== character && guesses.length < 2 ** MAX_DOUBTFUL_LETTERS;
-    guesses = guesses.flatMap(({ text, changes }) => [
-      { text: text + character, changes },
-      ...(canBranch ? [{ text: text + digit, changes: changes + 1 }] : []),
-    ]);
+  let guesses: Guess[] = [{ number: '', isBold: false, cost: 0 }];
+  for (const [index, character] of [...number].entries()) {
+    const readings = readingsOf(character, index).slice(
+      0,
+      guesses.length < 2 ** MAX_DOUBTFUL_CHARACTERS ? 2 : 1,
+    );
+    guesses = guesses.flatMap(start =>
+      readings.map(next => ({
+        number: start.number + next.number,
+        isBold: start.isBold || next.isBold,
+        cost: start.cost + next.cost,
+      })),
+    );
   }
-  const repairs = guesses
-    .map(({ text, changes }) => ({ text, cost: oddness(text) + changes }))
+  const asRecognised = guesses.slice(0, 1);
+  const likeliest = guesses
+    .map(guess => ({ ...guess, cost: guess.cost + oddness(guess.number) }))
+    .filter(guess => guess.cost < oddness(number) + 2)
     .sort((a, b) => a.cost - b.cost)
-    .slice(0, MAX_GUESSES)
-    .map(({ text }) => text);
-  // Several misread letters can cancel out in the check digit, so a number with O or I isn't taken on trust.
-  return /^..+[OI]/.test(number) ? [...repairs, number] : [number, ...repairs];
-}
-
-/** The same, with a digit among the first two characters read as a letter. */
-export function prefixGuesses(recognised: string): string[] {
-  const [number = ''] = numberGuesses(
-    recognised.slice(0, 2) + asDigits(recognised.slice(2)),
-  );
-  const [first = '', second = ''] = [...number].map(
-    character => firstLetterFor[character] ?? character,
-  );
-  return [first + number.slice(1), first + second + number.slice(2)].filter(
-    guess => /^[A-Z]/.test(guess),
-  );
+    .slice(0, MAX_GUESSES);
+  // Several misread characters can cancel out in the check digit.
+  return isGarbled || /\d[OI]/.test(number)
+    ? [...likeliest, ...asRecognised]
+    : [...asRecognised, ...likeliest];
 }

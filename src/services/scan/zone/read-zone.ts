@@ -4,29 +4,25 @@ import { calendarDay } from '../text/calendar-day';
 import { fold } from '../text/fold';
 import type { Line } from '../text/layout';
 import { findZone, type Zone } from './find-zone';
-import { numberGuesses, prefixGuesses } from './number-guesses';
+import { numberGuesses } from './number-guesses';
 import { zoneName } from './zone-name';
 
 const parseWith = (zone: Zone, number: string) => parse(zone.rowsWith(number));
 
-const passes = (result: ParseResult, ...checks: FieldName[]) =>
-  result.details.every(
-    ({ field, valid }) => valid || !field || !checks.includes(field),
-  );
+const passes = (result: ParseResult, check: FieldName) =>
+  result.details.every(({ field, valid }) => valid || field !== check);
 
 function checkedNumber(zone: Zone): string | undefined {
-  const number =
-    numberGuesses(zone.number).find(guess =>
-      passes(parseWith(zone, guess), 'documentNumberCheckDigit'),
-    ) ??
-    prefixGuesses(zone.number).find(guess =>
-      passes(
-        parseWith(zone, guess),
-        'documentNumberCheckDigit',
-        'compositeCheckDigit',
-      ),
-    );
-  return number?.replace(/</g, '');
+  const guess = numberGuesses(zone.number, zone.isGarbled).find(
+    ({ number, isBold }) => {
+      const result = parseWith(zone, number);
+      return (
+        passes(result, 'documentNumberCheckDigit') &&
+        (!isBold || passes(result, 'compositeCheckDigit'))
+      );
+    },
+  );
+  return guess?.number.replace(/</g, '');
 }
 
 function checkedExpiry(zone: Zone): string | undefined {
