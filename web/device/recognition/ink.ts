@@ -1,3 +1,4 @@
+import { eraseBlob } from './blobs';
 import { type Greys, sample } from './greys';
 
 // The paper is estimated at every STEP-th pixel, from a square wider than any stroke of text.
