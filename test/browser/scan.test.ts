@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 import { CONDITIONS } from '../scan/samples/photograph';
@@ -7,6 +8,7 @@ import { createOffice, type Office } from '../support/office';
 import {
   askForIdNumber,
   choosePicture,
+  clearForm,
   detailsInForm,
   photographOf,
   sampleNamed,
@@ -15,10 +17,12 @@ import {
 
 let stage: Stage;
 let office: Office;
+let desk: Page;
 beforeAll(async () => {
   stage = await startStage();
   office = await createOffice(stage.server);
   await askForIdNumber(office);
+  desk = await openWalkIn();
   const wasm = await readFile(
     'node_modules/zxing-wasm/dist/writer/zxing_writer.wasm',
   );
@@ -26,7 +30,7 @@ beforeAll(async () => {
     overrides: { wasmBinary: new Uint8Array(wasm).buffer },
   });
 });
-afterEach(() => stage.closePages());
+afterEach(() => clearForm(desk));
 afterAll(() => stage.stop());
 
 const openWalkIn = () =>
@@ -36,10 +40,8 @@ const openWalkIn = () =>
   });
 
 async function scan(picture: Buffer) {
-  const desk = await openWalkIn();
   await choosePicture(desk, picture);
   return {
-    desk,
     outcome: await scanOutcome(desk),
     details: await detailsInForm(desk),
   };
@@ -75,7 +77,7 @@ test("reads a passport's machine-readable zone", async () => {
 test("reads a licence's barcode, and points out that it has expired", async () => {
   const code =
     '@\n\u001e\rANSI 636014090001DL00310120DLDAQD4829173\nDCSMCALLISTER\nDACNORA\nDBA08312021\nDAG2570 24TH STREET\nDAISACRAMENTO\nDAJCA\r';
-  const { desk, details } = await scan(await photographOfCode(code, 'PDF417'));
+  const { details } = await scan(await photographOfCode(code, 'PDF417'));
   expect(details).toEqual({
     full_name: 'Nora McAllister',
     id_number: 'D4829173',
@@ -111,7 +113,7 @@ test.each([
 
 test('an engine that fails to download is reported, and loads at the next try', async () => {
   const picture = await photographOf(stage.browser, 'a doctor');
-  const desk = await openWalkIn();
+  desk = await openWalkIn();
   await desk.context().route('**/*.traineddata.gz', route => route.abort());
   await choosePicture(desk, picture);
   expect(await scanOutcome(desk)).toMatch(

@@ -75,3 +75,8 @@ export async function detailsInForm(desk: Page) {
   }
   return details;
 }
+
+export async function clearForm(desk: Page) {
+  for (const input of await desk.getByRole('textbox').all())
+    await input.clear();
+}

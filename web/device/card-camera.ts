@@ -1,19 +1,9 @@
 import type { CardCamera } from '../../src/device';
 import { photoOf } from './card-photo';
 import { CardViewfinder } from './CardViewfinder';
+import { chooseFile } from './choose-file';
 
 export const cardCamera: CardCamera = {
   Viewfinder: CardViewfinder,
-  pick: () =>
-    new Promise(resolve => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = 'image/*';
-      input.addEventListener('change', () => {
-        const file = input.files?.[0];
-        resolve(file && photoOf(file));
-      });
-      input.addEventListener('cancel', () => resolve(undefined));
-      input.click();
-    }),
+  pick: () => chooseFile('image/*').then(file => file && photoOf(file)),
 };

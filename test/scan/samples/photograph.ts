@@ -17,7 +17,7 @@ export interface Conditions {
 const toMarkup = ({ text, box }: PrintedLine) => {
   const isZone = /^[A-Z\d<]{30,}$/.test(text);
   const font = isZone
-    ? 'font-family:"OCR B","DejaVu Sans Mono",monospace'
+    ? 'font-family:"OCR B","Courier New",monospace'
     : `font-weight:${box.height >= 28 ? 700 : 400}`;
   return `<p style="left:${box.left}px;top:${box.top}px;font-size:${box.height}px;${font.replace(/"/g, "'")}">${text.replace(/&/g, '&amp;').replace(/</g, '&lt;')}</p>`;
 };

@@ -170,7 +170,8 @@ function placeScore(
 const toText = (words: Word[]) =>
   textOf(words)
     .replace(/^[^\p{L}\d]+|[^\p{L}\p{M}\d.)!+]+$/gu, '')
-    .replace(/\bItd\b/, 'ltd');
+    .replace(/\bItd\b/, 'ltd')
+    .replace(/z [o0]\. ?[o0]/, 'z o.o');
 
 /** The organisation with the most evidence, among the words that are not the owner's name. */
 export function findCompany(

@@ -223,7 +223,10 @@ function stackedPairs(card: Card): Phrase[] {
 }
 
 /** The run of words with the most evidence of being the card's owner. */
-export function findPerson(card: Card): Person | undefined {
+export function findPerson(
+  card: Card,
+  leastScore = LEAST_SCORE,
+): Person | undefined {
   const among = (phrases: Phrase[]) =>
     phrases.flatMap(phrase => candidatesIn(phrase, card));
   // Logos are stacked more often than names are.
@@ -231,5 +234,5 @@ export function findPerson(card: Card): Person | undefined {
     ...person,
     score: person.score - 1.5,
   }));
-  return best([...among(card.phrases), ...stacked], LEAST_SCORE);
+  return best([...among(card.phrases), ...stacked], leastScore);
 }

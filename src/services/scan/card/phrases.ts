@@ -20,7 +20,7 @@ export interface Phrase {
 
 const SEPARATOR = /[|•·■●»«©®]| [-/~=_]+ | {3,}/;
 // Two legal forms have spaces in them.
-const WORD = /Sp\. ?z ?o\. ?o\.?|S\.?A\.? de C\.?V\.?|\S+/gi;
+const WORD = /Sp\. ?z ?[o0]\. ?[o0]\.?|S\.?A\.? de C\.?V\.?|\S+/gi;
 const POSTCODE =
   /\b\d{5,6}\b|\b\d{3}[ -]\d{3,4}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]\b/;
 

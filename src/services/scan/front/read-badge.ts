@@ -20,7 +20,7 @@ const saysAny = (line: Line, ...labels: RegExp[]) =>
 /** A badge is sure to name its holder and their employer, so less evidence will do than on a card. */
 function likeliestNames(lines: Line[]) {
   const card = toCard(lines);
-  const person = findPerson(card);
+  const person = findPerson(card, 0);
   const heading = card.phrases[0]?.words ?? [];
   const isEmployer =
     person &&
