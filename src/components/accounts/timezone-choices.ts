@@ -9,10 +9,12 @@ const countries: Record<string, { name: string }> = places.countries;
 const countryOf = (zone: string) =>
   countries[zones[zone]?.countries[0] ?? '']?.name;
 
-/** The zones that countries use, by city, after those in `first`. A search finds them by country or name too. */
+const placeOf = (zone: string) => dotted(countryOf(zone), cityOf(zone));
+
+/** The zones that countries use, by country, after those in `first`. A search finds them by city, country or name. */
 export function timezoneChoices(first: readonly string[]): Choice<string>[] {
   const inUse = ['UTC', ...Object.keys(zones)].sort((a, b) =>
-    cityOf(a) < cityOf(b) ? -1 : 1,
+    placeOf(a) < placeOf(b) ? -1 : 1,
   );
   return [...new Set([...first, ...inUse])].filter(Boolean).map(zone => ({
     value: zone,

@@ -3,7 +3,7 @@ import { bestLanguage, setLanguage } from '../../i18n';
 import { openStore, type ReduxStore } from '../../redux';
 import { keepFresh, type Services } from '../../services';
 
-/** Reads only the device, so the app opens as fast with no network. */
+/** Reads what the device has saved, so the app opens as fast with no network. */
 async function restoreApp(services: Services) {
   // The session goes first: if it has ended, it empties the cache before anything is read from it.
   await Promise.allSettled([
@@ -12,6 +12,10 @@ async function restoreApp(services: Services) {
   ]);
   const store = await openStore(services);
   await Promise.allSettled([
+    // Tokens without a saved profile, as after a reinstall, must not flash Sign in.
+    services.session.userId.get() &&
+      !store.getState().account.user &&
+      services.refreshProfile(),
     services.queries.restore(),
     setLanguage(
       store.getState().preferences.language ??

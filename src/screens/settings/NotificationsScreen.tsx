@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
+import { BackgroundRows } from '../../components/alerts';
 import { EmptyState, PermissionExplainer } from '../../components/feedback';
 import { InnerHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
@@ -12,6 +13,7 @@ export function NotificationsScreen() {
 
   return (
     <Screen header={<InnerHeader title={t('settings.notifications.title')} />}>
+      {status === 'granted' && <BackgroundRows />}
       {status === 'granted' && (
         <EmptyState
           icon={Bell}

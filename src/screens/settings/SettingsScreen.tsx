@@ -5,6 +5,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AwayRow } from '../../components/alerts';
 import { IconRow } from '../../components/cards';
 import { InnerHeader } from '../../components/headers';
 import { Portrait } from '../../components/identity';
@@ -52,6 +53,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           valueColor={status === 'granted' ? 'success' : 'warning'}
           onPress={() => navigation.navigate('Notifications')}
         />
+        <AwayRow />
         <SwitchRow
           icon={Moon}
           label={t('settings.darkMode')}
