@@ -9,6 +9,8 @@ const publishedUncompiled = [
   '@reduxjs',
   'immer',
   'd3-',
+  '@notifee',
+  'mrz',
 ];
 
 module.exports = {

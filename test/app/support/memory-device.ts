@@ -87,6 +87,7 @@ export function createMemoryDevice(overrides: Partial<Device> = {}) {
     cardCamera: { pick: async () => undefined },
     textRecognition: { recognise: async () => ({ lines: [], barcodes: [] }) },
     barcodeCamera: { Viewfinder: () => null },
+    filePicker: { pickSpreadsheet: async () => null },
     pickers: { DateTimePicker: () => null },
     traits: { canChangeServer: true, isShared: false, appVersion: '1.2.3' },
     ...overrides,
