@@ -17,7 +17,9 @@ test('an invitation for today shows as sent, and the desk expects the guest', as
   await field(host, 'Full name').fill('Mei Tanaka');
   await field(host, 'E-mail').fill(email);
   // The suggested half hour is tomorrow's, if this runs just before midnight.
-  await host.getByLabel('Date', { exact: true }).fill(invitesOf(stage.server, office).day());
+  await host
+    .getByLabel('Date', { exact: true })
+    .fill(invitesOf(stage.server, office).day());
   await host.getByLabel('Start', { exact: true }).fill('23:30');
   await button(host, 'Send invitation').click();
 

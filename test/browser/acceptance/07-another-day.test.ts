@@ -16,10 +16,16 @@ test("tomorrow's code is refused today, and its status stays", async () => {
   const browser = await launchCameraOn(stage, qrImageOf(mail)!.content);
   onTestFinished(() => browser.close());
 
-  const desk = await stage.open(office.receptionist, { browser, path: 'scan', permissions: ['camera'] });
+  const desk = await stage.open(office.receptionist, {
+    browser,
+    path: 'scan',
+    permissions: ['camera'],
+  });
 
   await desk.getByText('This invitation is for another day').waitFor();
-  const after = await office.admin.call('getVisit', { params: { id: visit.id } });
+  const after = await office.admin.call('getVisit', {
+    params: { id: visit.id },
+  });
   expect(after.status).toBe('invited');
 
   await button(desk, 'Register as a walk-in').click();

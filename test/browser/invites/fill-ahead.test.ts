@@ -22,7 +22,10 @@ test("a guest's form, filled on their phone, reaches the desk, Visit Detail and 
   await guest.getByLabel('Lunch').selectOption('Vegan');
   await guest.getByLabel('I will wear my badge').check();
   const pad = guest.getByRole('img', { name: 'Draw your signature' });
-  await pad.dragTo(pad, { sourcePosition: { x: 30, y: 90 }, targetPosition: { x: 250, y: 30 } });
+  await pad.dragTo(pad, {
+    sourcePosition: { x: 30, y: 90 },
+    targetPosition: { x: 250, y: 30 },
+  });
   await button(guest, 'Send to reception').click();
 
   // The page comes back with all of that, the drawing too.
@@ -38,9 +41,13 @@ test("a guest's form, filled on their phone, reaches the desk, Visit Detail and 
     await desk.getByText(text).waitFor();
   }
 
-  const file = await office.admin.send('exportVisits', { query: { from: day(), to: day(), format: 'csv' } });
+  const file = await office.admin.send('exportVisits', {
+    query: { from: day(), to: day(), format: 'csv' },
+  });
   const [headings = [], row = []] = readCsv(await file.text());
-  expect(Object.fromEntries(headings.map((heading, at) => [heading, row[at]]))).toMatchObject({
+  expect(
+    Object.fromEntries(headings.map((heading, at) => [heading, row[at]])),
+  ).toMatchObject({
     'Vehicle plate': 'KT19 RLM',
     'Emergency number': expect.stringContaining('02079460555'),
     'Receipt to': 'accounts@kestrel.example',

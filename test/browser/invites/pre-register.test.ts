@@ -49,18 +49,26 @@ test('a weekly guest is invited again from a past visit, and one date is cancell
   await button(host, 'Yes, cancel').click();
   await host.getByRole('dialog').waitFor({ state: 'detached' });
 
-  const { items } = await office.host.call('listVisits', { query: { status: 'invited' } });
-  expect(items.map(visit => visit.visitor?.email)).toEqual(Array(4).fill(visitor.email));
+  const { items } = await office.host.call('listVisits', {
+    query: { status: 'invited' },
+  });
+  expect(items.map(visit => visit.visitor?.email)).toEqual(
+    Array(4).fill(visitor.email),
+  );
 });
 
 test('a failed mail says why, and a corrected address gets the invitation', async () => {
   const office = await createOffice(stage.server);
   const [wrong, right] = [someGuest(), someGuest()];
   stage.server.inbox.refused.set(wrong.email, 550);
-  const { id } = await invitesOf(stage.server, office).invite({ visitor: wrong });
+  const { id } = await invitesOf(stage.server, office).invite({
+    visitor: wrong,
+  });
   const host = await stage.open(office.host, { path: `invites/${id}` });
 
-  await host.getByText('Failed: the mail server refused this address').waitFor();
+  await host
+    .getByText('Failed: the mail server refused this address')
+    .waitFor();
   await button(host, 'Edit e-mail').click();
   await field(host, 'E-mail').fill(right.email);
   await button(host, 'Save and send').click();

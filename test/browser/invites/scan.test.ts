@@ -22,7 +22,10 @@ test("the mail's own image, held to the camera, puts the guest on site with one 
   const [mail] = await mailsOf(await invite());
   const browser = await launchCameraOn(stage, qrImageOf(mail)!.content);
   onTestFinished(() => browser.close());
-  const desk = await stage.open(office.receptionist, { browser, permissions: ['camera'] });
+  const desk = await stage.open(office.receptionist, {
+    browser,
+    permissions: ['camera'],
+  });
   const scans: string[] = [];
   desk.on('request', request => {
     if (request.url().endsWith('/check-ins')) scans.push(request.url());
@@ -35,11 +38,15 @@ test("the mail's own image, held to the camera, puts the guest on site with one 
     `document.querySelector('video').currentTime > ${await desk.evaluate(`document.querySelector('video').currentTime`)} + 1`,
   );
   expect(scans).toHaveLength(1);
-  expect(await desk.getByText('Checked in', { exact: true }).isVisible()).toBe(true);
+  expect(await desk.getByText('Checked in', { exact: true }).isVisible()).toBe(
+    true,
+  );
 
   await button(desk, 'Back').click();
   await onSiteCard(desk, 'Mei Tanaka').waitFor();
-  await expect.poll(() => stage.server.inbox.to(office.host.email)).toHaveLength(1);
+  await expect
+    .poll(() => stage.server.inbox.to(office.host.email))
+    .toHaveLength(1);
 });
 
 test('a wrong code, a right one, and the right one again to leave, all on one screen', async () => {
