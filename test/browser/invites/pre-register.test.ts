@@ -8,19 +8,26 @@ const stage = await startStage();
 afterAll(stage.stop);
 afterEach(stage.closePages);
 
-test('a pasted To line becomes a group, whose arrivals are counted live', async () => {
+test('a pasted To line and a file become a group, whose arrivals are counted live', async () => {
   const office = await createOffice(stage.server);
   const { passOf, scan, day } = invitesOf(stage.server, office);
   const host = await stage.open(office.host, { path: 'pre-register' });
 
   await host.getByRole('tab', { name: 'Group' }).click();
   await field(host, 'Guests').fill(
-    'Mei Tanaka <mei@kestrel.example>; jonas.berg@fjord.example; Ana Souza <ana@verde>',
+    'Mei Tanaka <mei@kestrel.example>; Ana Souza <ana@verde>',
   );
   await button(host, 'Add to list').click();
   await button(host, /^Ana Souza.*Enter an e-mail address/).click();
   await field(host, 'E-mail').fill('ana@verde.example');
   await button(host, 'Done').click();
+  const choosing = host.waitForEvent('filechooser');
+  await button(host, 'CSV or Excel').click();
+  await (await choosing).setFiles({
+    name: 'guests.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('Name;E-Mail\nJonas Berg;jo@fjord.example\nMei Tanaka;mei@kestrel.example'),
+  });
   await host.getByLabel('Date', { exact: true }).fill(day());
   await host.getByLabel('Start', { exact: true }).fill('23:30');
   await button(host, 'Send 3 invitations').click();

@@ -34,7 +34,7 @@ test('a series keeps its local time across a clock change, with one mail', async
   ]);
   const mails = await mailsOf(first);
   expect(mails).toHaveLength(1);
-  expect(mails[0]?.text).toContain('Every Monday, 09:00–10:00, until 14 April');
+  expect(mails[0]?.text).toContain('Every Monday\n09:00–10:00, until 14 April');
   expect(calendarOf(mails[0])).toEqual(
     expect.arrayContaining([
       'DTSTART;TZID=Europe/Berlin:20270322T090000',

@@ -15,6 +15,7 @@ import { WORDS } from './words';
 type Fact = [label: string, value: string | null];
 
 const DAY = { day: 'numeric', month: 'long', year: 'numeric' } as const;
+const WITH_WEEKDAY = { ...DAY, weekday: 'long' } as const;
 
 // Intl only words a date. Its timezone data may be older than moment's, by which visits are scheduled.
 const wordDate = (
@@ -27,14 +28,11 @@ const wordDate = (
     timeZone: 'UTC',
   });
 
-/** The day of the nearest date, for a subject. */
-export function dayOf(invitation: Invitation) {
-  const { nearest, location } = invitation;
-  return wordDate(
-    invitation,
-    localDate(nearest.scheduled_start, location.timezone),
-  );
-}
+export const dayOf = (
+  invitation: Invitation,
+  { scheduled_start }: Slot,
+  options?: Intl.DateTimeFormatOptions,
+) => wordDate(invitation, localDate(scheduled_start, invitation.location.timezone), options);
 
 function wordSlot(invitation: Invitation, slot: Slot) {
   const { language, location } = invitation;
@@ -43,8 +41,8 @@ function wordSlot(invitation: Invitation, slot: Slot) {
     slot.scheduled_end,
     location.timezone,
   );
-  const day = wordDate(invitation, window.date, { ...DAY, weekday: 'long' });
-  const line = `${day}, ${window.start}–${window.end}`;
+  const day = wordDate(invitation, window.date, WITH_WEEKDAY);
+  const line = `${day}\n${window.start}–${window.end}`;
   return endsNextDay(window) ? `${line} (${WORDS[language].nextDay})` : line;
 }
 
@@ -61,21 +59,18 @@ function seriesFacts(invitation: Invitation, rule: SeriesRule): Fact[] {
       : words.every(new Intl.ListFormat(words.locale).format(names));
   const repeats: Fact = [
     words.repeats,
-    `${days}, ${rule.start}–${rule.end}, ${words.until(wordDate(invitation, until))}`,
+    `${days}\n${rule.start}–${rule.end}, ${words.until(wordDate(invitation, until))}`,
   ];
   if (invitation.toCome.length === 0) return [repeats];
 
   const { dropped, added } = seriesChanges(rule, invitation.dates);
-  const ahead = (slots: Slot[]) =>
-    slots
-      .filter(slot => slot.scheduled_end > invitation.now)
-      .map(slot => wordSlot(invitation, slot))
-      .join('\n');
+  const ahead = (slots: Slot[], word: (slot: Slot) => string) =>
+    slots.filter(slot => slot.scheduled_end > invitation.now).map(word).join('\n');
   return [
     [words.next, wordSlot(invitation, invitation.nearest)],
     repeats,
-    [words.notOn, ahead(dropped)],
-    [words.alsoOn, ahead(added)],
+    [words.notOn, ahead(dropped, slot => dayOf(invitation, slot, WITH_WEEKDAY))],
+    [words.alsoOn, ahead(added, slot => wordSlot(invitation, slot))],
   ];
 }
 

@@ -1,9 +1,11 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/buttons';
 import { Notice } from '../../../components/feedback';
 import { TextField } from '../../../components/inputs';
 import { useAction } from '../../../hooks/api';
+import { usePickedFile } from '../../../hooks/imports';
 import { errorText } from '../../../services/api';
 import { GuestRoster } from './GuestRoster';
 import type { GuestList } from './useGuestList';
@@ -24,6 +26,13 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
       setText(now => now.replace(body.text, '').trimStart());
     },
   });
+  const readFile = useAction('readGuestFile', {
+    refresh: false,
+    onSuccess: ({ rows }) => list.add(rows),
+  });
+  const { pick, failure } = usePickedFile(file =>
+    readFile.mutate({ query: {}, options: { upload: file.asUpload() } }),
+  );
 
   return (
     <>
@@ -53,7 +62,9 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
           busy={readText.isPending}
           onPress={() => readText.mutate({ body: { text } })}
         />
+        <Button compact variant="outline" icon={FileSpreadsheet} label={t('groups.list.fromFile')} busy={readFile.isPending} onPress={pick} />
       </ButtonRow>
+      <Notice tone="danger" message={failure ?? (readFile.error && errorText(readFile.error))} />
       <Notice
         tone="warning"
         message={

@@ -12,6 +12,8 @@ import { space } from '../../../themes';
 import { RHYTHMS, type InviteValues, type Rhythm } from './invite-values';
 
 const SUGGESTED_DAYS = 28;
+// On a phone the weekend wraps as one.
+const WEEK = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
 const A_SUNDAY = '2023-12-31';
 
 interface RepeatFieldsProps {
@@ -58,7 +60,7 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
           aria-label={t('groups.repeat.rhythms.weekdays')}
           style={styles.days}
         >
-          {WEEKDAYS.map(day => (
+          {WEEK.map(days => (<View key={days[0]} style={styles.days}>{days.map(day => (
             <Chip
               key={day}
               role="checkbox"
@@ -66,7 +68,7 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
               selected={repeat.weekdays.includes(day)}
               onPress={() => toggle(day)}
             />
-          ))}
+          ))}</View>))}
         </View>
       )}
       {repeat.rhythm !== 'once' && (
@@ -86,5 +88,5 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  days: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -14,13 +14,10 @@ export function ScanQrScreen() {
   const { network } = useDevice();
   const { location } = useDeskLocation();
   const isOffline = useConnection() === 'offline';
-  const desk = location ? <Scanner location={location} /> : <NoDesk />;
+  const header = <InnerHeader title={t('common.mainActions.ScanQr')} />;
+  if (location && !isOffline) return <Scanner header={header} location={location} />;
   return (
-    <Screen
-      header={<InnerHeader title={t('common.mainActions.ScanQr')} />}
-      width="full"
-      offlineMessage={false}
-    >
+    <Screen header={header} offlineMessage={false}>
       {isOffline ? (
         <EmptyState
           icon={WifiOff}
@@ -33,7 +30,7 @@ export function ScanQrScreen() {
           }}
         />
       ) : (
-        desk
+        <NoDesk />
       )}
     </Screen>
   );

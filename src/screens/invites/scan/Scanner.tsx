@@ -1,8 +1,10 @@
 import type { Location } from '@anteroom/contract';
 import { useIsFocused } from '@react-navigation/native';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../../components/layout';
 import { useIsWide } from '../../../hooks/layout';
 import { space } from '../../../themes';
 import { Arrival } from './Arrival';
@@ -13,17 +15,18 @@ import { useScanning } from './useScanning';
 import { Verdict } from './Verdict';
 
 interface ScannerProps {
+  header: ReactNode;
   location: Location;
 }
 
-export function Scanner({ location }: ScannerProps) {
+export function Scanner({ header, location }: ScannerProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const { outcome, clear, isChecking, submit, see } = useScanning(location.id);
 
   return (
-    <>
+    <Screen header={header} width="full" footer={isFocused && <HandScannerField onCode={submit} />}>
       <View style={[styles.panes, isWide && styles.sideBySide]}>
         <View role="status" aria-live="polite" style={isWide && styles.half}>
           {outcome?.visit && <Arrival visit={outcome.visit} />}
@@ -46,13 +49,12 @@ export function Scanner({ location }: ScannerProps) {
           {isFocused && <CameraPane onCode={see} />}
         </View>
       </View>
-      {isFocused && <HandScannerField onCode={submit} />}
-    </>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flexGrow: 1, gap: space.md },
+  panes: { flexGrow: 1, marginBottom: -space.xl, gap: space.md },
   sideBySide: { flexDirection: 'row-reverse' },
   half: { flex: 1 },
   rest: { flexGrow: 1 },
