@@ -23,10 +23,14 @@ test('a pasted To line and a file become a group, whose arrivals are counted liv
   await button(host, 'Done').click();
   const choosing = host.waitForEvent('filechooser');
   await button(host, 'CSV or Excel').click();
-  await (await choosing).setFiles({
+  await (
+    await choosing
+  ).setFiles({
     name: 'guests.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from('Name;E-Mail\nJonas Berg;jo@fjord.example\nMei Tanaka;mei@kestrel.example'),
+    buffer: Buffer.from(
+      'Name;E-Mail\nJonas Berg;jo@fjord.example\nMei Tanaka;mei@kestrel.example',
+    ),
   });
   await host.getByLabel('Date', { exact: true }).fill(day());
   await host.getByLabel('Start', { exact: true }).fill('23:30');

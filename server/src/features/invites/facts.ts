@@ -32,7 +32,12 @@ export const dayOf = (
   invitation: Invitation,
   { scheduled_start }: Slot,
   options?: Intl.DateTimeFormatOptions,
-) => wordDate(invitation, localDate(scheduled_start, invitation.location.timezone), options);
+) =>
+  wordDate(
+    invitation,
+    localDate(scheduled_start, invitation.location.timezone),
+    options,
+  );
 
 function wordSlot(invitation: Invitation, slot: Slot) {
   const { language, location } = invitation;
@@ -65,11 +70,17 @@ function seriesFacts(invitation: Invitation, rule: SeriesRule): Fact[] {
 
   const { dropped, added } = seriesChanges(rule, invitation.dates);
   const ahead = (slots: Slot[], word: (slot: Slot) => string) =>
-    slots.filter(slot => slot.scheduled_end > invitation.now).map(word).join('\n');
+    slots
+      .filter(slot => slot.scheduled_end > invitation.now)
+      .map(word)
+      .join('\n');
   return [
     [words.next, wordSlot(invitation, invitation.nearest)],
     repeats,
-    [words.notOn, ahead(dropped, slot => dayOf(invitation, slot, WITH_WEEKDAY))],
+    [
+      words.notOn,
+      ahead(dropped, slot => dayOf(invitation, slot, WITH_WEEKDAY)),
+    ],
     [words.alsoOn, ahead(added, slot => wordSlot(invitation, slot))],
   ];
 }

@@ -62,9 +62,19 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
           busy={readText.isPending}
           onPress={() => readText.mutate({ body: { text } })}
         />
-        <Button compact variant="outline" icon={FileSpreadsheet} label={t('groups.list.fromFile')} busy={readFile.isPending} onPress={pick} />
+        <Button
+          compact
+          variant="outline"
+          icon={FileSpreadsheet}
+          label={t('groups.list.fromFile')}
+          busy={readFile.isPending}
+          onPress={pick}
+        />
       </ButtonRow>
-      <Notice tone="danger" message={failure ?? (readFile.error && errorText(readFile.error))} />
+      <Notice
+        tone="danger"
+        message={failure ?? (readFile.error && errorText(readFile.error))}
+      />
       <Notice
         tone="warning"
         message={

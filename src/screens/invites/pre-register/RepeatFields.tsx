@@ -60,15 +60,19 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
           aria-label={t('groups.repeat.rhythms.weekdays')}
           style={styles.days}
         >
-          {WEEK.map(days => (<View key={days[0]} style={styles.days}>{days.map(day => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={weekday(addDays(A_SUNDAY, day))}
-              selected={repeat.weekdays.includes(day)}
-              onPress={() => toggle(day)}
-            />
-          ))}</View>))}
+          {WEEK.map(days => (
+            <View key={days[0]} style={styles.days}>
+              {days.map(day => (
+                <Chip
+                  key={day}
+                  role="checkbox"
+                  label={weekday(addDays(A_SUNDAY, day))}
+                  selected={repeat.weekdays.includes(day)}
+                  onPress={() => toggle(day)}
+                />
+              ))}
+            </View>
+          ))}
         </View>
       )}
       {repeat.rhythm !== 'once' && (
@@ -88,5 +92,10 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  days: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  days: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+  },
 });

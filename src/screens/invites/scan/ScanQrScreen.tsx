@@ -15,7 +15,8 @@ export function ScanQrScreen() {
   const { location } = useDeskLocation();
   const isOffline = useConnection() === 'offline';
   const header = <InnerHeader title={t('common.mainActions.ScanQr')} />;
-  if (location && !isOffline) return <Scanner header={header} location={location} />;
+  if (location && !isOffline)
+    return <Scanner header={header} location={location} />;
   return (
     <Screen header={header} offlineMessage={false}>
       {isOffline ? (

@@ -26,7 +26,11 @@ export function Scanner({ header, location }: ScannerProps) {
   const { outcome, clear, isChecking, submit, see } = useScanning(location.id);
 
   return (
-    <Screen header={header} width="full" footer={isFocused && <HandScannerField onCode={submit} />}>
+    <Screen
+      header={header}
+      width="full"
+      footer={isFocused && <HandScannerField onCode={submit} />}
+    >
       <View style={[styles.panes, isWide && styles.sideBySide]}>
         <View role="status" aria-live="polite" style={isWide && styles.half}>
           {outcome?.visit && <Arrival visit={outcome.visit} />}

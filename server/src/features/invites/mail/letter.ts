@@ -41,7 +41,9 @@ export async function letterToGuest(
     ...composeLetter({
       language,
       sender: organisation,
-      subject: invitation.series ? heading : `${heading}: ${dayOf(invitation, invitation.nearest)}`,
+      subject: invitation.series
+        ? heading
+        : `${heading}: ${dayOf(invitation, invitation.nearest)}`,
       heading,
       blocks: [
         { text: words.greeting(guest.full_name) },
