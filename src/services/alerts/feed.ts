@@ -2,7 +2,7 @@ import { ALERTS_SIGNAL, type Alert } from '@anteroom/contract';
 import type { Unsubscribe } from '../../utils/signal';
 import type { AlertParts } from './parts';
 
-// After a failure, and while there are alerts that may lapse.
+// After a failure, while the socket is down, and while there are alerts that may lapse.
 const LOOK_AGAIN_MS = 30_000;
 
 /**
@@ -15,11 +15,13 @@ export function createFeed(
 ) {
   let alerts: Alert[] = [];
   let isBehind = false;
-  let current: Promise<unknown> = Promise.resolve();
+  let current = Promise.resolve();
   let next: Promise<void> | undefined;
 
+  const readUserId = async () => session.userId.get() ?? session.restore();
+
   async function read() {
-    const userId = session.userId.get() ?? (await session.restore());
+    const userId = await readUserId().finally(() => (next = undefined));
     const list = userId ? await api.call('listAlerts', {}) : undefined;
     if (userId !== session.userId.get()) return;
     alerts = list?.items ?? [];
@@ -27,15 +29,18 @@ export function createFeed(
   }
 
   /** Calls that come during a reading are all served by one more. */
-  const refresh = () =>
-    (next ??= current.then(async () => {
-      next = undefined;
-      current = read().then(
-        () => (isBehind = false),
-        () => (isBehind = true),
-      );
-      await current;
-    }));
+  function refresh() {
+    next ??= current = current.then(read).then(
+      () => void (isBehind = false),
+      () => void (isBehind = true),
+    );
+    return next;
+  }
+
+  const mayMissNews = () =>
+    isBehind ||
+    alerts.length > 0 ||
+    (!live.connected.get() && device.attention.isInUse());
 
   // The last person's alerts go at once, whatever the network does.
   function followUser(userId: string | null) {
@@ -46,7 +51,7 @@ export function createFeed(
 
   function follow(): Unsubscribe[] {
     const timer = setInterval(
-      () => (isBehind || alerts.length > 0) && refresh(),
+      () => session.userId.get() && mayMissNews() && refresh(),
       LOOK_AGAIN_MS,
     );
     return [
