@@ -24,6 +24,7 @@ async function openOnAndroid(
   const { api, services } = await start(aUser({ role }), phone);
   api.on('listAlerts', NONE);
   api.on('listVisits', NONE);
+  api.on('listInvites', NONE);
   afterTest(services.alerts.start());
   const app = await openApp(services, path);
   await waitFor(() => expect(services.live.connected.get()).toBe(true));

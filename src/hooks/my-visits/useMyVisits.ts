@@ -13,9 +13,7 @@ export function useMyVisits() {
     { query: { waiting_on: 'me' } },
     { whole: true },
   );
-  const upcoming = usePagedEndpoint('listVisits', {
-    query: { host_id, status: 'invited', order: 'soonest' },
-  });
+  const upcoming = usePagedEndpoint('listInvites', { query: {} });
   const onSite = usePagedEndpoint(
     'listVisits',
     { query: { host_id, status: 'checked_in' } },

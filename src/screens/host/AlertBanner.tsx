@@ -3,6 +3,10 @@ import {
   type Alert,
   type AlertKind,
 } from '@anteroom/contract';
+import type { LucideIcon } from 'lucide-react-native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Siren from 'lucide-react-native/icons/siren';
+import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +14,7 @@ import { IconButton } from '../../components/buttons';
 import { StatusCard } from '../../components/cards';
 import { DecisionButtons, LeftButton } from '../../components/decisions';
 import { useAnnouncement } from '../../components/feedback';
-import { Avatar } from '../../components/identity';
+import { Icon } from '../../components/text';
 import { useDates } from '../../hooks/dates';
 import { useServices } from '../../hooks/services';
 import { useNow } from '../../hooks/time';
@@ -26,6 +30,13 @@ const tones: Record<AlertKind, Tone> = {
   held: 'danger',
   overdue: 'danger',
   roll_call: 'danger',
+};
+
+/** In place of initials, where the title is no one's name. */
+const icons: Partial<Record<AlertKind, LucideIcon>> = {
+  group_arrived: Users,
+  held: ShieldAlert,
+  roll_call: Siren,
 };
 
 interface AlertBannerProps {
@@ -50,7 +61,11 @@ export function AlertBanner({ alert }: AlertBannerProps) {
         subtitle={body}
         tags={[{ label: t(`host.alerts.${kind}.tag`), tone: tones[kind] }]}
         note={dates.elapsed(alert.raised_at, now)}
-        leading={<Avatar name={visit.visitor?.full_name ?? title} />}
+        leading={
+          icons[kind] && (
+            <Icon icon={icons[kind]} color={tones[kind]} size={32} />
+          )
+        }
         onPress={() =>
           alerts.open({ id: alert.subject_id, kind, visitId: visit.id })
         }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LinkButton } from '../../components/buttons';
 import { useIsWide } from '../../hooks/layout';
 import { useServices, useWatched } from '../../hooks/services';
-import { useSheetSurface } from '../../hooks/theme';
+import { useColors, useSheetSurface } from '../../hooks/theme';
 import { radius, space } from '../../themes';
 import { AlertBanner } from './AlertBanner';
 
@@ -20,8 +20,10 @@ function useOpenTapped() {
   useEffect(() => {
     if (!target) return;
     tapped.set(null);
-    if (target.kind === 'roll_call') navigation.navigate('RollCallGuests');
-    else navigation.navigate('VisitDetail', { id: target.visitId });
+    const { id, kind, visitId } = target;
+    if (kind === 'roll_call') navigation.navigate('RollCallGuests');
+    else if (kind === 'group_arrived') navigation.navigate('Group', { id });
+    else navigation.navigate('VisitDetail', { id: visitId });
   }, [navigation, tapped, target]);
 }
 
@@ -29,6 +31,7 @@ export function AlertBanners() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const colors = useColors();
   const surface = useSheetSurface();
   const all = useWatched(useServices().alerts.banners.shown);
   const [showsAll, setShowsAll] = useState(false);
@@ -44,7 +47,7 @@ export function AlertBanners() {
         <AlertBanner key={alert.id} alert={alert} />
       ))}
       {all.length > shown.length && (
-        <View style={[surface, styles.more]}>
+        <View style={styles.more}>
           <LinkButton
             label={t('host.moreAlerts', { more: all.length - shown.length })}
             onPress={() => setShowsAll(true)}
@@ -59,6 +62,12 @@ export function AlertBanners() {
       style={[
         styles.stage,
         { top: insets.top, right: insets.right },
+        // Several share one ground, so that the screen does not show between them.
+        shown.length > 1 && [
+          surface,
+          styles.tray,
+          { backgroundColor: colors.tabBar },
+        ],
         isWide ? styles.corner : { left: insets.left },
       ]}
     >
@@ -72,12 +81,12 @@ export function AlertBanners() {
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', maxHeight: '75%', pointerEvents: 'box-none' },
+  stage: { position: 'absolute', maxHeight: '75%' },
   corner: { width: 420 },
-  stack: { gap: space.sm, padding: space.sm, pointerEvents: 'box-none' },
-  more: {
-    alignSelf: 'center',
-    paddingHorizontal: space.md,
-    borderRadius: radius.pill,
+  stack: { gap: space.sm, padding: space.sm },
+  tray: {
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
   },
+  more: { alignSelf: 'center' },
 });

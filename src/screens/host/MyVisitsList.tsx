@@ -6,6 +6,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/feedback';
+import { UpcomingCard } from '../../components/invites';
 import { ListGap, listStyles } from '../../components/layout';
 import type { MyVisitsTab } from '../../hooks/my-visits';
 import { MyVisitCard } from './MyVisitCard';
@@ -20,7 +21,7 @@ interface MyVisitsListProps {
   tab: MyVisitsTab;
   visits: Visit[];
   selectedId?: string;
-  onOpen: (visit: Visit) => void;
+  onOpen: (id: string) => void;
   onEndReached: () => void;
 }
 
@@ -52,13 +53,17 @@ export function MyVisitsList({
     <FlashList
       data={visits}
       keyExtractor={visit => visit.id}
-      renderItem={({ item }) => (
-        <MyVisitCard
-          visit={item}
-          selected={item.id === selectedId}
-          onPress={() => onOpen(item)}
-        />
-      )}
+      renderItem={({ item }) =>
+        tab === 'upcoming' ? (
+          <UpcomingCard visit={item} />
+        ) : (
+          <MyVisitCard
+            visit={item}
+            selected={item.id === selectedId}
+            onPress={() => onOpen(item.id)}
+          />
+        )
+      }
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}
       // The sheets of a row are its children, and must get the first tap while a keyboard is up.

@@ -1,4 +1,3 @@
-import type { Visit } from '@anteroom/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,11 +26,8 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const lists = useMyVisits();
   useBacklogInList();
 
-  function open({ id, status }: Visit) {
-    if (status === 'invited') navigation.navigate('InviteDetail', { id });
-    else if (isWide) setOpenedId(id);
-    else navigation.navigate('VisitDetail', { id });
-  }
+  const open = (id: string) =>
+    isWide ? setOpenedId(id) : navigation.navigate('VisitDetail', { id });
 
   return (
     <View style={styles.sideBySide}>

@@ -5,6 +5,13 @@ import { choicesOf, linkTo } from './link';
 import type { WholeAlert } from './read';
 import { wordAlert } from './wording';
 
+function screenOf({ kind, subject_id, visit_id }: WholeAlert) {
+  if (kind === 'roll_call') return 'roll-call-guests';
+  return kind === 'group_arrived'
+    ? `groups/${subject_id}`
+    : `visits/${visit_id}`;
+}
+
 export function alertLetter(
   ctx: Context,
   alert: WholeAlert,
@@ -17,9 +24,10 @@ export function alertLetter(
     label: words.choices[choice],
     url: linkTo(ctx, alert, choice),
   }));
-  const screen =
-    kind === 'roll_call' ? 'roll-call-guests' : `visits/${alert.visit_id}`;
-  const open = { label: words.openApp, url: `${ctx.publicUrl}/app/${screen}` };
+  const open = {
+    label: words.openApp,
+    url: `${ctx.publicUrl}/app/${screenOf(alert)}`,
+  };
 
   return composeLetter({
     language: alert.user.language,
