@@ -27,8 +27,11 @@ export function useDecision(visit: Visit) {
 
   return {
     name,
+    // Still so until the list is read again, or a double tap would be told "Already handled".
     isAccepting:
-      action.isPending && action.variables.body.decision === 'accept',
+      (action.isPending || action.isSuccess) &&
+      action.variables.params.id === visit.id &&
+      action.variables.body.decision === 'accept',
     accept: () =>
       decide({ decision: 'accept' }).catch(error =>
         toast(errorText(error), { tone: 'danger' }),

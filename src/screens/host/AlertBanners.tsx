@@ -66,7 +66,7 @@ export function AlertBanners() {
         shown.length > 1 && [
           surface,
           styles.tray,
-          { backgroundColor: colors.tabBar },
+          { backgroundColor: colors.bar },
         ],
         isWide ? styles.corner : { left: insets.left },
       ]}
