@@ -1,7 +1,9 @@
 import { NavigationContainer, ThemeProvider } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { ToastProvider } from '../components/feedback';
+import { useDevice } from '../hooks/services';
 import { useOptionalUser, usePreferences } from '../hooks/session';
 import { themes } from '../themes';
 import { dotted } from '../utils/dotted';
@@ -12,10 +14,16 @@ import { useSiteMap } from './useSiteMap';
 
 export function RootNavigator() {
   const { t } = useTranslation();
-  const theme = themes[usePreferences().theme];
+  const { page } = useDevice();
+  const { theme: colorScheme, language } = usePreferences();
+  const theme = themes[colorScheme];
   const user = useOptionalUser();
   const map = useSiteMap();
   const links = useLinks(map);
+  useEffect(
+    () => page?.describe({ language, colorScheme }),
+    [colorScheme, language, page],
+  );
 
   const titleOf = (name?: string) => {
     const title = routes.find(route => route.name === name)?.title;

@@ -16,6 +16,7 @@ import { Touchable } from '../buttons';
 import type { Choice } from '../choices';
 import { Avatar } from '../identity';
 import { ChoiceSheet } from '../inputs';
+import { RollCallButton } from '../roll-call';
 import { Icon, Text } from '../text';
 import { BackButton } from './BackButton';
 import { ConnectionPill } from './ConnectionPill';
@@ -105,7 +106,10 @@ export function MainHeader<Value>({
           words
         )}
       </View>
-      <ConnectionPill />
+      <View style={styles.marks}>
+        <RollCallButton />
+        <ConnectionPill />
+      </View>
       {right}
       {picker && (
         <ChoiceSheet
@@ -129,6 +133,7 @@ const styles = StyleSheet.create({
   },
   wide: { paddingTop: 20, paddingBottom: space.xs },
   words: { flex: 1, alignItems: 'flex-start' },
+  marks: { flexDirection: 'row', alignItems: 'center', marginLeft: -space.sm },
   picker: { justifyContent: 'center', maxWidth: '100%' },
   title: {
     flexDirection: 'row',

@@ -3,36 +3,31 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './ConfirmDialog';
+import { useEffect, useState } from 'react';
+import { useDevice } from '../../hooks/services';
+import { DiscardDialog } from './DiscardDialog';
 
 interface UnsavedGuardProps {
   when: boolean;
 }
 
-/** Asks before its screen is left while `when` holds. */
+/** Asks before its screen is left, or its page reloaded, while `when` holds. */
 export function UnsavedGuard({ when }: UnsavedGuardProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const { page } = useDevice();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
-  if (!leaving) {
-    return null;
-  }
+  useEffect(() => (when ? page?.askBeforeLeaving() : undefined), [page, when]);
+
   return (
-    <ConfirmDialog
-      visible
-      danger
-      title={t('common.unsaved.title')}
-      message={t('common.unsaved.message')}
-      confirmLabel={t('common.unsaved.discard')}
-      cancelLabel={t('common.unsaved.keep')}
-      onCancel={() => setLeaving(undefined)}
-      onConfirm={() => {
-        setLeaving(undefined);
-        navigation.dispatch(leaving);
-      }}
-    />
+    leaving && (
+      <DiscardDialog
+        onCancel={() => setLeaving(undefined)}
+        onConfirm={() => {
+          setLeaving(undefined);
+          navigation.dispatch(leaving);
+        }}
+      />
+    )
   );
 }
