@@ -15,15 +15,38 @@ function findChromium() {
   return found;
 }
 
+// The address bar's pop-ups cost a second of CPU in every window. This list replaces Playwright's, so it also names
+// the features that call other hosts or hold back input.
+const UNWANTED = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'InitialWebUI',
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
+const cameraArguments = (file: string) => [
+  '--use-fake-ui-for-media-stream',
+  '--use-fake-device-for-media-stream',
+  `--use-file-for-fake-video-capture=${file}`,
+];
+
 /** `camera` is an .mjpeg file to play as the camera; one JPEG under that name will do. */
 export const launchChromium = ({ camera }: { camera?: string } = {}) =>
   chromium.launch({
     executablePath: findChromium(),
-    args: camera
-      ? [
-          '--use-fake-ui-for-media-stream',
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${camera}`,
-        ]
-      : [],
+    args: [
+      '--disable-gpu',
+      `--disable-features=${UNWANTED}`,
+      ...(camera ? cameraArguments(camera) : []),
+    ],
   });
