@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Signal<Value> {
+interface Signal<Value> {
   emit(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }

@@ -15,8 +15,9 @@ import { Server } from 'socket.io';
 import { headOffice } from './samples';
 import { Refusal, createScriptedHttp } from './scripted-http';
 
-// What the app asks for on every screen.
+// What the app asks for by itself, whichever screen a test is about.
 const EMPTY_LISTS = [
+  'listInvites',
   'listRosters',
   'listOpenRollCalls',
   'listGuestsOnRollCall',

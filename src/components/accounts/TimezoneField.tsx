@@ -1,3 +1,4 @@
+import { cityOf } from '@anteroom/contract';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useToast } from '../../hooks/toast';
 import { wordError } from '../../i18n';
 import type { Choice } from '../choices';
 import { ChoiceSheet, PickerField } from '../inputs';
-import { cityOf, offsetOf } from './timezone-words';
+import { offsetOf } from './timezone-offset';
 
 interface TimezoneFieldProps {
   /** An IANA name, or empty. */

@@ -1,7 +1,8 @@
+import { cityOf } from '@anteroom/contract';
 import places from 'moment-timezone/data/meta/latest.json';
 import { dotted } from '../../utils/dotted';
 import type { Choice } from '../choices';
-import { cityOf, offsetOf } from './timezone-words';
+import { offsetOf } from './timezone-offset';
 
 const zones: Record<string, { countries: string[] }> = places.zones;
 const countries: Record<string, { name: string }> = places.countries;

@@ -3,7 +3,7 @@ import { AxiosError, isAxiosError } from 'axios';
 import { DownloadRefused } from '../../device';
 
 /** The server's codes, and the ways in which a call can get no answer. */
-export type FailureCode = ErrorCode | 'offline' | 'timeout' | 'storage_locked';
+type FailureCode = ErrorCode | 'offline' | 'timeout' | 'storage_locked';
 
 type Details = Pick<ErrorReply, 'fields' | 'values' | 'visit_id'>;
 
