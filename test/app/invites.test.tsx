@@ -25,13 +25,18 @@ test('a code seen thirty times is sent once, and another is read while it stays 
     receptionist,
     createMemoryDevice({ barcodeCamera: { Viewfinder: ScriptedViewfinder } }),
   );
-  api.refuse('checkInByCode', 'wrong_location', { values: { location: 'Depot' } });
+  api.refuse('checkInByCode', 'wrong_location', {
+    values: { location: 'Depot' },
+  });
   await openApp(services, 'scan');
   await screen.findByLabelText(/^Camera/);
 
   await see('vms:wrong');
   await screen.findByText('This invitation is for Depot');
-  api.on('checkInByCode', () => ({ ...anInvitation(host), status: 'checked_in' }));
+  api.on('checkInByCode', () => ({
+    ...anInvitation(host),
+    status: 'checked_in',
+  }));
   await see('vms:right');
   await screen.findByText('Here to see Lena Fischer');
   for (let frame = 0; frame < 30; frame += 1) await see('vms:right');
@@ -65,7 +70,9 @@ test('a failed send says so, and the pass can go through the share sheet instead
   await press('Resend');
   await screen.findByText(/^Failed: the mail server could not be reached/);
   await press('Share pass');
-  await waitFor(() => expect(share).toHaveBeenCalledWith(expect.objectContaining({ url })));
+  await waitFor(() =>
+    expect(share).toHaveBeenCalledWith(expect.objectContaining({ url })),
+  );
 });
 
 test('a name and an address are enough, and a failed save is sent again under the same key', async () => {
@@ -73,7 +80,9 @@ test('a name and an address are enough, and a failed save is sent again under th
   api.refuse('createInvite', 'unavailable');
   const call = jest.spyOn(services.api, 'call');
   const keys = () =>
-    call.mock.calls.flatMap(([name, , options]) => (name === 'createInvite' ? options?.idempotencyKey : []));
+    call.mock.calls.flatMap(([name, , options]) =>
+      name === 'createInvite' ? options?.idempotencyKey : [],
+    );
   await openApp(services, 'pre-register');
 
   await typeInto('Full name', 'Mei Tanaka');
