@@ -100,12 +100,11 @@ test('a cancelled reading fills nothing, and its photo is deleted', async () => 
 
 test("a denied camera is explained, with a link to the phone's settings", async () => {
   const { device, pick } = await startScan('blocked');
+  const openSettings = jest.spyOn(device.permissions, 'openSettings');
   await screen.findByText('Camera access is off');
 
   await press('Open settings');
 
-  await waitFor(() =>
-    expect(device.permissions.openSettings).toHaveBeenCalledWith('camera'),
-  );
+  await waitFor(() => expect(openSettings).toHaveBeenCalledWith('camera'));
   expect(pick).not.toHaveBeenCalled();
 });

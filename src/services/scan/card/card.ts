@@ -2,6 +2,9 @@ import type { Line } from '../text/layout';
 import { type Email, findInternet, type Internet } from './internet';
 import { type Phrase, phrasesOf } from './phrases';
 
+// Every phrase is compared with every other.
+const MAX_PHRASES = 100;
+
 /** What is known of a card before its name and company are chosen. */
 export interface Card extends Internet {
   lines: Line[];
@@ -32,6 +35,7 @@ export function toCard(lines: Line[]): Card {
   const internet = findInternet(lines);
   const phrases = lines
     .flatMap(phrasesOf)
+    .slice(0, MAX_PHRASES)
     .map(phrase => trustingMailboxes(phrase, internet.emails));
   return { lines, phrases, ...internet };
 }

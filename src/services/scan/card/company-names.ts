@@ -95,7 +95,10 @@ function trim(words: Word[], card: Card): Word[] {
     kept
       .slice(-1)
       .every(
-        word => isSpeck(word) && !isLink(word) && !/^\d\d$/.test(word.text),
+        word =>
+          (isSpeck(word) || /^[A-HJ-W]$/.test(word.text)) &&
+          !isLink(word) &&
+          !/^\d\d$/.test(word.text),
       )
   ) {
     kept.pop();
@@ -130,7 +133,11 @@ function cohesionOf(
   const sameSize =
     Math.abs(Math.log2(upper.lastLine.size / lower.lastLine.size)) < 0.35;
   const upperStandsAlone = hasKind(upper.words, 'organisation');
-  if (isGeneric(lower.words) && lower.words.length <= 4) {
+  if (
+    isGeneric(lower.words) &&
+    lower.words.length <= 4 &&
+    !isLink(lower.words[lower.words.length - 1])
+  ) {
     return hasKind(lower.words, 'legal') ||
       (!upperStandsAlone && lower.words.length <= 2)
       ? 0.5
@@ -145,7 +152,7 @@ function cohesionOf(
     return isCapitals(textOf(upper.words)) && gap < 0.6 ? 0.2 : -2;
   }
   return upper.words.length + lower.words.length <= 3 && sameCase && sameSize
-    ? -0.3
+    ? 0.3 - gap / 2
     : undefined;
 }
 

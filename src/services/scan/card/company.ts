@@ -1,5 +1,5 @@
 import { isLowerCase } from '../text/fold';
-import { lineAbove } from '../text/layout';
+import { lineAbove, lineBelow } from '../text/layout';
 import { best, weigh } from '../text/ranking';
 import { nearlyEqual } from '../text/similarity';
 import { type Card, prominence, wordsIn } from './card';
@@ -80,7 +80,7 @@ function wordingScore(words: Word[]): number {
       !hasLegalForm &&
         !hasKind(words, 'organisation') &&
         !words[0]?.kind &&
-        last?.kind === 'trade' &&
+        hasKind(words, 'trade') &&
         words.length <= 3,
       1.5,
     ],
@@ -93,7 +93,7 @@ function wordingScore(words: Word[]): number {
     [hasKind(words, 'label'), hasLegalForm ? -2 : -4],
     [words.some(word => word.kind === 'prose' && word.key.length > 1), -2],
     [
-      /^\(?an? [a-z]{2}|\b(?:subsidiary|member|unit|division|part) of|certified/i.test(
+      /^\(?an? [a-z]{2}|\b(?:subsidiary|member|unit|division|part) of|certified|group company/i.test(
         text,
       ),
       -5,
@@ -110,11 +110,12 @@ function wordingScore(words: Word[]): number {
 }
 
 function placeScore(
-  { words, phrase, cohesion }: CompanyName,
+  { words, phrase, lastLine, cohesion }: CompanyName,
   card: Card,
   owner: Word[],
 ): number {
   const above = wordsIn(card, lineAbove(card.lines, phrase.line));
+  const below = lineBelow(card.lines, lastLine);
   const [first] = words;
   const isRepeated =
     first &&
@@ -149,6 +150,18 @@ function placeScore(
           : -5,
       ],
       [isRepeated, 1],
+      // A postal address opens with the company.
+      [
+        isPlainName &&
+          !hasKind(words, 'street') &&
+          card.phrases.some(
+            other =>
+              other.line === below &&
+              other.isAddress &&
+              /^\d/.test(textOf(other.words)),
+          ),
+        1,
+      ],
       [
         isPlainName &&
           !hasKind(words, 'legal', 'organisation') &&

@@ -5,7 +5,7 @@ import { hasKind, textOf, type Word } from './phrases';
 import { isAlsoName } from './vocabulary';
 
 export const isInitials = ({ text }: Word) =>
-  /^\.?(?:(?:\p{Lu}\.){0,4}\p{Lu}|[B-DF-HJ-NP-TV-XZ]{2,3})[.,]{0,2}$/u.test(
+  /^\.?(?:(?:\p{Lu}\.){0,4}\p{Lu}|(?!NN)[B-DF-HJ-NP-TV-XZ]{2,3})[.,]{0,2}$/u.test(
     text,
   );
 
@@ -23,8 +23,8 @@ export function canBeInName(word: Word): boolean {
 }
 
 const isUnpronounceable = ({ key }: Word) =>
-  /^[^aeiouy]{3,}$|[^aeiouy]{6}|(.)\1\1|^[aeiou]{2,}$/.test(key) &&
-  /^(?!iii?$)[a-z]+$/.test(key);
+  /^[^aeiouy]{2,}$|[^aeiouy]{6}|(.)\1\1|^[aeiou]{2,}$/.test(key) &&
+  /^(?!(?:iii?|md|sk|ng|jr|sr|st|ch|mc)$)[a-z]+$/.test(key);
 
 const hasOddCapitals = ({ text }: Word) =>
   /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u.test(
@@ -75,6 +75,16 @@ export function nameShapeScore(words: Word[]): number {
       [commas > 0, commas === 1 && first.text.endsWith(',') ? -2.5 : -6],
       [/[:;]/.test(text), -3],
       [scripts > 1, -4],
+      [
+        capitals > 1 &&
+          full.some(
+            word =>
+              word.key.length === 2 &&
+              !isCapitals(word.text) &&
+              !word.text.endsWith('.'),
+          ),
+        -2,
+      ],
     )
   );
 }

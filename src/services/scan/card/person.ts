@@ -84,9 +84,10 @@ function closingScore(words: Word[], after: Word[], card: Card): number {
     return next.key === 'the' ? -1 : -5;
   }
   if (after.every(isSpeck)) {
-    return /^\p{Lu}\p{Ll}$/u.test(next.text) ? -1.2 : -0.4;
+    return /^\p{Lu}\p{Ll}$/u.test(next.text) ? -1.7 : -0.4;
   }
   const startsAnother =
+    /\p{Lo}/u.test(next.text) !== /\p{Lo}/u.test(textOf(words)) ||
     !canBeInName(next) ||
     isLowerCase(next.text) ||
     (card.domains.includes(next.key) && !words.slice(-1).some(isInitials));

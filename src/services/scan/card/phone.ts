@@ -3,12 +3,13 @@ import type { Line } from '../text/layout';
 import { best, weigh } from '../text/ranking';
 
 const NUMBER = /(?:\(?\+ ?)?\(?\d(?:[ ().-]{0,4}\d){6,45}/g;
+const POSTCODE_STOP = /(\d{3} ?\d{2,3})\. /g;
 const AREA_CODE_SLASH = /(^|[^\d/-])(0\d{2,4}|\+\d\d \d{2,4}) ?\/ ?(?=\d{2})/g;
 
 const MOBILE =
-  /^(?:m|c|mo|mob|mobile?|[cg]ell|cellular|cel|celular|movil|handy|portable|gsm|cep|hp|whatsapp)$/;
+  /^(?:m|c|mo|mob|mob[il]{2}e?|[cg]e[il]{2}|cellular|cel|celular|movil|handy|portable|gsm|cep|hp|whatsapp)$/;
 const LANDLINE =
-  /^(?:t|p|o|d|w|ph|tel|tele|tlf|telf|tfno|fon|fone|phones?|telephone|telefone?|telefono|telefoon|direct|office|off|bus|work|main|call|contact)$/;
+  /^(?:t|p|o|d|w|r|ph|te[il]|tele|res|resi|hotline|board|tlf|telf|tfno|fon|fone|phones?|telephone|telefone?|telefono|telefoon|direct|office|off|bus|work|main|call|contact)$/;
 const FAX = /^(?:f|fx|fax|faks|telefax|facsimile|[fpt]a[xk])$/;
 const OTHER_NUMBER =
   /^(?:box|zip|pin|cep|cp|gst|gstin|vat|tax|tin|cin|abn|acn|kvk|siret|siren|cnpj|cpf|nif|cif|iva|ust|idnr|hrb|vd|iban|account|reg|regn|lic|licen[cs]e|nmls|dre|bre|npi|iso|patent|id|code|isbn|invoice|order|date)$/;
@@ -77,11 +78,12 @@ function tidy(number: string): string {
 }
 
 const DATE_OR_POSTCODE =
-  /^(?:\d\d?[.-]\d\d?[.-]\d{4}|\d{4}[.-]\d\d[.-]\d\d|\d{5}-\d{3,4}|\d{3}-\d{4}|(?:19|20)\d\d-(?:19|20)\d\d|\d\d?\.\d\d-\d\d\.\d\d)$/;
+  /^(?:(?:\d\d?[.-]\d\d?[.-]\d{4}|\d{4}[.-]\d\d[.-]\d\d)(?: \d\d?)?|\d{5}-\d{3,4}|\d{3}-\d{4}|(?:19|20)\d\d-(?:19|20)\d\d|\d\d?\.\d\d-\d\d\.\d\d)$/;
 
 function candidatesIn(line: Line) {
   const text = line.text
     .replace(/\(\d\d? ?[a-z]{3,}\)/gi, '')
+    .replace(POSTCODE_STOP, '$1, ')
     .replace(AREA_CODE_SLASH, '$1$2 ')
     .replace(/(\d)[·•](?=\d)/g, '$1.');
   const matches = [...text.matchAll(NUMBER)];
@@ -125,7 +127,7 @@ function candidatesIn(line: Line) {
       ],
       // A letter or symbol against the digits is a misread digit, or part of some other code.
       [/[\dA-Za-z$§%/]$/.test(before) && !own && !isInternational, -3],
-      [/^[A-DG-WYZa-dg-wyz$§%\]!?]/.test(after), -4],
+      [/^[A-DG-WYZa-dg-wyz$§%\]!?](?![a-z]{2})/.test(after), -4],
       [/\+\S{1,3} ?$/.test(before), -3],
     );
     return { number, score };

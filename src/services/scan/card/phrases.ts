@@ -1,5 +1,6 @@
 import { fold, wordsOf } from '../text/fold';
 import type { Line } from '../text/layout';
+import { isParticle } from '../text/name-case';
 import { withoutInternet } from './internet';
 import { withoutPhones } from './phone';
 import { kindOf, type WordKind } from './vocabulary';
@@ -45,6 +46,14 @@ const closeLetterSpacing = (text: string) =>
   text.replace(
     /(^| )((?:\p{Lu} ){3,}\p{Lu})(?= |$)/gu,
     (_, before: string, spaced: string) => before + spaced.replace(/ /g, ''),
+  );
+
+/** A large first letter is often read apart from its word. */
+const rejoinCapitals = (text: string) =>
+  text.replace(
+    /(^| )([B-HJ-Z]) ([a-z]{3,})\b/g,
+    (all, before: string, first: string, rest: string) =>
+      kindOf(rest) || isParticle(rest) ? all : before + first + rest,
   );
 
 /** "Dr.K.Rao" is three words, and "M.Tech" one. */
@@ -94,7 +103,9 @@ function splitBeforeAddress(words: Word[]): Word[][] {
 }
 
 export function phrasesOf(line: Line): Phrase[] {
-  return closeLetterSpacing(withoutPhones(withoutInternet(line.text)))
+  return rejoinCapitals(
+    closeLetterSpacing(withoutPhones(withoutInternet(line.text))),
+  )
     .split(SEPARATOR)
     .map(text => (text.match(WORD) ?? []).flatMap(splitAtDots).map(toWord))
     .flatMap(splitBeforeAddress)

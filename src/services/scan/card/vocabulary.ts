@@ -22,7 +22,7 @@ const vocabulary = {
     gerente directora diretor diretora jefe jefa ingeniero ingeniera engenheiro engenheira abogado abogada advogado advogada consultor consultora
     asesor asesora vendedor coordinador coordinadora coordenador analista presidente socio socia representante ejecutivo ejecutiva arquitecto arquitecta
     direttore direttrice responsabile amministratore avvocato titolare eigenaar adviseur mudur muduru muhendisi muhendis uzmani uzman koordinator baskani sorumlusu yoneticisi kierownik dyrektor prezes specjalista avukat temsilcisi kurucu`,
-  legal: `ltd itd limited pvt private inc incorporated llc llp pllc plc lp corp corporation co company coltd pvtltd pty pte gmbh mbh ag kg ug ohg gbr
+  legal: `ltd itd limited pvt private inc incorporated llc llp pllc plc lp corp corporation joint stock co company coltd pvtltd pty pte gmbh mbh ag kg ug ohg gbr
     sa sas sarl srl spa sl slu bv nv ab as aps oy oyj asa ltda eireli cv sti sdn bhd jsc kk pc fze fzco wll sro kft spzoo spz00 spz0o sadecv doo`,
   organisation: `university college institute institution school academy hospital clinic bank foundation association society council
     group holdings partners associates enterprises enterprise industries technologies solutions systems services consulting consultants consultancy
