@@ -4,14 +4,13 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { Plugin } from 'vite';
 
-// The two highest qualities take many times as long.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-
-async function compress(file: string) {
+async function compress(file: string, isEntry: boolean) {
+  // Quality 10 takes several times as long, so only what every visit waits for gets it.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: isEntry ? 10 : 9 };
   const content = await readFile(file);
   await writeFile(
     `${file}.br`,
-    await promisify(brotliCompress)(content, BROTLI),
+    await promisify(brotliCompress)(content, { params }),
   );
   await writeFile(`${file}.gz`, await promisify(gzip)(content));
 }
@@ -21,9 +20,14 @@ export const precompress: Plugin = {
   name: 'precompress',
   async writeBundle({ dir = '' }, bundle) {
     await Promise.all(
-      Object.keys(bundle)
-        .filter(file => /\.(js|css|wasm)$/.test(file))
-        .map(file => compress(join(dir, file))),
+      Object.values(bundle)
+        .filter(file => /\.(js|css|wasm)$/.test(file.fileName))
+        .map(file =>
+          compress(
+            join(dir, file.fileName),
+            file.type === 'chunk' && file.isEntry,
+          ),
+        ),
     );
   },
 };

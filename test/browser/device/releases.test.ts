@@ -14,6 +14,7 @@ import { builtBrowserApp } from '../../../server/src/platform/http';
 import { startStage } from '../../support/browser';
 import { BROWSER_APP } from '../../support/build-browser-app';
 import { button, field, heading } from '../../support/desk';
+import { createOffice } from '../../support/office';
 
 const folder = mkdtempSync(join(tmpdir(), 'anteroom-release-'));
 cpSync(BROWSER_APP, folder, { recursive: true });
@@ -33,6 +34,7 @@ function deployNextRelease() {
     encoding: 'utf8',
   })) {
     const file = join(folder, name);
+    if (/\.js\.(br|gz)$/.test(name)) rmSync(file);
     if (!/\.(js|html)$/.test(name)) continue;
     writeFileSync(file, renamed(readFileSync(file, 'utf8')));
     renameSync(file, join(folder, renamed(name)));
@@ -68,23 +70,24 @@ test('an insecure address shows one page that says so', async () => {
 });
 
 test('an open tab is offered a new release, and keeps its text until it takes it', async () => {
-  const typing = await stage.open();
-  await field(typing, 'E-mail').fill('half@typed');
+  const { receptionist } = await createOffice(stage.server);
+  const typing = await stage.open(receptionist, { path: 'log' });
+  await typing.getByRole('searchbox').fill('half typed');
   await typing.evaluate('navigator.serviceWorker.ready');
   const other = await typing.context().newPage();
   await other.goto('./');
-  await button(other, 'Sign in').waitFor();
+  await button(other, 'New walk-in').waitFor();
 
   deployNextRelease();
   await other.evaluate(`dispatchEvent(new Event('focus'))`);
   await button(other, 'Reload').click();
   await other.locator('script[src$="-next.js"]').waitFor({ state: 'attached' });
-  await button(other, 'Sign in').waitFor();
+  await button(other, 'New walk-in').waitFor();
 
   await button(typing, 'Reload').waitFor();
-  expect(await field(typing, 'E-mail').inputValue()).toBe('half@typed');
+  expect(await typing.getByRole('searchbox').inputValue()).toBe('half typed');
   // This screen's script is gone from the server.
-  await typing.getByText('Forgot password?').click();
-  await button(typing, /code/i).first().waitFor();
+  await button(typing, 'Settings').click();
+  await button(typing, 'Sign out').waitFor();
   expect(await button(other, 'Reload').count()).toBe(0);
 });
