@@ -218,6 +218,7 @@ test.each<[string, () => FileContent | Promise<FileContent>, object]>([
     () => peopleFile(20_001),
     { status: 413, code: 'list_too_long', values: { limit: 20_000 } },
   ],
+  ['50,000 people', () => peopleFile(50_000), { code: 'list_too_long' }],
   [
     'a byte over 10 MB',
     () => Buffer.alloc(LIMITS.importBytes + 1, 'a'),

@@ -39,6 +39,12 @@ test('cells without headings are matched by what they hold', async () => {
   ).toMatchObject([{ ...ann, company: 'Arcus Ltd', phone: '02079460000' }]);
 });
 
+test('a value that reads like a heading drops no one above it', async () => {
+  expect(
+    await paste('Ann Lee\tann.lee@example.org\tArcus\nBo Berg\t\tOffice'),
+  ).toMatchObject([ann, { full_name: 'Bo Berg', usable: false }]);
+});
+
 test('a recipient with a bad address is reported, and the others are kept', async () => {
   expect(
     await paste(

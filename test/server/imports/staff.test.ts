@@ -81,6 +81,16 @@ test('an empty cell erases nothing, and no one is reactivated', async () => {
   expect(await staffOf(admin)).toEqual(before);
 });
 
+test('an empty last name does not shorten a known name', async () => {
+  const { admin, host } = await createOffice(server);
+  const { rows } = await upload(
+    admin,
+    'previewStaffImport',
+    `First name,Last name,Email\nLena,,${host.email}`,
+  );
+  expect(rows).toMatchObject([{ outcome: 'same', full_name: 'Lena Fischer' }]);
+});
+
 test('a changed role and locations hold at once', async () => {
   const { admin, host, location, addLocation } = await createOffice(server);
   const depot = await addLocation('Dépôt Nord');

@@ -15,9 +15,14 @@ const companySchema = lineSchema();
 
 const wordsOf = (name: string) => fold(name).split(/[\s,]+/);
 
+/** The first or the last name, where a row has just one of them. */
+export const loneHalfOf = ({ first_name, last_name }: Listed) =>
+  first_name && last_name ? undefined : (first_name ?? last_name);
+
 /** Beside only a first or only a last name, a column called "Name" may hold the other half. */
-export function nameOf({ full_name, first_name, last_name }: Listed) {
-  const half = first_name && last_name ? undefined : (first_name ?? last_name);
+export function nameOf(listed: Listed) {
+  const { full_name, first_name, last_name } = listed;
+  const half = loneHalfOf(listed);
   const words = new Set(half && full_name ? wordsOf(full_name) : []);
   const isWhole =
     full_name && (!half || wordsOf(half).some(word => words.has(word)));

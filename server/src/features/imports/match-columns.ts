@@ -12,7 +12,13 @@ export function findHeadings(sheet: Sheet) {
     .map(({ cells }) =>
       cells.some(looksLikeAddress) ? 0 : cells.filter(meaningOf).length,
     );
-  return scores.indexOf(Math.max(1, ...scores));
+  const best = Math.max(1, ...scores);
+  const at = scores.indexOf(best);
+  // One known word below people is a value, such as the company "Office", and no heading.
+  const isAmongPeople =
+    best === 1 &&
+    sheet.slice(0, at).some(row => row.cells.some(looksLikeAddress));
+  return isAmongPeople ? -1 : at;
 }
 
 export function matchByHeadings(headings: string[]): Match {

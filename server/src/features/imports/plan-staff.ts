@@ -1,7 +1,7 @@
 import type { Location, StaffImportRow } from '@anteroom/contract';
 import { changedKeys } from '../edits';
 import type { StaffRow } from '../staff/read';
-import { createPersonCheck } from './check-people';
+import { createPersonCheck, loneHalfOf } from './check-people';
 import { excerpt, type Listed } from './list-people';
 import { createLocationReader } from './staff-locations';
 import { createRoleReader } from './staff-roles';
@@ -9,6 +9,12 @@ import { createRoleReader } from './staff-roles';
 interface Organisation {
   staff: StaffRow[];
   locations: Location[];
+}
+
+/** Whether a row gives only one half of a known name, with the other's cell empty. */
+function isHalfOf(name: string, listed: Listed) {
+  const half = loneHalfOf(listed);
+  return !listed.full_name && !!half && name.includes(half);
 }
 
 /** What a list would do to an organisation's staff. The preview shows it, and the import saves it. */
@@ -31,7 +37,10 @@ export function planStaff(
       locations: readLocations(listed.locations, known?.location_ids),
     };
     const profile = {
-      full_name,
+      full_name:
+        known && isHalfOf(known.full_name, listed)
+          ? known.full_name
+          : full_name,
       phone: phone ?? known?.phone ?? null,
       role: read.role.value,
       location_ids: read.locations.value,

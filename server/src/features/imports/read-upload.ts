@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 import { Refusal, invalidInput } from '../../platform/http';
 import { readDelimited } from './read-delimited';
 import { readWorkbook } from './read-workbook';
+import { listTooLong } from './sheet';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 
@@ -18,12 +19,17 @@ async function uploadedBytes(request: FastifyRequest) {
   return bytes;
 }
 
+/** Decoding megabytes takes seconds, so a list far past its limit is told from its bytes. */
+const linesWithAddress = (bytes: Buffer) =>
+  bytes.toString('latin1').match(/@.*/g)?.length ?? 0;
+
 /** The rows of the request's file, whatever its name claims it to be. */
 export async function readUpload(request: FastifyRequest, mostPeople: number) {
   const bytes = await uploadedBytes(request);
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
     return readWorkbook(bytes, mostPeople);
   }
+  if (linesWithAddress(bytes) > 2 * mostPeople) throw listTooLong(mostPeople);
   const encoding = chardet.detect(bytes) ?? '';
   if (!iconv.encodingExists(encoding)) throw new Refusal('list_unreadable');
   return readDelimited(iconv.decode(bytes, encoding), mostPeople);

@@ -21,7 +21,7 @@ const tidy = (cell: string) =>
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .trim()
     // Exports write ="0201" and '+44 to keep a spreadsheet from reading a number.
-    .replace(/^="(.*)"$|^'(?=[+\d])/, '$1')
+    .replace(/^=?"(.*)"$|^'(?=[+\d])/, '$1')
     .normalize();
 
 /** Adds a row unless it is empty, and stops a list that is already past its limit. */
