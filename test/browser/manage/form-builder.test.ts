@@ -49,6 +49,33 @@ test('fields are reordered by drag', async () => {
   ]);
 });
 
+test("fields are reordered by a finger's drag", async () => {
+  const { page, save } = await openBuilder({ hasTouch: true });
+  const [[x, top], [, bottom]] = [
+    await handleAt(page, 0),
+    await handleAt(page, 2),
+  ];
+  const touchscreen = await page.context().newCDPSession(page);
+
+  for (let step = 0; step <= 20; step += 1) {
+    await touchscreen.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x, y: top + ((bottom - top) * step) / 20 }],
+    });
+  }
+  await touchscreen.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+
+  expect(labelsOf(await save())).toEqual([
+    'Company',
+    'E-mail',
+    'Full name',
+    'Phone',
+  ]);
+});
+
 test('fields are reordered by their buttons, from the keyboard too', async () => {
   const { page, save } = await openBuilder();
   expect(await button(page, 'Move Full name up').isDisabled()).toBe(true);

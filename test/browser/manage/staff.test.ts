@@ -58,6 +58,22 @@ test("a deactivation shows the person's open visits and hands them over", async 
   );
 });
 
+test("saving a phone number doesn't undo a role that changed meanwhile", async () => {
+  const { admin, receptionist } = await createOffice(stage.server);
+  const params = { id: receptionist.id };
+  const page = await stage.open(admin, { path: `staff/${params.id}/edit` });
+  await field(page, 'Phone').fill('0113 496 0000');
+  await admin.call('updateStaff', { params, body: { role: 'host' } });
+
+  await button(page, 'Save').click();
+
+  await page.getByText('Changes saved').waitFor();
+  expect(await admin.call('getStaffMember', { params })).toMatchObject({
+    phone: '01134960000',
+    role: 'host',
+  });
+});
+
 test("a new role changes its owner's open app at once", async () => {
   const { admin, host } = await createOffice(stage.server);
   const page = await stage.open(host);

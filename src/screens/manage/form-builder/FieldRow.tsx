@@ -11,6 +11,9 @@ import { sizes, space } from '../../../themes';
 import { dotted } from '../../../utils/dotted';
 import { ignore } from '../../../utils/ignore';
 
+// A browser would otherwise take a finger's drag for a scroll.
+const NO_BROWSER_PANNING = { touchAction: 'none' };
+
 interface FieldRowProps {
   field: FormField;
   isLifted: boolean;
@@ -93,6 +96,7 @@ export function FieldRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginBottom: 10 },
   handle: {
+    ...NO_BROWSER_PANNING,
     width: sizes.target,
     alignSelf: 'stretch',
     alignItems: 'center',

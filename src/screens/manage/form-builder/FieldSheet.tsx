@@ -9,8 +9,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../../components/inputs';
-import { Sheet } from '../../../components/sheets';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardDialog, Sheet } from '../../../components/sheets';
 import type { DraftField } from './draft-fields';
 import { useFieldForm } from './useFieldForm';
 

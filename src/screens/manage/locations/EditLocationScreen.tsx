@@ -52,7 +52,7 @@ export function EditLocationScreen({
         <LocationForm
           title={title}
           location={location}
-          onSubmit={body => update.mutateAsync({ params, body })}
+          onSubmit={(_whole, body) => update.mutateAsync({ params, body })}
         >
           <View>
             {location.archived ? (

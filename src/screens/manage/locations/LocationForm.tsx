@@ -8,17 +8,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimezoneField } from '../../../components/accounts';
 import { TextField } from '../../../components/inputs';
-import { useSchemaForm } from '../../../hooks/forms';
 import { useDevice } from '../../../hooks/services';
 import { FormScreen } from '../FormScreen';
+import { useEditForm, type SubmitEdit } from '../useEditForm';
 
 interface LocationFormProps {
   title: string;
   /** Absent for a new one. */
   location?: Location;
-  onSubmit: (
-    details: CheckedInput<'createLocation'>['body'],
-  ) => Promise<unknown>;
+  onSubmit: SubmitEdit<CheckedInput<'createLocation'>['body']>;
   children?: ReactNode;
 }
 
@@ -30,16 +28,16 @@ export function LocationForm({
 }: LocationFormProps) {
   const { t } = useTranslation();
   const { locale } = useDevice();
-  const form = useSchemaForm({
-    schema: endpoints.createLocation.body,
-    initialValues: {
+  const form = useEditForm(
+    endpoints.createLocation.body,
+    {
       name: location?.name ?? '',
       timezone: location?.timezone ?? locale.timezone(),
       address: location?.address ?? '',
       arrival_notes: location?.arrival_notes ?? '',
     },
     onSubmit,
-  });
+  );
 
   return (
     <FormScreen title={title} submitLabel={t('common.save')} form={form}>

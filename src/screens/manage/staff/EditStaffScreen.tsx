@@ -23,7 +23,7 @@ export function EditStaffScreen({
           title={title}
           submitLabel={t('common.save')}
           initialValues={{ ...person, phone: person.phone ?? '' }}
-          onSubmit={body => update.mutateAsync({ params, body })}
+          onSubmit={(_whole, body) => update.mutateAsync({ params, body })}
         />
       )}
     </WhenLoaded>

@@ -12,8 +12,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/choices';
 import { FieldFrame, SwitchRow, TextField } from '../../../components/inputs';
-import { useSchemaForm } from '../../../hooks/forms';
 import { FormScreen } from '../FormScreen';
+import { useEditForm, type SubmitEdit } from '../useEditForm';
 import { LocationsField } from './LocationsField';
 
 interface StaffFormProps {
@@ -28,7 +28,7 @@ interface StaffFormProps {
     location_ids: string[];
     fire_warden: boolean;
   };
-  onSubmit: (profile: CheckedInput<'inviteStaff'>['body']) => Promise<unknown>;
+  onSubmit: SubmitEdit<CheckedInput<'inviteStaff'>['body']>;
 }
 
 export function StaffForm({
@@ -37,11 +37,7 @@ export function StaffForm({
   ...screen
 }: StaffFormProps) {
   const { t } = useTranslation();
-  const form = useSchemaForm({
-    schema: endpoints.inviteStaff.body,
-    initialValues,
-    onSubmit,
-  });
+  const form = useEditForm(endpoints.inviteStaff.body, initialValues, onSubmit);
   const { role, location_ids, fire_warden } = form.values;
   const isNew = !initialValues.email;
 
