@@ -5,7 +5,7 @@ import { useUser } from '../../hooks/session';
 import { useNow } from '../../hooks/time';
 import { Button } from '../buttons';
 import { useCheckout } from '../checkout';
-import { DecisionButtons } from '../decisions';
+import { DecisionButtons, LeftButton } from '../decisions';
 import { SwipeToConfirm } from '../swipe';
 
 interface MainActionProps {
@@ -44,5 +44,5 @@ export function MainAction({ visit }: MainActionProps) {
       />
     );
   }
-  return null;
+  return may(user, 'confirm_left', visit, now) && <LeftButton visit={visit} />;
 }

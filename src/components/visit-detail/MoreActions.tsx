@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { useUser } from '../../hooks/session';
 import { PrintBadge } from '../badges';
 import { IconRow } from '../cards';
+import { InviteAgainButton } from '../invites';
 import { DeleteVisit } from './DeleteVisit';
 
 interface MoreActionsProps {
@@ -24,6 +25,7 @@ export function MoreActions({ visit, onDeleted }: MoreActionsProps) {
   return (
     <>
       <PrintBadge visit={visit} />
+      <InviteAgainButton visit={visit} />
       <View>
         {can('remind') && (
           <IconRow

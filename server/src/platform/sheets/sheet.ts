@@ -16,8 +16,11 @@ export interface Sheet {
   batches: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
 }
 
+// moment's own look-up by name costs more than the rest of a cell.
+const zones: Record<string, moment.MomentZone | null> = {};
+
 export function wallTime(epochMs: number, timezone: string): WallTime {
-  const zone = moment.tz.zone(timezone);
+  const zone = (zones[timezone] ??= moment.tz.zone(timezone));
   if (!zone) throw new Error(`No timezone is named ${timezone}`);
   return { minutes: Math.floor(epochMs / MINUTE - zone.utcOffset(epochMs)) };
 }

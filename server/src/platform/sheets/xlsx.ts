@@ -18,30 +18,37 @@ const NEEDS_CODE = /_(?=x[\da-f]{4}_)|[^\t\n -\ufffd]/gi;
 const coded = (character: string) =>
   `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`;
 
-function cellXml(cell: Cell, place: string, textStyle: number) {
-  if (!cell) return '';
-  return typeof cell === 'string'
-    ? `<c r="${place}" s="${textStyle}" t="inlineStr"><is><t>${escapeXml(cell.replace(NEEDS_CODE, coded))}</t></is></c>`
-    : `<c r="${place}" s="${STYLE.time}"><v>${EPOCH_DAY + cell.minutes / MINUTES_A_DAY}</v></c>`;
-}
+const NEEDS_CARE = /[<>&_]|[^ -\ufffd]/;
+const xmlText = (text: string) =>
+  NEEDS_CARE.test(text) ? escapeXml(text.replace(NEEDS_CODE, coded)) : text;
+
+const textOpening = (style: number) => `" s="${style}" t="inlineStr"><is><t>`;
+const TEXT = textOpening(STYLE.text);
+const HEADING = textOpening(STYLE.heading);
+const TIME = `" s="${STYLE.time}"><v>`;
 
 async function* sheetXml({ headings, batches }: Sheet) {
-  const columns = headings.map((_, at) => columnName(at));
-  let line = 0;
-  function rowXml(row: Cell[], textStyle: number) {
-    let xml = `<row r="${++line}">`;
+  const starts = headings.map((_, at) => `<c r="${columnName(at)}`);
+  let lines = 0;
+  function rowXml(row: Cell[], opening: string) {
+    const line = String(++lines);
+    let xml = `<row r="${line}">`;
     row.forEach((cell, at) => {
-      xml += cellXml(cell, `${columns[at]}${line}`, textStyle);
+      if (!cell) return;
+      xml +=
+        typeof cell === 'string'
+          ? `${starts[at]}${line}${opening}${xmlText(cell)}</t></is></c>`
+          : `${starts[at]}${line}${TIME}${EPOCH_DAY + cell.minutes / MINUTES_A_DAY}</v></c>`;
     });
     return `${xml}</row>`;
   }
 
   yield `${XML}<worksheet xmlns="${MAIN}">
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
-<cols><col min="1" max="${columns.length}" width="${COLUMN_WIDTH}" customWidth="1"/></cols>
-<sheetData>${rowXml(headings, STYLE.heading)}`;
+<cols><col min="1" max="${headings.length}" width="${COLUMN_WIDTH}" customWidth="1"/></cols>
+<sheetData>${rowXml(headings, HEADING)}`;
   for await (const rows of batches) {
-    yield rows.map(row => rowXml(row, STYLE.text)).join('');
+    yield rows.map(row => rowXml(row, TEXT)).join('');
   }
   yield '</sheetData></worksheet>';
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { FirstSteps } from '../../../components/first-steps';
 import { MainHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
@@ -48,6 +49,7 @@ export function DashboardScreen({
             />
             <View style={[styles.panels, isWide && styles.sideBySide]}>
               <View style={[styles.panels, isWide && styles.chart]}>
+                <FirstSteps />
                 <WeekChart days={dashboard.days} timezone={chosen?.timezone} />
               </View>
               <View style={isWide && styles.feed}>

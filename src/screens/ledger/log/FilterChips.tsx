@@ -17,10 +17,11 @@ interface FilterChipsProps {
 
 export function FilterChips({ filters, onChange, onClear }: FilterChipsProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { pickers, sheet } = useFilterPickers(filters, onChange);
   const set = pickers.filter(picker => picker.isSet);
   // A phone shows only the row's start, so the filters in force stand there.
-  const shown = useIsWide()
+  const shown = isWide
     ? pickers
     : [...set, ...pickers.filter(picker => !picker.isSet)];
   const row = useRef<ScrollView>(null);
@@ -32,16 +33,16 @@ export function FilterChips({ filters, onChange, onClear }: FilterChipsProps) {
     <View style={styles.toEdges}>
       <ScrollView
         ref={row}
-        horizontal
+        horizontal={!isWide}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
       >
         {shown.map(({ label, value, isSet, open }) => (
           <Chip
             key={label}
             dropdown
-            label={value}
+            label={isSet || isWide ? value : label}
             accessibilityLabel={`${label}: ${value}`}
             selected={isSet}
             onPress={open}
@@ -64,4 +65,5 @@ export function FilterChips({ filters, onChange, onClear }: FilterChipsProps) {
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -space.gutter },
   chips: { gap: space.sm, paddingHorizontal: space.gutter },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../../platform/database';
+import type { ChosenVisits } from './pick';
 import type { Words } from './words';
 
 export interface Columns {
@@ -9,10 +10,14 @@ export interface Columns {
   answers: Map<number, { fieldId: string; column: number }>;
 }
 
-async function findAnswered(db: Db, orgId: string, ids: string[]) {
+async function findAnswered(
+  db: Db,
+  orgId: string,
+  { ids, where }: ChosenVisits,
+) {
   const visits = db
     .selectFrom('visits')
-    .where(sql<SqlBool>`visits.id = any(${`{${ids.join()}}`})`);
+    .where(where ?? sql<SqlBool>`visits.id in (select unnest(${ids}::uuid[]))`);
   const [fields, withIdNumber] = await Promise.all([
     db
       .selectFrom('form_fields')
@@ -41,10 +46,10 @@ async function findAnswered(db: Db, orgId: string, ids: string[]) {
 export async function findColumns(
   db: Db,
   orgId: string,
-  ids: string[],
+  chosen: ChosenVisits,
   words: Words,
 ): Promise<Columns> {
-  const { fields, hasIdNumber } = await findAnswered(db, orgId, ids);
+  const { fields, hasIdNumber } = await findAnswered(db, orgId, chosen);
   const fixed = [...words.headings, ...(hasIdNumber ? [words.idNumber] : [])];
   const headings = [...fixed];
   const answers: Columns['answers'] = new Map();

@@ -13,10 +13,10 @@ export const exportVisits: Handler<'exportVisits'> = async (
   ctx,
   { caller, query, reply },
 ) => {
-  const ids = await pickVisits(ctx, caller, query);
-  const sheet = await visitSheet(ctx, caller, ids);
+  const chosen = await pickVisits(ctx, caller, query);
+  const sheet = await visitSheet(ctx, caller, chosen);
   await recordAudit(ctx, ctx.db, caller, 'visits_exported', {
-    count: ids.length,
+    count: chosen.ids.length,
   });
   return sheetDownload(reply, { name: 'visits', format: query.format }, sheet);
 };

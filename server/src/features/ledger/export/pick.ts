@@ -8,6 +8,13 @@ import { candidatesOf, prepareSearch } from '../search';
 import { detailsOf } from '../visitor-details';
 import { readInBatches } from './read';
 
+export interface ChosenVisits {
+  /** Earliest first. */
+  ids: string[];
+  /** The same visits as a condition, if there is one: PostgreSQL follows it far faster than a list. */
+  where?: Condition;
+}
+
 async function countWhere(db: Db, where: Condition) {
   const { count } = await db
     .selectFrom('visits')
@@ -56,16 +63,15 @@ export async function countVisits(
   return found?.length ?? countWhere(ctx.db, where);
 }
 
-/** The ids of the visits to export, earliest first. */
 export async function pickVisits(
   ctx: Context,
   member: Member,
   filters: VisitFilters,
-) {
+): Promise<ChosenVisits> {
   const { where, found } = await narrow(ctx, member, filters);
   // Counting first refuses a million rows without fetching their ids.
   if (!found) refuseOverRowLimit(await countWhere(ctx.db, where));
   const ids = found ?? (await idsWhere(ctx.db, where));
   refuseOverRowLimit(ids.length);
-  return ids;
+  return found ? { ids } : { ids, where };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { anyOf, inBatches, type Db } from '../../../platform/database';
 
 // Small enough that decrypting one keeps other requests waiting for only a few milliseconds.
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 250;
 
 const epochMs = (column: string) =>
   sql<number | null>`1000 * date_part('epoch', ${sql.ref(column)})`;
@@ -19,11 +19,11 @@ const readBatch = (db: Db, ids: string[]) =>
       'visits.visitor_id',
       'visits.status',
       'visits.notes_encrypted',
-      'visits.field_revisions',
       'visitors.details_encrypted',
       'host.full_name as host_name',
       'locations.name as location_name',
       'locations.timezone',
+      'visits.field_revisions',
       epochMs('visits.checked_in_at').as('checked_in_ms'),
       epochMs('visits.checked_out_at').as('checked_out_ms'),
     ])

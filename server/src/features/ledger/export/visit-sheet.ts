@@ -2,8 +2,9 @@ import type { Answer } from '@anteroom/contract';
 import { wallTime, type Cell, type Sheet } from '../../../platform/sheets';
 import type { Context, Member } from '../../context';
 import type { Notes } from '../../visits/read';
-import { findColumns } from './columns';
 import { detailsOf } from '../visitor-details';
+import { findColumns } from './columns';
+import type { ChosenVisits } from './pick';
 import { readInBatches, type ExportRow } from './read';
 import { WORDS, type Words } from './words';
 
@@ -19,11 +20,11 @@ const timeCell = (epochMs: number | null, timezone: string) =>
 export async function visitSheet(
   ctx: Context,
   member: Member,
-  ids: string[],
+  chosen: ChosenVisits,
 ): Promise<Sheet> {
   const words = WORDS[member.language];
   const cipher = await ctx.keys.of(ctx.db, member.org_id);
-  const columns = await findColumns(ctx.db, member.org_id, ids, words);
+  const columns = await findColumns(ctx.db, member.org_id, chosen, words);
 
   function cellsOf(row: ExportRow) {
     const visitor = detailsOf(cipher, row);
@@ -52,7 +53,7 @@ export async function visitSheet(
   }
 
   async function* batches() {
-    for await (const rows of readInBatches(ctx.db, ids))
+    for await (const rows of readInBatches(ctx.db, chosen.ids))
       yield rows.map(cellsOf);
   }
   return { title: words.title, headings: columns.headings, batches: batches() };
