@@ -22,6 +22,11 @@ export function AwayRow() {
       <IconRow
         icon={CalendarOff}
         label={t('host.away.title')}
+        detail={
+          away?.cover
+            ? t('host.away.coveredBy', { name: away.cover.full_name })
+            : undefined
+        }
         value={
           away?.away_until
             ? dates.calendarDate(away.away_until)

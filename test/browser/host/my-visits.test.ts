@@ -8,7 +8,7 @@ import {
   test,
 } from 'vitest';
 import { startStage, type Stage } from '../../support/browser';
-import { button, chooseHost } from '../../support/desk';
+import { button } from '../../support/desk';
 import { invitesOf } from '../../support/invites';
 import { createOffice, type Office } from '../../support/office';
 
@@ -84,9 +84,10 @@ test('a host who is asked about a forgotten checkout can say that the visitor le
 test('a host sets an absence with a cover, and ends it', async () => {
   const host = await stage.open(office.host, { path: 'settings' });
   await button(host, /^Away until.*Not away/).click();
-  await chooseHost(host, 'Alex Kovac');
+  await host.getByRole('searchbox', { name: 'Colleague' }).fill('Alex');
+  await button(host, /^Alex Kovac/).click();
   await button(host, 'Save').click();
-  await host.getByText('Not away').waitFor({ state: 'detached' });
+  await host.getByText('Alex Kovac covers').waitFor();
   expect((await office.host.call('getAway')).cover?.id).toBe(office.admin.id);
 
   await button(host, /^Away until/).click();
