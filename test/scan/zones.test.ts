@@ -54,11 +54,14 @@ test('leaves out a number that fails its check digit', () => {
   });
 });
 
-test('leaves out an expiry date that fails its check digit', () => {
-  expect(readLines(NAMES, DATA.replace('F32', 'F22'))).toEqual({
-    details: INGRID.details,
-  });
-});
+test.each(['F220415', 'F320465'])(
+  'leaves out only the expiry date when it is misread as %s',
+  misread => {
+    expect(readLines(NAMES, DATA.replace('F320415', misread))).toEqual({
+      details: INGRID.details,
+    });
+  },
+);
 
 test.each([
   ['LEE<<ERIK', 'Erik Lee'],
@@ -108,4 +111,11 @@ test('reads a Swiss driving licence', () => {
     full_name: 'Regula Amstutz',
     id_number: '004829173002',
   });
+});
+
+test('restores a first letter that was read as a digit', () => {
+  expect(
+    readLines(NAMES, '74829175<1IND9203170F3301096<<<<<<<<<<<<<<04').details
+      .id_number,
+  ).toBe('Z4829175');
 });

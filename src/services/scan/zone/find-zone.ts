@@ -14,7 +14,9 @@ export interface Zone {
   rowsWith(number: string): string[];
 }
 
-const DATES = /^[\d<]{2}[01<][\d<][0-3<][\d<].\D\d\d[01]\d[0-3]\d/;
+// Either the sex is legible or the dates are possible ones, so one misread character doesn't hide a zone.
+const DATES =
+  /^\d{7}[MF]\d{7}|^[\d<]{2}[01<][\d<][0-3<][\d<].\D\d\d[01]\d[0-3]\d/;
 
 const fit = (row: string, length: number) =>
   row.padEnd(length, '<').slice(0, length);

@@ -1,9 +1,18 @@
-import { asDigits, asLetters } from '../text/look-alikes';
+import { asDigits } from '../text/look-alikes';
 
 // One guess in ten passes a check digit by chance, so only the few likeliest are tried.
 const MAX_GUESSES = 5;
 const MAX_DOUBTFUL_CHARACTERS = 8;
 const PREFIX_LENGTH = 3;
+
+const prefixLetterFor: Record<string, string> = {
+  0: 'O',
+  1: 'I',
+  2: 'Z',
+  5: 'S',
+  7: 'Z',
+  8: 'B',
+};
 
 interface Guess {
   number: string;
@@ -23,6 +32,7 @@ const oddness = (number: string) =>
 
 /** What a recognised character may have been, and how unlikely that is. */
 function readingsOf(character: string, index: number): Guess[] {
+  const letter = prefixLetterFor[character];
   const readings = [{ number: character, isBold: false, cost: 0 }];
   // G counts as 6 and L as 1 towards the check digit, so it could never confirm those exchanges.
   if (asDigits(character) !== character && !/[GL]/.test(character)) {
@@ -31,8 +41,8 @@ function readingsOf(character: string, index: number): Guess[] {
       isBold: false,
       cost: /[OIQSBZ]/.test(character) ? 0.5 : 1.8,
     });
-  } else if (index < PREFIX_LENGTH && /[01258]/.test(character)) {
-    readings.push({ number: asLetters(character), isBold: true, cost: 0.5 });
+  } else if (index < PREFIX_LENGTH && letter) {
+    readings.push({ number: letter, isBold: true, cost: 0.5 });
   }
   return readings;
 }
