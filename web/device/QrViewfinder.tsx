@@ -4,7 +4,7 @@ import { decodeBarcodes } from './barcode-decoder';
 import { useCameraStream } from './useCameraStream';
 
 const LONGEST_SIDE = 960;
-const REST_MS = 60;
+const REST_MS = 40;
 
 /** The present frame, small enough to decode quickly. Until the camera plays, a dot, which loads the decoder. */
 function frameOf(video: HTMLVideoElement, canvas: OffscreenCanvas) {
