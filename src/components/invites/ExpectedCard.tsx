@@ -1,9 +1,12 @@
 import type { Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/api';
+import { useIsWide } from '../../hooks/layout';
 import { useNow } from '../../hooks/time';
 import { useFailureToast, useToast } from '../../hooks/toast';
+import { space } from '../../themes';
 import { Button } from '../buttons';
 import { VisitCard } from '../visits';
 import { useInviteWords } from './useInviteWords';
@@ -19,6 +22,7 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
   const navigation = useNavigation();
   const toast = useToast();
   const words = useInviteWords();
+  const isWide = useIsWide();
   const now = useNow();
   const { id } = visit;
   const checkIn = useAction('checkInByHand', {
@@ -32,7 +36,7 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
     onError: useFailureToast(),
   });
 
-  const button = visit.host.active
+  const action = visit.host.active
     ? {
         label: t('invites.expected.checkIn'),
         accessibilityLabel: t('invites.expected.checkInNamed', {
@@ -43,17 +47,31 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
         onPress: () => checkIn.mutate({ params: { id } }),
       }
     : {
-        label: t('invites.scan.otherHost'),
+        label: t('invites.expected.otherHost'),
         onPress: () => navigation.navigate('WalkIn', { fromVisitId: id }),
       };
+
+  const button = !visit.held && (
+    <Button
+      compact
+      variant="accent"
+      style={isWide && styles.beside}
+      {...action}
+    />
+  );
 
   return (
     <VisitCard
       visit={visit}
       tags={[words.tag(visit, now)]}
+      trailing={isWide && button}
       onPress={() => navigation.navigate('VisitDetail', { id })}
     >
-      {!visit.held && <Button compact variant="accent" {...button} />}
+      {!isWide && button}
     </VisitCard>
   );
 }
+
+const styles = StyleSheet.create({
+  beside: { marginHorizontal: space.md },
+});

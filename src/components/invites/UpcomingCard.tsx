@@ -30,8 +30,7 @@ export function UpcomingCard({ visit }: UpcomingCardProps) {
     visit.invite?.repeats ? t('groups.repeat.repeats') : undefined,
   );
 
-  // A guest who was moved to another time is listed alone.
-  if (group?.visit.scheduled_start !== visit.scheduled_start) {
+  if (!group) {
     return (
       <VisitCard
         visit={visit}

@@ -87,6 +87,13 @@ test("the desk's rules apply: nothing is saved, and what was typed stays", async
   expect((await read(id)).answers).toEqual({});
 });
 
+test("the form is in the guest's language, but for the administrator's own labels", async () => {
+  const { url } = await invite({ language: 'es' });
+  expect(await pageAt(`${url}/form`)).toMatch(
+    /Empresa.*Vehicle plate.*Enviar a recepción/s,
+  );
+});
+
 test('a guest cannot hand the invitation to someone else', async () => {
   const { id, url, visitor } = await invite();
   await (

@@ -26,7 +26,7 @@ export const listInvites: Handler<'listInvites'> = async (
   const firstOfEachParty = ctx.db
     .selectFrom(nextDates.as('next'))
     .select('id')
-    .distinctOn(['party', 'scheduled_start'])
+    .distinctOn('party')
     .orderBy('party')
     .orderBy('scheduled_start')
     .orderBy('seq');

@@ -30,6 +30,15 @@ function wordProblem(words: Words, problem: Problem) {
   return known[code] ?? words.problems.invalid;
 }
 
+/** A label that every form starts with is translated. An administrator's own stays as written. */
+function labelOf({ ocr_key: key, label }: FieldRevision, words: Words) {
+  if (key !== 'company' && key !== 'phone') return label;
+  const isStock = Object.values(WORDS).some(
+    each => each.details[key] === label,
+  );
+  return isStock ? words.details[key] : label;
+}
+
 const signature = (
   { field, label, attributes, value }: Question,
   { form: words }: Words,
@@ -106,7 +115,9 @@ export function formPage(pass: Pass, posted: Posted = {}, problems?: Problems) {
     const question: Question = {
       field,
       value: posted[name],
-      label: html`<span>${field.label}${field.required && ' *'}</span>`,
+      label: html`<span
+        >${labelOf(field, words)}${field.required && ' *'}</span
+      >`,
       attributes: html`name="${name}" ${field.required && 'required'}
       ${field === firstWrong && 'autofocus'}
       ${problem && html`aria-invalid="true" aria-describedby="${problemId}"`}`,

@@ -64,6 +64,7 @@ export const bn: Words = {
     send: 'রিসেপশনে পাঠান',
     back: 'পাসে ফিরে যান',
   },
+  details: { company: 'কোম্পানি', phone: 'ফোন' },
   problems: {
     required: 'এটি আবশ্যক',
     invalid_email: 'name@example.com-এর মতো ঠিকানা লিখুন',

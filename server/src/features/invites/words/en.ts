@@ -66,6 +66,7 @@ export const en = {
     send: 'Send to reception',
     back: 'Back to your pass',
   },
+  details: { company: 'Company', phone: 'Phone' },
   problems: {
     required: 'This is required',
     invalid_email: 'Enter an address such as name@example.com',

@@ -67,6 +67,7 @@ export const es: Words = {
     send: 'Enviar a recepción',
     back: 'Volver a su pase',
   },
+  details: { company: 'Empresa', phone: 'Teléfono' },
   problems: {
     required: 'Este campo es obligatorio',
     invalid_email: 'Escriba una dirección como nombre@example.com',

@@ -63,6 +63,7 @@ export const hi: Words = {
     send: 'रिसेप्शन को भेजें',
     back: 'पास पर वापस जाएँ',
   },
+  details: { company: 'कंपनी', phone: 'फ़ोन' },
   problems: {
     required: 'यह ज़रूरी है',
     invalid_email: 'name@example.com जैसा पता लिखें',
