@@ -1,52 +1,76 @@
+import type {
+  NavigationHelpers,
+  NavigationState,
+  ParamListBase,
+} from '@react-navigation/native';
 import {
   useMemo,
   useState,
   type ComponentProps,
   type ComponentType,
+  type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { CurvedBottomBar } from 'react-native-curved-bottom-bar';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlacementContext, useIsWide } from '../hooks/layout';
 import { useColors } from '../hooks/theme';
-import type { TabName } from './bars';
+import { sizes } from '../themes';
 import { RaisedAction } from './RaisedAction';
-import { TabButton } from './TabButton';
-import { TabScene } from './TabScene';
+import { TabRow } from './TabRow';
+import { Scene } from './Scene';
 import { useSiteMap } from './useSiteMap';
 
-const HEIGHT = 70;
+// The library multiplies its sizes by the screen's, so large screens ask for less.
+const screen = Dimensions.get('screen');
+const shape =
+  Math.hypot(screen.width, screen.height) > 1100
+    ? ({ height: 52, circleWidth: 50 } as const)
+    : ({ height: 68, circleWidth: 60 } as const);
 
-// Its types predate React Navigation 7, and ask for props that are optional.
+// It passes its props on to React Navigation, but its types predate version 7.
 const Navigator = CurvedBottomBar.Navigator as ComponentType<
-  Partial<ComponentProps<typeof CurvedBottomBar.Navigator>>
+  Partial<ComponentProps<typeof CurvedBottomBar.Navigator>> & {
+    layout: (props: TabsLayout) => ReactNode;
+  }
 >;
 
-interface TabSlot {
-  routeName: TabName;
-  selectedTab: string;
-  navigate: (name: string) => void;
+interface TabsLayout {
+  state: NavigationState;
+  navigation: NavigationHelpers<ParamListBase>;
+  children: ReactNode;
 }
 
-const renderTab = ({ routeName, selectedTab, navigate }: TabSlot) => (
-  <TabButton
-    name={routeName}
-    selected={routeName === selectedTab}
-    onPress={() => navigate(routeName)}
-  />
-);
-
+/**
+ * The library takes its width once and misses later resizes. So it draws the
+ * bar as wide as a bar ever gets, clipped, and the tabs are laid over it.
+ */
 export function CurvedTabs() {
   const { tabs } = useSiteMap();
   const colors = useColors();
   const isWide = useIsWide();
-  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
-  const [height, setHeight] = useState(HEIGHT);
-  const barHeight = isWide ? 0 : (height || HEIGHT) + bottom;
+  const [measured, setMeasured] = useState(0);
+  const height = measured || shape.height;
+  const barHeight = isWide ? 0 : height + bottom;
   const placement = useMemo(
     () => ({ barHeight, isTopLevel: true }),
     [barHeight],
+  );
+
+  const renderLayout = ({ state, navigation, children }: TabsLayout) => (
+    <>
+      {children}
+      {!isWide && (
+        <TabRow
+          height={height}
+          selected={state.routes[state.index]?.name}
+          onSelect={name =>
+            navigation.navigate(name, undefined, { merge: true })
+          }
+        />
+      )}
+    </>
   );
 
   return (
@@ -55,39 +79,37 @@ export function CurvedTabs() {
         initialRouteName={tabs[0]?.name}
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
-        // Its side edges fall just outside the window.
-        width={width + 2}
-        height={HEIGHT}
-        circleWidth={60}
+        layout={renderLayout}
+        {...shape}
+        width={sizes.wideFrom + 2}
         bgColor={colors.bar}
         borderColor={colors.barEdge}
         borderWidth={1}
-        style={isWide ? styles.hidden : { bottom }}
-        tabBar={renderTab}
-        renderCircle={() => <RaisedAction onBarHeight={setHeight} />}
+        style={isWide ? styles.hidden : [styles.bar, { bottom }]}
+        renderCircle={() => <RaisedAction onBarHeight={setMeasured} />}
       >
-        {tabs.map(({ name }, index) => (
+        {tabs.map(({ name }) => (
           <CurvedBottomBar.Screen
             key={name}
             name={name}
-            position={index < tabs.length / 2 ? 'LEFT' : 'RIGHT'}
-            component={TabScene}
+            position="CENTER"
+            component={Scene}
           />
         ))}
       </Navigator>
-      {!isWide && (
-        <View
-          style={[
-            styles.underBar,
-            { height: bottom + 1, backgroundColor: colors.bar },
-          ]}
-        />
-      )}
     </PlacementContext>
   );
 }
 
 const styles = StyleSheet.create({
+  // The padding leaves room for the raised action.
+  bar: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: sizes.target,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   hidden: { display: 'none' },
-  underBar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { PlacementContext, useIsWide } from '../hooks/layout';
 import { TABS } from './bars';
 import { CurvedTabs } from './CurvedTabs';
-import { LazyScreen } from './LazyScreen';
+import { Scene, scenePresentation } from './Scene';
 import { Shell } from './Shell';
 import { reachingTabs } from './tab-routing';
 import { useSiteMap } from './useSiteMap';
@@ -24,7 +24,7 @@ export function ScreenStack() {
   return (
     <Stack.Navigator
       initialRouteName={map.first}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: scenePresentation }}
       layout={hasTabs ? renderShell : undefined}
       UNSTABLE_router={reachingTabs(map)}
     >
@@ -39,7 +39,7 @@ export function ScreenStack() {
                   : inner
               }
             >
-              <LazyScreen {...props} />
+              <Scene {...props} />
             </PlacementContext>
           )}
         </Stack.Screen>

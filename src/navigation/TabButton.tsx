@@ -34,10 +34,11 @@ export function TabButton({ name, selected, onPress }: TabButtonProps) {
 
 const styles = StyleSheet.create({
   tab: {
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    minHeight: 52,
   },
   label: { letterSpacing: -0.2 },
 });

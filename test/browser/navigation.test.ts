@@ -1,6 +1,7 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { signIn, startStage, WIDE, type Stage } from '../support/browser';
 import { button, field, heading } from '../support/desk';
+import { addBareVisits } from '../support/log';
 import { createOffice, type Office } from '../support/office';
 
 let stage: Stage;
@@ -57,4 +58,24 @@ test('turning a tablet swaps the bar for the rail and keeps what was typed', asy
 
   await button(page.getByRole('navigation'), 'My Visits').waitFor();
   expect(await field(page, 'Company').inputValue()).toBe('Arcus');
+
+  await page.setViewportSize({ width: 320, height: 640 });
+  await button(page, 'Back').click();
+  await expect
+    .poll(async () => (await button(page, 'Desk').boundingBox())?.x)
+    .toBe(0);
+});
+
+test('a long list behind another screen draws no more rows than it did in front', async () => {
+  await addBareVisits(stage.server, office, 300);
+  const page = await stage.open(office.receptionist);
+  const rows = page.getByText('Details removed');
+  await button(page, 'Log').click();
+  await rows.first().click();
+  await button(page, 'Back').click();
+  await button(page, 'Desk').click();
+  await page.getByText('No visitors right now').waitFor();
+
+  expect(await rows.count()).toBeLessThan(40);
+  expect(await rows.first().isVisible()).toBe(false);
 });

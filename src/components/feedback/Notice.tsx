@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -18,11 +18,19 @@ export function useEntryForm<Values extends EntryValues>({
   validate,
   onSubmit,
 }: EntryFormOptions<Values>) {
+  function problemsOf(values: Values) {
+    const { visitor, answers } = entryFor(fields, values);
+    // Every entry has a name, also when only other fields are being asked.
+    const { full_name } = values.visitor;
+    return checkEntry(fields, { visitor: { ...visitor, full_name }, answers })
+      .problems;
+  }
+
   const form = useSchemaForm({
     schema: v.unknown(),
     initialValues,
     validate: values => ({
-      ...checkEntry(fields, entryFor(fields, values)).problems,
+      ...problemsOf(values),
       ...validate?.(values),
     }),
     onSubmit: (_, values) => onSubmit(values),

@@ -14,7 +14,8 @@ interface WaitingListProps {
 /** Who waits, longest first. A decision shows as leaving this list, so it needs no socket. */
 export function WaitingList({ locationId, titled }: WaitingListProps) {
   const { t } = useTranslation();
-  const waiting = useDeskVisits('waiting', locationId).data ?? [];
+  const query = useDeskVisits('waiting', locationId);
+  const waiting = query.data ?? [];
   const [followed, setFollowed] = useState<string[]>([]);
   const forget = useCallback(
     (id: string) => setFollowed(ids => ids.filter(other => other !== id)),
@@ -23,7 +24,8 @@ export function WaitingList({ locationId, titled }: WaitingListProps) {
 
   const waitingIds = waiting.map(visit => visit.id);
   const newIds = waitingIds.filter(id => !followed.includes(id));
-  if (newIds.length > 0) {
+  // What an old, cached list still shows as waiting is no longer news.
+  if (newIds.length > 0 && (query.isFetchedAfterMount || !query.isStale)) {
     setFollowed([...followed, ...newIds]);
   }
 
