@@ -16,9 +16,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlacementContext, useIsWide } from '../hooks/layout';
 import { useColors } from '../hooks/theme';
 import { sizes } from '../themes';
+import { LazyScreen } from './LazyScreen';
 import { RaisedAction } from './RaisedAction';
+import { renderScene } from './Scene';
 import { TabRow } from './TabRow';
-import { Scene } from './Scene';
 import { useSiteMap } from './useSiteMap';
 
 // The library multiplies its sizes by the screen's, so large screens ask for less.
@@ -32,6 +33,7 @@ const shape =
 const Navigator = CurvedBottomBar.Navigator as ComponentType<
   Partial<ComponentProps<typeof CurvedBottomBar.Navigator>> & {
     layout: (props: TabsLayout) => ReactNode;
+    screenLayout: typeof renderScene;
   }
 >;
 
@@ -80,6 +82,7 @@ export function CurvedTabs() {
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
         layout={renderLayout}
+        screenLayout={renderScene}
         {...shape}
         width={sizes.wideFrom + 2}
         bgColor={colors.bar}
@@ -93,7 +96,7 @@ export function CurvedTabs() {
             key={name}
             name={name}
             position="CENTER"
-            component={Scene}
+            component={LazyScreen}
           />
         ))}
       </Navigator>

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { LazyScreen } from './LazyScreen';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -10,18 +9,22 @@ export const scenePresentation = isBrowser ? 'transparentModal' : 'card';
 
 const unseen = { opacity: 0, visibility: 'hidden' };
 
+interface SceneProps {
+  children: ReactNode;
+}
+
 /**
  * In a browser, hides a screen that is not in front from the eye and from the
  * Tab key. It keeps its size: a list whose rows measure nothing draws them all.
  */
-export function Scene(props: ComponentProps<typeof LazyScreen>) {
+function Scene({ children }: SceneProps) {
   const isBehind = !useIsFocused() && isBrowser;
-  return (
-    <View style={[styles.scene, isBehind && unseen]}>
-      <LazyScreen {...props} />
-    </View>
-  );
+  return <View style={[styles.scene, isBehind && unseen]}>{children}</View>;
 }
+
+export const renderScene = ({ children }: SceneProps) => (
+  <Scene>{children}</Scene>
+);
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },

@@ -3,7 +3,8 @@ import type { ComponentProps } from 'react';
 import { PlacementContext, useIsWide } from '../hooks/layout';
 import { TABS } from './bars';
 import { CurvedTabs } from './CurvedTabs';
-import { Scene, scenePresentation } from './Scene';
+import { LazyScreen } from './LazyScreen';
+import { renderScene, scenePresentation } from './Scene';
 import { Shell } from './Shell';
 import { reachingTabs } from './tab-routing';
 import { useSiteMap } from './useSiteMap';
@@ -26,6 +27,7 @@ export function ScreenStack() {
       initialRouteName={map.first}
       screenOptions={{ headerShown: false, presentation: scenePresentation }}
       layout={hasTabs ? renderShell : undefined}
+      screenLayout={renderScene}
       UNSTABLE_router={reachingTabs(map)}
     >
       {hasTabs && <Stack.Screen name={TABS} component={CurvedTabs} />}
@@ -39,7 +41,7 @@ export function ScreenStack() {
                   : inner
               }
             >
-              <Scene {...props} />
+              <LazyScreen {...props} />
             </PlacementContext>
           )}
         </Stack.Screen>
