@@ -1,4 +1,4 @@
-import { searchWords } from '@anteroom/contract';
+import { searchWords, type VisitorDetails } from '@anteroom/contract';
 import type { Cipher } from '../../platform/crypto';
 
 const TRIGRAM = 3;
@@ -32,17 +32,26 @@ const hashes = (cipher: Cipher, fragments: string[]) =>
     // In the order of the text, they would show which fragment follows which.
     .sort((a, b) => a - b);
 
-/** The blind index of a visitor: keyed hashes of the trigrams and word starts of their name and company. */
-export const searchTermsOf = (
-  cipher: Cipher,
-  visitor: { full_name: string; company?: string | null },
-) =>
-  hashes(
-    cipher,
-    searchWords(`${visitor.full_name} ${visitor.company ?? ''}`).flatMap(
+type Contact = Pick<VisitorDetails, 'email' | 'phone'>;
+
+// The shortest number that is accepted, and so the part that is the same with or without a country code.
+const PHONE_END = 7;
+
+const contactFragments = ({ email, phone }: Contact) =>
+  [email, phone?.slice(-PHONE_END)].flatMap(fragment => fragment || []);
+
+/** What the blind index holds of every visitor with this e-mail address or phone number. */
+export const termsOfContact = (cipher: Cipher, contact: Contact) =>
+  hashes(cipher, contactFragments(contact));
+
+/** The blind index of a visitor: keyed hashes of the trigrams and word starts of their name and company, and of their contact details. */
+export const searchTermsOf = (cipher: Cipher, visitor: VisitorDetails) =>
+  hashes(cipher, [
+    ...searchWords(`${visitor.full_name} ${visitor.company ?? ''}`).flatMap(
       word => [...startsOf(word), ...trigramsOf(word)],
     ),
-  );
+    ...contactFragments(visitor),
+  ]);
 
 /** What the blind index holds of every visitor whom this word of a query matches, and of a few more. */
 export const termsToFind = (cipher: Cipher, sought: string) =>

@@ -39,17 +39,16 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {
     { persist: false, live: !q, staleTime: 0 },
   );
   const count = counting.data?.count ?? 0;
-  const file = useExport();
+  const file = useExport('exportVisits', 'visits', () => ({
+    query: { ...route.params, q, format },
+  }));
 
   const start = () =>
-    file.mutate(
-      { ...route.params, q, format },
-      {
-        onSuccess(outcome) {
-          if (outcome === 'saved') toast(t('ledger.export.saved'));
-        },
+    file.mutate(format, {
+      onSuccess(outcome) {
+        if (outcome === 'saved') toast(t('ledger.export.saved'));
       },
-    );
+    });
 
   const footer = (
     <>
