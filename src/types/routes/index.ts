@@ -1,2 +1,2 @@
 export type { Area, Audience, RouteEntry } from './area';
-export type { RouteName, RouteParams, ScreenProps } from './params';
+export type { RouteName, ScreenProps } from './params';

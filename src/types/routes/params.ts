@@ -13,7 +13,7 @@ import type { SecurityParams } from './security';
 import type { SettingsParams } from './settings';
 
 /** Every screen by name, tab or not: the navigator finds where it lives. */
-export type RouteParams = AuthParams &
+type RouteParams = AuthParams &
   DeskParams &
   GroupsParams &
   HelpParams &

@@ -172,3 +172,18 @@ test('the desk is told of someone on site already, and offered the cover of a ho
   await heading(desk, 'Waiting for Lena Fischer').waitFor();
   expect((await visits())[0]?.host_id).toBe(office.host.id);
 });
+
+test('a walk-in from an earlier visit starts filled in, without a host who has left', async () => {
+  const { id } = await office.walkIn();
+  await office.admin.call('updateStaff', {
+    params: { id: office.host.id },
+    body: { active: false },
+  });
+  const desk = await stage.open(office.receptionist, {
+    path: `desk/walk-in?fromVisitId=${id}`,
+  });
+
+  expect(await field(desk, 'Company').inputValue()).toBe('Brightwater Legal');
+  await button(desk, 'Alert host').click();
+  await desk.getByText('Host is required').waitFor();
+});
