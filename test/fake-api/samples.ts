@@ -76,6 +76,7 @@ export function aVisit(
     created_by: randomUUID(),
     created_at: now,
     held: false,
+    refused: false,
     escalated: false,
     unreachable: false,
     details_missing: false,

@@ -65,7 +65,7 @@ const RULES = {
     who: admin,
     from: OPEN_STATUSES,
     otherwise: 'already_handled',
-    unless: visit => !visit.held && 'already_handled',
+    unless: visit => (!visit.held || visit.refused) && 'already_handled',
   },
   reveal_id: { who: admin, from: VISIT_STATUSES },
   delete: { who: admin, from: VISIT_STATUSES },

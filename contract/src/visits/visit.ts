@@ -88,6 +88,8 @@ export const visitSchema = v.object({
   created_at: instantSchema,
   /** It waits for a security review, or was refused by one. Hosts always read false. */
   held: v.boolean(),
+  /** The review is over, and the hold stays. Hosts always read false. */
+  refused: v.boolean(),
   /** The desk asked the administrators to decide. */
   escalated: v.boolean(),
   /** No alert has got through to the present host. */

@@ -1,9 +1,8 @@
-import { runsDesk, type VisitEventType } from '@anteroom/contract';
+import { runsDesk } from '@anteroom/contract';
 import type { Handler } from '../feature';
 import { fieldsAsAsked } from '../forms/fields';
 import { findVisit, shownTo } from './read';
-
-const SECURITY_EVENTS: VisitEventType[] = ['held', 'cleared', 'refused'];
+import { SECURITY_EVENTS } from './scope';
 
 export const getVisit: Handler<'getVisit'> = async (
   ctx,

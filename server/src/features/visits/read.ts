@@ -44,6 +44,7 @@ export const selectVisits = (db: Db) =>
       'visits.status',
       'visits.source',
       'visits.held',
+      'visits.refused',
       'visits.escalated',
       'visits.unreachable',
       'visits.details_missing',
@@ -110,6 +111,7 @@ export function openVisit(cipher: Cipher, row: VisitRow): Visit {
     status: row.status,
     source: row.source,
     held: row.held,
+    refused: row.refused,
     escalated: row.escalated,
     unreachable: row.unreachable,
     details_missing: row.details_missing,
@@ -155,6 +157,7 @@ export const shownTo = (actor: Actor, visit: Visit): Visit =>
     : {
         ...visit,
         held: false,
+        refused: false,
         visitor: visit.visitor && { ...visit.visitor, id_number: null },
       };
 

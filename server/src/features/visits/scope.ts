@@ -1,4 +1,8 @@
-import { isHiddenFromHost, type VisitPlace } from '@anteroom/contract';
+import {
+  isHiddenFromHost,
+  type VisitEventType,
+  type VisitPlace,
+} from '@anteroom/contract';
 import { sql, type SqlBool } from 'kysely';
 import { rooms } from '../../platform/live';
 import type { Member } from '../context';
@@ -23,3 +27,6 @@ export const audienceOf = (orgId: string, visit: VisitPlace) => [
   rooms.desk(visit.location_id),
   ...(isHiddenFromHost(visit) ? [] : [rooms.user(visit.host_id)]),
 ];
+
+/** Steps of which someone who only hosts the visit learns nothing. */
+export const SECURITY_EVENTS: VisitEventType[] = ['held', 'cleared', 'refused'];

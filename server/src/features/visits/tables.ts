@@ -29,6 +29,8 @@ declare module '../../platform/database/tables' {
       status: VisitStatus;
       source: Visit['source'];
       held: Generated<boolean>;
+      refused: Generated<boolean>;
+      cleared_matches: Generated<string[]>;
       escalated: Generated<boolean>;
       unreachable: Generated<boolean>;
       details_missing: Generated<boolean>;

@@ -1,8 +1,13 @@
-import { signalOf, type VisitSignal } from '@anteroom/contract';
+import {
+  isHiddenFromHost,
+  signalOf,
+  type VisitSignal,
+} from '@anteroom/contract';
 import { publish, type BusMessage } from '../../platform/bus';
 import { inBatches, type Db } from '../../platform/database';
+import { rooms } from '../../platform/live';
 import type { Context, Happening, VisitRef } from '../context';
-import { audienceOf } from './scope';
+import { SECURITY_EVENTS, audienceOf } from './scope';
 
 /** The columns of a `VisitRef`. */
 export const REF_COLUMNS = [
@@ -19,14 +24,19 @@ export const REF_COLUMNS = [
 
 function signal(
   event: string,
-  { visit, before = visit }: Pick<Happening, 'visit' | 'before'>,
+  { type, visit, before = visit }: Partial<Happening> & { visit: VisitRef },
 ): BusMessage {
   const { id, org_id, location_id, host_id, status } = visit;
   // Whoever could see the visit until now is told too, so that it leaves their lists.
   const audience = [visit, before].flatMap(state => audienceOf(org_id, state));
+  const told = new Set(audience);
+  const isSecret = type && SECURITY_EVENTS.includes(type);
+  if (isSecret && isHiddenFromHost(visit) === isHiddenFromHost(before)) {
+    told.delete(rooms.user(host_id));
+  }
   return {
     kind: 'emit',
-    rooms: [...new Set(audience)],
+    rooms: [...told],
     event,
     payload: {
       visit_id: id,

@@ -7,7 +7,7 @@ import { anyOf, type Db } from '../../platform/database';
 export type StoredDetails = Required<VisitorDetails>;
 
 // The last four of a number that short would be all of it.
-const mask = (idNumber: string) =>
+export const maskIdNumber = (idNumber: string) =>
   idNumber.length > 4 ? `•••• ${[...idNumber].slice(-4).join('')}` : '••••';
 
 export function sealVisitor(
@@ -21,7 +21,7 @@ export function sealVisitor(
     company: company ?? null,
     email: email ?? null,
     phone: phone ?? null,
-    id_number: id_number ? mask(id_number) : null,
+    id_number: id_number ? maskIdNumber(id_number) : null,
   };
   return {
     id,
