@@ -1,33 +1,5 @@
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { defineConfig, type Plugin } from 'vite';
-
-const CONTRACT = '@anteroom/contract';
-
-/** Makes dist/ stand alone: with its migrations, and a package.json that names only what the server needs. */
-const standAlone: Plugin = {
-  name: 'stand-alone',
-  closeBundle() {
-    const { version, engines } = JSON.parse(
-      readFileSync('package.json', 'utf8'),
-    );
-    const { dependencies } = JSON.parse(
-      readFileSync('server/package.json', 'utf8'),
-    );
-    delete dependencies[CONTRACT];
-    const manifest = {
-      name: 'anteroom-server',
-      version,
-      private: true,
-      type: 'module',
-      scripts: { serve: 'node server/main.js' },
-      engines,
-      dependencies,
-    };
-    writeFileSync('dist/package.json', JSON.stringify(manifest, null, 2));
-    rmSync('dist/migrations', { recursive: true, force: true });
-    cpSync('server/migrations', 'dist/migrations', { recursive: true });
-  },
-};
+import { defineConfig } from 'vite';
+import { CONTRACT, standAlone } from './stand-alone-plugin.mts';
 
 export default defineConfig({
   plugins: [standAlone],
