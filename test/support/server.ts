@@ -84,7 +84,8 @@ export async function startServer(options: Options = {}) {
     },
     /** Waits until every job has been tried. Those waiting for a retry are left. */
     async settle() {
-      const unfinished = sql`select from pgboss.job where state in ('created', 'active') limit 1`;
+      const unfinished = sql`select from pgboss.job
+        where state = 'active' or data->'failures' is null limit 1`;
       while ((await unfinished.execute(running.ctx.db)).rows.length > 0) {
         await pause(20);
       }

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import PgBoss from 'pg-boss';
 import { publish, type Bus } from './bus';
@@ -12,8 +13,15 @@ const SLOTS = { alerts: 10, gateway: 10, codes: 5, mail: 5 };
 export type Queue = keyof typeof SLOTS;
 const QUEUES = Object.keys(SLOTS) as Queue[];
 
-/** The waits double from a second, so the last retry comes after a day or two. */
-const RETRIES = 17;
+/**
+ * Each wait is a second longer than the last, so the last retry comes after two days. With waits that double, mail
+ * would lag behind its server's return by as long again as the outage.
+ */
+const RETRIES = 600;
+/** How often a job runs again because its process died, or lost the database. */
+const RERUNS = 25;
+/** Keeps ten thousand failing mails from taking the whole process. */
+const REST_AFTER_FAILURE_MS = 500;
 const POLL_MS = 1_000;
 
 export interface JobKind {
@@ -31,7 +39,24 @@ export interface Attempt {
 interface Envelope {
   name: string;
   data: object;
+  retries: number;
+  failures?: number;
 }
+
+const within = (db: Db): PgBoss.ConnectionOptions => ({
+  db: {
+    executeSql: (text, values) =>
+      db.executeQuery(CompiledQuery.raw(text, values)),
+  },
+});
+
+const toJob = (queue: string, envelope: Envelope): PgBoss.JobInsert => ({
+  name: queue,
+  data: envelope,
+  startAfter: `${envelope.failures ?? 0} seconds`,
+  retryLimit: RERUNS,
+  expireInSeconds: 30,
+});
 
 type Run = (name: string, data: object, attempt: Attempt) => Promise<void>;
 
@@ -45,7 +70,7 @@ export class Jobs {
   #timer?: NodeJS.Timeout;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly log: Logger,
   ) {
     this.#boss = new PgBoss({
@@ -64,22 +89,12 @@ export class Jobs {
   /** Queues one job for each of `items`, as part of the transaction `db`. Items hold ids only. */
   async add(db: Db, kind: JobKind, items: object[]) {
     if (items.length === 0) return;
+    const { name, queue, retries = RETRIES } = kind;
     await this.#boss.insert(
-      items.map(data => ({
-        name: kind.queue,
-        data: { name: kind.name, data } satisfies Envelope,
-        retryLimit: kind.retries ?? RETRIES,
-        retryBackoff: true,
-        expireInSeconds: 30,
-      })),
-      {
-        db: {
-          executeSql: (text, values) =>
-            db.executeQuery(CompiledQuery.raw(text, values)),
-        },
-      },
+      items.map(data => toJob(queue, { name, data, retries })),
+      within(db),
     );
-    await publish(db, [{ kind: 'jobs', queue: kind.queue }]);
+    await publish(db, [{ kind: 'jobs', queue }]);
   }
 
   // pg-boss's own `work` ends the process if the connection drops as a job completes.
@@ -121,29 +136,45 @@ export class Jobs {
     if (batchSize === 0) return;
     const jobs = await this.#boss.fetch<Envelope>(queue, {
       batchSize,
-      includeMetadata: true,
       priority: false,
     });
     for (const job of jobs) {
       const finished = this.#attempt(job, run)
         .catch(err => this.log.warn({ err }, 'job left to expire and rerun'))
         .finally(() => {
+          const wasFull = running.size === SLOTS[queue];
           running.delete(finished);
-          if (jobs.length === batchSize) this.#nudge(queue);
+          if (wasFull || jobs.length === batchSize) this.#nudge(queue);
         });
       running.add(finished);
     }
   }
 
-  async #attempt(job: PgBoss.JobWithMetadata<Envelope>, run: Run) {
-    const number = job.retryCount + 1;
-    const isLast = job.retryCount >= job.retryLimit;
+  async #attempt(job: PgBoss.Job<Envelope>, run: Run) {
+    const { name, data, retries, failures = 0 } = job.data;
+    const attempt = { number: failures + 1, isLast: failures >= retries };
     try {
-      await run(job.data.name, job.data.data, { number, isLast });
+      await run(name, data, attempt);
     } catch (err) {
-      this.log.warn({ err, job: job.data.name, attempt: number }, 'job failed');
-      return this.#boss.fail(job.name, job.id);
+      const facts = { err, job: name, attempt: attempt.number };
+      if (!attempt.isLast) {
+        this.log.warn(facts, 'job failed');
+        await this.#requeue(job, attempt.number);
+        return pause(REST_AFTER_FAILURE_MS);
+      }
+      this.log.error(facts, 'job given up');
     }
-    return this.#boss.deleteJob(job.name, job.id);
+    await this.#boss.deleteJob(job.name, job.id);
+  }
+
+  // As a new job it goes to the back of its queue, where it holds up none that has not been tried.
+  #requeue(job: PgBoss.Job<Envelope>, failures: number) {
+    return this.database.db.transaction().execute(async trx => {
+      await this.#boss.deleteJob(job.name, job.id, within(trx));
+      await this.#boss.insert(
+        [toJob(job.name, { ...job.data, failures })],
+        within(trx),
+      );
+    });
   }
 }

@@ -7,8 +7,8 @@ import { pushAddressesOf } from './push-devices';
 import { readRound } from './read';
 import type { AlertRow } from './tables';
 
-// The waits double from a second, so the last try comes after about an hour.
-const RETRIES = 11;
+// The last try comes after about an hour.
+const RETRIES = 85;
 
 type Post = Omit<PushMessage, 'devices'> & { org_id: string };
 

@@ -20,11 +20,18 @@ export function isPermanentFailure(error: unknown) {
   return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
 }
 
-export function createSmtpMailer(url: string, from: string): Mailer {
+export function createSmtpMailer(
+  url: string,
+  from: string,
+): Mailer & { close(): void } {
   const [sender] = parseAddresses(from, { flatten: true });
-  // Well inside the 30 seconds after which a job is taken for dead.
   const transport = createTransport({
     url,
+    pool: true,
+    // The job queues set the limit and do the retrying, so that no alert waits in here.
+    maxConnections: Infinity,
+    maxRequeues: 1,
+    // Well inside the 30 seconds after which a job is taken for dead.
     connectionTimeout: 5_000,
     greetingTimeout: 8_000,
     socketTimeout: 12_000,
@@ -41,5 +48,6 @@ export function createSmtpMailer(url: string, from: string): Mailer {
         },
       });
     },
+    close: () => transport.close(),
   };
 }
