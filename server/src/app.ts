@@ -6,7 +6,12 @@ import type { Context } from './features/context';
 import { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import { Keyring } from './platform/crypto';
-import { migrate, withStartupLock, type Database } from './platform/database';
+import {
+  failSilentQueries,
+  migrate,
+  withStartupLock,
+  type Database,
+} from './platform/database';
 import { createHttp, type HttpSettings } from './platform/http';
 import { Jobs } from './platform/jobs';
 import { serveSockets } from './platform/live';
@@ -78,6 +83,7 @@ export async function buildApp(parts: Parts) {
   const http = await createHttp(parts.settings, parts.log);
   const ctx = await createContext(parts);
   const bus = new Bus(parts.database);
+  bus.on('silent', failSilentQueries(parts.database.pool));
   await bus.listen();
 
   await mountRoutes(http, ctx, bus);

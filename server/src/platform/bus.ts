@@ -5,7 +5,8 @@ import type { Database, Db } from './database';
 
 const CHANNEL = 'anteroom';
 const RETRY_MS = 500;
-const HEARTBEAT_MS = 5_000;
+const HEARTBEAT_MS = 2_000;
+const MOST_MISSED_BEATS = 3;
 
 /** What one process tells all of them. It carries ids and states, never personal details, and at most 8,000 bytes. */
 export type BusMessage =
@@ -22,8 +23,16 @@ export async function publish(db: Db, messages: BusMessage[]) {
   );
 }
 
-/** This process's ear on PostgreSQL's LISTEN. It emits `down` whenever messages may have been missed. */
-export class Bus extends EventEmitter<{ message: [BusMessage]; down: [] }> {
+interface BusEvents {
+  message: [BusMessage];
+  /** Messages may have been missed. */
+  down: [];
+  /** The database has stopped answering, though it closed no connection. */
+  silent: [];
+}
+
+/** This process's ear on PostgreSQL's LISTEN. */
+export class Bus extends EventEmitter<BusEvents> {
   isUp = false;
   #client?: pg.Client;
   #timer?: NodeJS.Timeout;
@@ -41,9 +50,9 @@ export class Bus extends EventEmitter<{ message: [BusMessage]; down: [] }> {
     client.on('end', () => this.#lose(client));
     try {
       await client.connect();
+      this.#watch(client);
       await client.query(`listen ${CHANNEL}`);
       this.isUp = true;
-      this.#watch(client);
     } catch {
       this.#lose(client);
     }
@@ -57,14 +66,18 @@ export class Bus extends EventEmitter<{ message: [BusMessage]; down: [] }> {
 
   // A cut cable ends no socket, so silence has to be noticed.
   #watch(client: pg.Client) {
-    let answered = true;
+    let missed = 0;
     this.#timer = setInterval(() => {
-      if (!answered) return this.#lose(client);
-      answered = false;
-      client.query('select 1').then(
-        () => (answered = true),
-        () => this.#lose(client),
-      );
+      if (missed === 0) {
+        client.query('select 1').then(
+          () => (missed = 0),
+          () => this.#lose(client),
+        );
+      } else if (missed === MOST_MISSED_BEATS) {
+        this.emit('silent');
+        this.#lose(client);
+      }
+      missed += 1;
     }, HEARTBEAT_MS);
   }
 

@@ -31,7 +31,12 @@ export async function connectDatabase(
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
-  const pool = new pg.Pool({ ...config, max: 10 });
+  const pool = new pg.Pool({
+    ...config,
+    max: 10,
+    // Frees the locks of a process that was cut off in the middle of a transaction.
+    idle_in_transaction_session_timeout: 20_000,
+  });
   const warn = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', () => {});
   // A client that is checked out has no other listener, and would end the process.

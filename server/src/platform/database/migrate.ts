@@ -1,4 +1,4 @@
-import type pg from 'pg';
+import pg from 'pg';
 import Postgrator from 'postgrator';
 import { StartupError } from '../startup-error';
 
@@ -11,6 +11,12 @@ export async function withStartupLock<Result>(
   try {
     await client.query("select pg_advisory_lock(hashtext('anteroom:start'))");
     return await work(client);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError)) throw error;
+    throw new StartupError(
+      `Can't set up the database at DATABASE_URL (${error.message}).`,
+      { cause: error },
+    );
   } finally {
     // Closing the connection frees the lock, and rolls back a failed migration.
     client.release(true);

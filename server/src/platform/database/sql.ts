@@ -9,9 +9,10 @@ export const violates = (error: unknown, constraint: string) =>
   error instanceof pg.DatabaseError && error.constraint === constraint;
 
 /** Whether an error means that the database cannot be reached, rather than that a query was wrong. */
-export function isConnectionError(error: Error & { code?: string }) {
+export function isConnectionError(error: NodeJS.ErrnoException) {
   return (
-    /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/.test(error.code ?? '') ||
+    /^(connect|getaddrinfo)$/.test(error.syscall ?? '') ||
+    /^(08|57P|53300|25P03|ECONN|EPIPE|ETIMEDOUT)/.test(error.code ?? '') ||
     /connection (terminated|error)|trying to connect/i.test(error.message)
   );
 }
