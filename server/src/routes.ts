@@ -4,6 +4,7 @@ import {
   type Endpoint,
   type EndpointName,
 } from '@anteroom/contract';
+import compression from '@fastify/compress';
 import postedForms from '@fastify/formbody';
 import uploads from '@fastify/multipart';
 import type { FastifyInstance } from 'fastify';
@@ -16,11 +17,14 @@ import { Refusal, mountEndpoint, openApiDocument } from './platform/http';
 // Each handler's own input type is held by `Handlers`; here they are all alike.
 type AnyHandler = (ctx: Context, call: object) => Promise<unknown>;
 
-export async function mountRoutes(
-  http: FastifyInstance,
-  ctx: Context,
-  bus: Bus,
-) {
+async function mountApi(http: FastifyInstance, ctx: Context) {
+  // Lists and exports shrink well at the cheapest level. One visit is not worth the time.
+  await http.register(compression, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    threshold: 4_096,
+    globalDecompression: false,
+  });
   await http.register(uploads, {
     limits: { files: 1, fields: 20, fileSize: LIMITS.importBytes },
   });
@@ -35,13 +39,21 @@ export async function mountRoutes(
     }
   }
 
+  const openApi = openApiDocument();
+  http.get('/openapi.json', async () => openApi);
+}
+
+export async function mountRoutes(
+  http: FastifyInstance,
+  ctx: Context,
+  bus: Bus,
+) {
+  await http.register(api => mountApi(api, ctx));
   await http.register(async pages => {
     await pages.register(postedForms);
     for (const feature of features) feature.pages?.(pages, ctx);
   });
 
-  const openApi = openApiDocument();
-  http.get('/openapi.json', async () => openApi);
   http.get('/', (_request, reply) => reply.redirect('/app/'));
   http.get('/health', { logLevel: 'silent' }, async (_request, reply) => {
     reply.header('cache-control', 'no-store');

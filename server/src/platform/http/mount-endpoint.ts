@@ -1,6 +1,6 @@
 import { check, successStatus, type Endpoint } from '@anteroom/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { valid } from './refusal';
+import { Refusal, valid } from './refusal';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -14,6 +14,24 @@ interface Route<Caller> {
 }
 
 const PARTS = ['params', 'query', 'body'] as const;
+
+/** Three times what the longest guest list or form holds. */
+const MOST_VALUES = 20_000;
+
+// A check describes every wrong value, and for a megabyte of `{},` that takes hundreds of megabytes.
+function refuseCrowded(body: unknown) {
+  const values = [body];
+  for (const value of values) {
+    if (!value || typeof value !== 'object') continue;
+    const inner = Object.values(value);
+    if (values.length + inner.length > MOST_VALUES) {
+      throw new Refusal('too_large', {
+        message: `A request may hold at most ${MOST_VALUES} values`,
+      });
+    }
+    values.push(...inner);
+  }
+}
 
 /** Serves an endpoint as the contract declares it: guarded first, then checked, then handled. */
 export function mountEndpoint<Caller>(
@@ -29,6 +47,7 @@ export function mountEndpoint<Caller>(
       request.setDecorator('caller', await route.guard(request));
     },
     async handler(request, reply) {
+      refuseCrowded(request.body);
       const input: Record<string, unknown> = {};
       for (const part of PARTS) {
         const schema = endpoint[part];
