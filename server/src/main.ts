@@ -7,16 +7,20 @@ import { createLogger } from './platform/logger';
 import { createSmtpMailer } from './platform/mail';
 import { createGatewaySender } from './platform/push';
 import { readSettings, settingsSchema } from './platform/settings';
-import { exitOnStartupError } from './platform/startup-error';
+import { StartupError, exitOnStartupError } from './platform/startup-error';
+
+/** Inside the 30 seconds after which many supervisors kill. Jobs that are cut short run again. */
+const STOP_WITHIN_MS = 25_000;
 
 async function serve() {
   const settings = readSettings(settingsSchema, process.env);
   const { PUSH_GATEWAY_URL: gateway, PUSH_GATEWAY_SECRET: secret } = settings;
   const log = createLogger();
   const database = await connectDatabase(settings.DATABASE_URL, log);
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
   const { http } = await buildApp({
     database,
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer,
     push:
       gateway && secret
         ? createGatewaySender(gateway, secret, systemClock)
@@ -33,15 +37,26 @@ async function serve() {
       signUp: settings.SIGN_UP,
     },
   });
-  await http.listen({ host: settings.HOST, port: settings.PORT });
+  const { HOST: host, PORT: port } = settings;
+  await http.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    if (!error.syscall) throw error;
+    throw new StartupError(
+      `Can't listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`,
+    );
+  });
 
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, async () => {
-      log.info({ signal }, 'stopping');
-      await http.close();
-      await database.close();
-    });
-  }
+  // The listeners stay, as npm passes on a signal that the terminal has sent already.
+  const signal = await new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+  log.info({ signal }, 'stopping');
+  setTimeout(() => {
+    log.error('stopped with work unfinished');
+    process.exit(1);
+  }, STOP_WITHIN_MS).unref();
+  await http.close();
+  mailer.close();
+  await database.close();
 }
 
 serve().catch(exitOnStartupError);

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import * as v from 'valibot';
 import { StartupError } from './startup-error';
 
@@ -27,6 +28,22 @@ const secretKeySchema = v.pipe(
     'must be 32 random bytes in base64 (openssl rand -base64 32)',
   ),
   v.transform(text => Buffer.from(text, 'base64')),
+);
+
+function isProxyAddress(text: string) {
+  const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(text) ?? [];
+  const mostBits = { 4: 32, 6: 128 }[isIP(address)] ?? 0;
+  return Number(bits) >= 1 && Number(bits) <= mostBits;
+}
+
+const trustProxySchema = v.pipe(
+  v.string(),
+  v.check(
+    text =>
+      /^(true|false|loopback|\d+)$/.test(text) ||
+      text.split(',').every(entry => isProxyAddress(entry.trim())),
+    "must be the proxies' addresses with commas between, or their number",
+  ),
 );
 
 /** What the operator's commands need too. */
@@ -60,7 +77,7 @@ const settingsEntries = {
     ),
     '3000',
   ),
-  TRUST_PROXY: v.optional(v.string()),
+  TRUST_PROXY: v.optional(trustProxySchema),
   SIGN_UP: v.optional(
     v.picklist(['first', 'open'], 'must be "first" or "open"'),
     'first',

@@ -9,6 +9,7 @@ import Fastify, {
   type FastifyRequest,
 } from 'fastify';
 import { isConnectionError } from '../database';
+import { drainOnClose } from './drain';
 import { Refusal, invalidInput, notFound } from './refusal';
 
 export interface HttpSettings {
@@ -63,7 +64,10 @@ export async function createHttp(
     routerOptions: { maxParamLength: 500 },
     trustProxy: readTrustProxy(settings.trustProxy),
     frameworkErrors: sendError,
+    // A request that comes on an open connection during a stop is still served.
+    return503OnClosing: false,
   });
+  drainOnClose(http);
 
   await http.register(helmet, {
     contentSecurityPolicy: {
