@@ -6,7 +6,9 @@ create index visits_by_status on visits (org_id, status, created_at, seq, day_at
 -- Its two ends turn a range of days into a range of created_at.
 create index visits_by_notice on visits (org_id, (day_at - created_at));
 
-create index visits_search on visits using gin (search_terms) with (fastupdate = off);
+-- The filters stand in the same index, so that a common word in a small selection reads few rows.
+create index visits_search on visits
+  using gin (search_terms, (array[location_id, host_id]), (array[status])) with (fastupdate = off);
 
 create index visits_checked_in on visits (location_id, checked_in_at) where checked_in_at is not null;
 create index visit_events_newest on visit_events (location_id, at, seq);

@@ -68,6 +68,25 @@ test('deleting someone on site warns of the safety list first', async () => {
   expect(await log()).toEqual([]);
 });
 
+test('a visit that was deleted elsewhere is no longer kept for offline', async () => {
+  const office = await createOffice(stage.server);
+  const { id } = await office.onSite();
+  const page = await stage.open(office.receptionist, { path: 'log' });
+  await page.getByText('Live', { exact: true }).waitFor();
+  await button(page, /^Amara Okafor/).click();
+  await page.getByRole('heading', { name: 'Amara Okafor' }).waitFor();
+  await page.goBack();
+  await button(page, /^Amara Okafor/).waitFor();
+
+  await office.admin.call('deleteVisit', { params: { id } });
+  await page.getByText('No visits yet').waitFor();
+  await page.context().setOffline(true);
+  await page.goForward();
+
+  await page.getByText('Not available offline').waitFor();
+  expect(await page.getByText('Amara Okafor').count()).toBe(0);
+});
+
 test('a host sees no ID number and none of the desk’s actions', async () => {
   const { page } = await openVisit('host');
   expect(await page.getByText('4821').count()).toBe(0);

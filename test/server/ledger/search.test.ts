@@ -1,4 +1,4 @@
-import { fold, type Visit } from '@anteroom/contract';
+import { fold, seesVisit, type Visit } from '@anteroom/contract';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addBareVisits, named, namesInLog, readLog } from '../../support/log';
@@ -55,6 +55,18 @@ test('a corrected name is found, and the old one is not', async () => {
   expect(await namesInLog(admin, { q: 'burg' })).toEqual([]);
 });
 
+test('words shared between a visitor and their host are found deep in the log', async () => {
+  const office = await createOffice(server);
+  const sam = await office.addPerson('host', 'Sam Osei');
+  await office.walkIn({ ...named('Mei Tanaka'), host_id: sam.id });
+  await office.walkIn(named('Mei Osei'));
+  await office.walkIn(named('Mei Berg'));
+  await addBareVisits(server, office, 5_000);
+
+  expect(await namesInLog(office.admin, { q: 'osei mei' })).toEqual(['Mei Osei', 'Mei Tanaka']);
+  expect(await namesInLog(office.admin, { q: 'sam' })).toEqual(['Mei Tanaka']);
+});
+
 /** The rule, written apart from the server's: any part, but one or two Latin letters only where a word starts. */
 const plainlyMatches = (query: string, text: string) =>
   fold(query)
@@ -100,9 +112,11 @@ test('encrypted search gives exactly what a plain search gives', async () => {
       words(5),
       fc.option(host, { nil: undefined, freq: 2 }),
       fc.integer({ min: 4, max: 40 }),
-      async (q, host_id, limit) => {
+      fc.constantFrom(office.admin, office.receptionist, hosts[0]),
+      async (q, host_id, limit, reader) => {
         const expected = visits.filter(
           visit =>
+            seesVisit(reader, visit) &&
             (!host_id || visit.host_id === host_id) &&
             plainlyMatches(
               q,
@@ -110,14 +124,14 @@ test('encrypted search gives exactly what a plain search gives', async () => {
             ),
         );
         const query = { q, host_id, limit, status: 'pending' };
-        const actual = await readLog(office.admin, query);
+        const actual = await readLog(reader, query);
         expect(actual.map(visit => visit.id)).toEqual(
           expected.map(visit => visit.id),
         );
         found += actual.length;
       },
     ),
-    { seed, numRuns: 120 },
+    { seed, numRuns: 150 },
   );
   expect(found).toBeGreaterThan(100);
 });

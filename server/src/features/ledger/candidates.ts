@@ -1,3 +1,4 @@
+import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database';
 import type { Selection } from './filters';
 import {
@@ -11,7 +12,12 @@ import {
 import { candidatesOf, type Search } from './search';
 
 const NEARBY_ROWS = 5_000;
+/** With this many candidates nearby, reading on costs less than fetching all that the index knows of. */
+const WORTH_READING_ON = 17;
 const LARGEST_STRETCH = 1_000;
+
+const ahead = (db: Db, selection: Selection, stretch: Stretch) =>
+  db.selectFrom('visits').where(selection.span).where(isPast(stretch));
 
 /** Finds a page of a common word at once, where the index would hand over much of the archive to be sorted. */
 function pickNearby(
@@ -20,14 +26,10 @@ function pickNearby(
   search: Search,
   stretch: Stretch,
 ): Picked {
-  const nearby = firstOf(
-    db
-      .selectFrom('visits')
-      .selectAll()
-      .where(selection.span)
-      .where(isPast(stretch)),
-    { ...stretch, size: NEARBY_ROWS },
-  );
+  const nearby = firstOf(ahead(db, selection, stretch).selectAll(), {
+    ...stretch,
+    size: NEARBY_ROWS,
+  });
   return firstOf(
     db
       .selectFrom(nearby.as('visits'))
@@ -49,8 +51,13 @@ function pickByIndex(
     .select(ORDER_KEYS)
     .where(selection.where)
     .where(isPast(stretch));
+  // IS TRUE keeps the planner from a worse way into the index.
   // OFFSET 0 hides the order and limit from the planner, which would else walk the whole log in hope of a match.
-  const byVisitor = rest.where(search.byVisitor).offset(0);
+  const byVisitor = rest
+    .where(selection.indexed)
+    .where(search.indexed)
+    .where(sql<SqlBool>`(${search.byVisitor}) is true`)
+    .offset(0);
   const byHost = firstOf(rest.where(search.byHost), stretch);
   const either = db
     .selectFrom(
@@ -66,6 +73,12 @@ function pickByIndex(
   );
 }
 
+const goesBeyondNearby = (db: Db, selection: Selection, stretch: Stretch) =>
+  firstOf(ahead(db, selection, stretch), { ...stretch, size: 1 })
+    .select('visits.seq')
+    .offset(NEARBY_ROWS)
+    .executeTakeFirst();
+
 /** Every row that may match, in order, fetched only as far as the caller reads. */
 export async function* readCandidates(
   db: Db,
@@ -79,10 +92,16 @@ export async function* readCandidates(
     const picked = pick(db, selection, search, stretch);
     const rows = await readPicked(db, picked, stretch);
     yield* rows;
-    stretch.after = rows.at(-1)?.position ?? stretch.after;
     if (rows.length === stretch.size) {
       stretch.size = Math.min(2 * stretch.size, LARGEST_STRETCH);
-    } else if (pick === pickNearby) pick = pickByIndex;
-    else return;
+    } else if (
+      pick === pickByIndex ||
+      !(await goesBeyondNearby(db, selection, stretch))
+    ) {
+      return;
+    } else if (rows.length < WORTH_READING_ON) {
+      pick = pickByIndex;
+    }
+    stretch.after = rows.at(-1)?.position ?? stretch.after;
   }
 }

@@ -5,6 +5,7 @@ import { notFound } from '../../platform/http';
 import type { Context, Member } from '../context';
 import { seenBy } from '../visits/scope';
 import { dayRange } from './day-range';
+import { hasLocationOrHost, hasStatus } from './search-index';
 
 export type Condition = Expression<SqlBool>;
 
@@ -13,6 +14,8 @@ export interface Selection {
   where: Condition;
   /** The stretch of the organisation's log in which they all lie. */
   span: Condition;
+  /** As much of `where` as the search index can answer. */
+  indexed: Condition;
 }
 
 export const visitsWhere = expressionBuilder<Tables, 'visits'>();
@@ -65,6 +68,18 @@ export async function selectionOf(
   ]);
   return {
     span: allOf(visitsWhere('visits.org_id', '=', org_id), days?.span),
+    indexed: allOf(
+      member.role === 'admin'
+        ? undefined
+        : hasLocationOrHost([
+            member.id,
+            ...(member.role === 'host' ? [] : member.location_ids),
+          ]),
+      ...[location_id, host_id].flatMap(id =>
+        id ? hasLocationOrHost([id]) : [],
+      ),
+      status && hasStatus(status),
+    ),
     where: allOf(
       seenBy(member),
       visitsWhere.and({

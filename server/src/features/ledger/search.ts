@@ -3,12 +3,18 @@ import { sql, type SqlBool } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
 import { anyOf, type Db } from '../../platform/database';
 import { allOf, visitsWhere, type Condition } from './filters';
+import { hasLocationOrHost, holdsTerms } from './search-index';
 import { matchesWord, termsToFind } from './search-terms';
+
+// Four words can be shared in 14 ways. A long row of single letters would make hundreds of look-ups.
+const MOST_SHARINGS = 14;
 
 /** The database can only narrow a search to candidates; `matches` decides, once they are decrypted. */
 export interface Search {
   /** Candidates whose visitor may match at least one of the words, and whose host matches the rest. */
   byVisitor: Condition;
+  /** The same candidates or a few more, as the search index can find them. */
+  indexed: Condition;
   /** Visits whose host matches every word. */
   byHost: Condition;
   matches(...texts: (string | null | undefined)[]): boolean;
@@ -27,6 +33,24 @@ const hostedBy = (hosts: Host[]) =>
     ? visitsWhere('visits.host_id', '=', anyOf(hosts.map(host => host.id)))
     : visitsWhere.lit(false);
 
+/** One look-up for each way in which a host and a visitor may share the words between them. */
+function byEachSharing(cipher: Cipher, sought: string[], hosts: Host[]) {
+  const holding = (words: string[]) =>
+    holdsTerms(words.flatMap(word => termsToFind(cipher, word)));
+  const hostsByRest = new Map<string, string[]>();
+  for (const { id, words } of hosts) {
+    const rest = sought.filter(word => !matchesWord(word, words)).join(' ');
+    hostsByRest.set(rest, [...(hostsByRest.get(rest) ?? []), id]);
+  }
+  const shared =
+    hostsByRest.size > MOST_SHARINGS
+      ? [hasLocationOrHost(hosts.map(host => host.id))]
+      : [...hostsByRest].map(([rest, ids]) =>
+          allOf(hasLocationOrHost(ids), holding(rest.split(' '))),
+        );
+  return visitsWhere.or([holding(sought), ...shared]);
+}
+
 export function searchFor(
   cipher: Cipher,
   sought: string[],
@@ -41,10 +65,11 @@ export function searchFor(
       ...sought.map(word =>
         visitsWhere.or([
           hostedBy(partly.filter(host => matchesWord(word, host.words))),
-          sql<SqlBool>`visits.search_terms @> ${termsToFind(cipher, word)}`,
+          holdsTerms(termsToFind(cipher, word)),
         ]),
       ),
     ),
+    indexed: byEachSharing(cipher, sought, partly),
     matches: (...texts) => matchesAll(searchWords(texts.join(' '))),
   };
 }
