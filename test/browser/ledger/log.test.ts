@@ -69,6 +69,21 @@ test('search narrows the table and the export, and stays out of the address', as
   expect(new URL(page.url()).search).toBe(`?host_id=${sam.id}`);
 });
 
+test("a tile's list drops the search and the filters that the log had before", async () => {
+  const office = await createOffice(stage.server);
+  await office.onSite(named('Mei Tanaka'));
+  const page = await stage.open(office.admin, {
+    path: 'log?period=last_month',
+  });
+  await page.getByRole('searchbox').fill('jose');
+
+  await button(page, 'Dashboard').click();
+  await button(page, 'On site now: 1').click();
+
+  await button(page, /^Mei Tanaka.*On site/).waitFor();
+  expect(await page.getByRole('searchbox').inputValue()).toBe('');
+});
+
 test('a range of dates must run forwards', async () => {
   const office = await createOffice(stage.server);
   await office.walkIn();

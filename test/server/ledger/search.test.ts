@@ -63,7 +63,10 @@ test('words shared between a visitor and their host are found deep in the log', 
   await office.walkIn(named('Mei Berg'));
   await addBareVisits(server, office, 5_000);
 
-  expect(await namesInLog(office.admin, { q: 'osei mei' })).toEqual(['Mei Osei', 'Mei Tanaka']);
+  expect(await namesInLog(office.admin, { q: 'osei mei' })).toEqual([
+    'Mei Osei',
+    'Mei Tanaka',
+  ]);
   expect(await namesInLog(office.admin, { q: 'sam' })).toEqual(['Mei Tanaka']);
 });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons';
 import { Text } from '../../../components/text';
 import { useIsWide } from '../../../hooks/layout';
+import { logSearch } from '../../../hooks/ledger';
 import { useCardSurface } from '../../../hooks/theme';
 import { space, type ColorName } from '../../../themes';
 import type { LogFilters } from '../../../types/routes/ledger';
@@ -24,15 +25,20 @@ export function Tiles({ counts, onOpen }: TilesProps) {
   const { t } = useTranslation();
   const surface = useCardSurface();
   const isWide = useIsWide();
+
+  function open(tile: Tile) {
+    // An earlier search would make the list shorter than the tile's number.
+    logSearch.set('');
+    onOpen({ ...TILES[tile], status: TILES[tile].status.join() });
+  }
+
   return (
     <View style={styles.tiles}>
       {inks.map(([tile, ink]) => (
         <Touchable
           key={tile}
           label={`${t(`ledger.tiles.${tile}`)}: ${counts[tile]}`}
-          onPress={() =>
-            onOpen({ ...TILES[tile], status: TILES[tile].status.join() })
-          }
+          onPress={() => open(tile)}
           style={[surface, styles.tile, isWide && styles.quarter]}
         >
           <Text variant="figure" color={ink}>
