@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import BellDot from 'lucide-react-native/icons/bell-dot';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LinkButton } from '../../components/buttons';
+import { IconButton, LinkButton } from '../../components/buttons';
 import { useIsWide } from '../../hooks/layout';
 import { useServices, useWatched } from '../../hooks/services';
 import { useColors, useSheetSurface } from '../../hooks/theme';
 import { radius, space } from '../../themes';
 import { AlertBanner } from './AlertBanner';
+import { useFolding } from './useFolding';
 
 const MOST_UNASKED = 2;
 
@@ -35,11 +37,25 @@ export function AlertBanners() {
   const surface = useSheetSurface();
   const all = useWatched(useServices().alerts.banners.shown);
   const [showsAll, setShowsAll] = useState(false);
+  const { isFolded, keepOpen } = useFolding(all);
   useOpenTapped();
 
   if (showsAll && all.length <= MOST_UNASKED) setShowsAll(false);
   const shown = showsAll ? all : all.slice(0, MOST_UNASKED);
   if (shown.length === 0) return null;
+
+  if (isFolded) {
+    return (
+      <View style={[surface, styles.bell, { right: insets.right }]}>
+        <IconButton
+          icon={BellDot}
+          color="success"
+          label={t('host.showAlerts')}
+          onPress={keepOpen}
+        />
+      </View>
+    );
+  }
 
   const banners = (
     <View style={styles.stack}>
@@ -59,6 +75,9 @@ export function AlertBanners() {
 
   return (
     <View
+      // Folding would take a banner's open sheet with it.
+      onTouchStart={keepOpen}
+      onFocus={keepOpen}
       style={[
         styles.stage,
         { top: insets.top, right: insets.right },
@@ -87,6 +106,13 @@ const styles = StyleSheet.create({
   tray: {
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
+  },
+  // On the edge, clear of headers above and of buttons and bars below.
+  bell: {
+    position: 'absolute',
+    top: '60%',
+    borderTopLeftRadius: radius.pill,
+    borderBottomLeftRadius: radius.pill,
   },
   more: { alignSelf: 'center' },
 });

@@ -2,9 +2,13 @@ import { asksForDecision, type Alert } from '@anteroom/contract';
 import { createWatched, type Watched } from '../../utils/signal';
 import { roundKey } from './rounds';
 
-function rankOf({ kind }: Alert) {
-  if (kind === 'roll_call') return 0;
-  return asksForDecision(kind) || kind === 'held' ? 1 : 2;
+/** Someone is waiting for this person to act. */
+export const isPressing = ({ kind }: Alert) =>
+  asksForDecision(kind) || kind === 'held' || kind === 'roll_call';
+
+function rankOf(alert: Alert) {
+  if (alert.kind === 'roll_call') return 0;
+  return isPressing(alert) ? 1 : 2;
 }
 
 // Oldest first within a rank, so that a new arrival never slides under a thumb.

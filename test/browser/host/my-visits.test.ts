@@ -7,6 +7,7 @@ import {
   expect,
   test,
 } from 'vitest';
+import { alertsOf } from '../../support/alerts';
 import { startStage, type Stage } from '../../support/browser';
 import { button } from '../../support/desk';
 import { invitesOf } from '../../support/invites';
@@ -73,12 +74,31 @@ test('a typed reason outlives a failed call', async () => {
 test('a host who is asked about a forgotten checkout can say that the visitor left', async () => {
   const { id } = await ago(2 * DAY, office.onSite);
   const host = await stage.open(office.host);
+  await host.clock.install();
   await stage.server.sweep();
   await button(host, 'They have left: Amara Okafor').click();
   await host.getByRole('tab', { name: 'Just now' }).click();
+  // Longer than an untouched banner stays open.
+  await host.clock.fastForward(7_000);
   await button(host, 'Check out').click();
   await host.getByText('Have they left?').waitFor({ state: 'detached' });
   expect((await stored(id)).status).toBe('checked_out');
+});
+
+test("an arrival's banner folds out of the header's way, and is still there to read", async () => {
+  const host = await stage.open(office.host);
+  const { invite, scan } = invitesOf(stage.server, office);
+  await host.clock.install();
+  await scan((await invite()).code);
+  const banner = host.getByText('has checked in at HQ');
+  await banner.waitFor();
+  await host.clock.fastForward(6_000);
+  await host.getByRole('tab', { name: 'Past' }).click();
+  expect(await banner.count()).toBe(0);
+
+  await button(host, 'Show alerts').click();
+  await button(host, 'Dismiss').click();
+  await expect.poll(() => alertsOf(office.host)).toEqual([]);
 });
 
 test('a host sets an absence with a cover, and ends it', async () => {
