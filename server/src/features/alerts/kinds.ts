@@ -54,7 +54,9 @@ export const KINDS: Record<AlertKind, KindRule> = {
     to: 'admins',
     lastsMs: 3 * DAY,
     applies: visit =>
-      visit.held && OPEN_STATUSES.some(status => status === visit.status),
+      visit.held &&
+      !visit.refused &&
+      OPEN_STATUSES.some(status => status === visit.status),
     needsAnswer: true,
   },
   overdue: { to: 'host', lastsMs: 3 * DAY, applies: isOnSite },
