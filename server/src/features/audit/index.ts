@@ -1,3 +1,8 @@
-import type { Feature } from '../feature';
+import type { auditEndpoints } from '@anteroom/contract';
+import type { Feature, Handlers } from '../feature';
+import { exportAudit } from './export';
+import { listAudit } from './read';
 
-export const audit: Feature = {};
+const handlers: Handlers<typeof auditEndpoints> = { listAudit, exportAudit };
+
+export const audit: Feature = { handlers };
