@@ -7,9 +7,7 @@ create table watchlist_entries (
   details_encrypted bytea,
   -- The visits that were open at its last change have been held against it.
   visits_checked boolean not null default false,
-  created_by uuid not null,
-  created_at timestamptz not null,
-  foreign key (org_id, created_by) references users (org_id, id)
+  created_at timestamptz not null
 );
 create index watchlist_entries_changes on watchlist_entries (org_id, revision);
 create index watchlist_entries_unchecked on watchlist_entries (id) where not visits_checked;
@@ -35,3 +33,12 @@ create table purges (
 
 create index audit_entries_by_action on audit_entries (org_id, action, seq);
 create index audit_entries_by_time on audit_entries (org_id, at);
+
+-- The visits that an administrator last ticked for export: too many for the address of a download.
+create table visit_selections (
+  user_id uuid primary key,
+  org_id uuid not null,
+  id uuid not null,
+  visit_ids uuid[] not null,
+  foreign key (org_id, user_id) references users (org_id, id) on delete cascade
+);

@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Handler } from '../feature';
 import { fieldsAsAsked, fieldsForAnswers } from '../forms/fields';
 import { searchTermsOf } from '../ledger/search-terms';
-import { screenVisitors } from '../watchlist/screening';
+import { screenAgain } from '../watchlist/screening';
 import { claimVisit, moveVisits, resealNotes, type Claim } from './change';
 import { revisionsOf } from './create';
 import { showVisit } from './read';
@@ -90,12 +90,6 @@ async function storeApart(
   };
 }
 
-const identity = ({ full_name, email, id_number }: VisitorDetails) => ({
-  full_name,
-  email,
-  id_number,
-});
-
 /** Applies details and answers to a locked, open visit: the desk's correction, or the guest's own form. */
 export async function amendVisit(
   ctx: Context,
@@ -127,17 +121,7 @@ export async function amendVisit(
   });
   if (isSame) return;
   await removeUnusedVisitors(trx, [visitorId]);
-
-  // A new phone number is no reason to hold someone who was cleared.
-  if (visit.held || isSameVisitor(identity(known), identity(visitor))) return;
-  const [listed] = await screenVisitors(ctx, trx, visit.org_id, [visitor]);
-  if (listed) {
-    await moveVisits(ctx, trx, which, {
-      event: 'held',
-      actorId: null,
-      set: { held: true },
-    });
-  }
+  await screenAgain(ctx, trx, visit);
 }
 
 export const correctVisit: Handler<'correctVisit'> = (

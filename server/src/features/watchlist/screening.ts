@@ -1,13 +1,111 @@
-import type { VisitorDetails } from '@anteroom/contract';
-import type { Db } from '../../platform/database';
-import type { Context } from '../context';
+import { setImmediate } from 'node:timers/promises';
+import { OPEN_STATUSES, type VisitorDetails } from '@anteroom/contract';
+import type { InferResult } from 'kysely';
+import type { Cipher } from '../../platform/crypto';
+import { inBatches, type Db } from '../../platform/database';
+import type { Context, Happening, VisitRef } from '../context';
+import { moveVisits } from '../visits/change';
+import { openVisitor } from '../visits/visitors';
+import { readWatchlist, type Entry } from './cache';
+import { holdWatchlist } from './lock';
+import type { Matcher } from './matching/matcher';
 
-/** Which of these visitors the organisation's watchlist names. No list can be kept yet. */
+// Few enough that decrypting them keeps no other request waiting.
+const BATCH = 200;
+
+interface Screen {
+  cipher: Cipher;
+  matcher: Matcher<Entry>;
+}
+
+export const selectOpenVisits = (db: Db, orgId: string) =>
+  db
+    .selectFrom('visits')
+    .innerJoin('visitors', 'visitors.id', 'visits.visitor_id')
+    .select(['visits.id as visit_id', 'visits.cleared_matches'])
+    .select(['visitors.id', 'details_encrypted', 'id_number_encrypted'])
+    .where('visits.org_id', '=', orgId)
+    .where('visits.status', 'in', OPEN_STATUSES);
+
+type OpenVisits = ReturnType<typeof selectOpenVisits>;
+
+/** A match's `mark` is what clearing it records: this entry, against this very name, address or number. */
+export function matchesOf(
+  { cipher, matcher }: Screen,
+  row: InferResult<OpenVisits>[number],
+) {
+  const visitor = openVisitor(cipher, row);
+  return matcher.find(visitor).map(({ entry, ground }) => ({
+    entry,
+    ground,
+    mark: cipher
+      .hash('cleared', `${entry.id}:${ground}:${visitor[ground]}`)
+      .toString('base64url'),
+  }));
+}
+
+/** Holds those of the visits that have a match which no administrator has cleared. */
+export async function holdMatching(
+  ctx: Context,
+  trx: Db,
+  screen: Screen,
+  visits: OpenVisits,
+) {
+  const rows = await visits.where('visits.held', '=', false).execute();
+  const ids: string[] = [];
+  for (const batch of inBatches(rows, BATCH)) {
+    for (const row of batch) {
+      const isCleared = matchesOf(screen, row).every(({ mark }) =>
+        row.cleared_matches.includes(mark),
+      );
+      if (!isCleared) ids.push(row.visit_id);
+    }
+    await setImmediate();
+  }
+  if (ids.length === 0) return;
+  await moveVisits(
+    ctx,
+    trx,
+    { ids, from: OPEN_STATUSES },
+    { event: 'held', actorId: null, set: { held: true } },
+  );
+}
+
+async function steadyWatchlist(ctx: Context, trx: Db, orgId: string) {
+  await holdWatchlist(trx, orgId);
+  return readWatchlist(ctx, trx, orgId);
+}
+
+/** Which of these new visitors the organisation's watchlist names. */
 export async function screenVisitors(
-  _ctx: Context,
-  _trx: Db,
-  _orgId: string,
+  ctx: Context,
+  trx: Db,
+  orgId: string,
   visitors: VisitorDetails[],
-): Promise<boolean[]> {
-  return visitors.map(() => false);
+) {
+  const { matcher } = await steadyWatchlist(ctx, trx, orgId);
+  return visitors.map(visitor => matcher.find(visitor).length > 0);
+}
+
+/** For a stored visit whose details have changed, or that is open again. */
+export async function screenAgain(
+  ctx: Context,
+  trx: Db,
+  { id, org_id }: Pick<VisitRef, 'id' | 'org_id'>,
+) {
+  const list = await steadyWatchlist(ctx, trx, org_id);
+  if (list.entries.size === 0) return;
+  const visit = selectOpenVisits(trx, org_id).where('visits.id', '=', id);
+  await holdMatching(ctx, trx, list, visit);
+}
+
+/** Undoing a checkout is a way in too: the visitor may have been listed since they left. */
+export async function screenReturns(
+  ctx: Context,
+  trx: Db,
+  happenings: Happening[],
+) {
+  for (const { type, visit } of happenings) {
+    if (type === 'checkout_undone') await screenAgain(ctx, trx, visit);
+  }
 }
