@@ -6,6 +6,7 @@ import { useNow } from '../../hooks/time';
 import { Button } from '../buttons';
 import { useCheckout } from '../checkout';
 import { DecisionButtons, LeftButton } from '../decisions';
+import { ReviewButtons } from '../reviews';
 import { SwipeToConfirm } from '../swipe';
 
 interface MainActionProps {
@@ -19,6 +20,7 @@ export function MainAction({ visit }: MainActionProps) {
   const now = useNow();
   const checkout = useCheckout();
 
+  if (may(user, 'review', visit, now)) return <ReviewButtons visit={visit} />;
   if (may(user, 'decide', visit, now)) return <DecisionButtons visit={visit} />;
   if (may(user, 'check_out', visit, now)) {
     return (

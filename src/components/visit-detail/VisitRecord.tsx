@@ -1,11 +1,13 @@
-import type { VisitDetail } from '@anteroom/contract';
+import { may, type VisitDetail } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../hooks/dates';
+import { useUser } from '../../hooks/session';
 import { useNow } from '../../hooks/time';
 import { dotted } from '../../utils/dotted';
 import { StatusTag } from '../cards';
 import { Portrait } from '../identity';
 import { Section } from '../layout';
+import { ReviewMatches } from '../reviews';
 import { Timeline, useVisitWords } from '../visits';
 import { MoreActions } from './MoreActions';
 import { SignedText } from './SignedText';
@@ -18,6 +20,7 @@ interface VisitRecordProps {
 
 export function VisitRecord({ visit, onDeleted }: VisitRecordProps) {
   const { t } = useTranslation();
+  const user = useUser();
   const words = useVisitWords();
   const dates = useDates();
   const now = useNow();
@@ -38,6 +41,7 @@ export function VisitRecord({ visit, onDeleted }: VisitRecordProps) {
           <StatusTag tone="warning" label={t('common.visit.detailsMissing')} />
         )}
       </Portrait>
+      {may(user, 'review', visit, now) && <ReviewMatches visitId={visit.id} />}
       <VisitFacts visit={visit} />
       {visit.fields.map(field => {
         const answer = visit.answers[field.id];

@@ -30,7 +30,10 @@ export function useVisitWords() {
 
     tag(visit: Visit, now: Date): Tag {
       if (visit.held && OPEN_STATUSES.some(status => status === visit.status)) {
-        return { label: t('common.visit.held'), tone: 'danger' };
+        const label = t(
+          visit.refused ? 'common.events.refused' : 'common.visit.held',
+        );
+        return { label, tone: 'danger' };
       }
       return isOverdue(visit, now)
         ? { label: t('common.visit.overdue'), tone: 'danger' }

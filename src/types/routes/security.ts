@@ -1,1 +1,9 @@
-export type SecurityParams = Record<never, never>;
+export type SecurityParams = {
+  Security: undefined;
+  Watchlist: undefined;
+  NewWatchlistEntry: undefined;
+  EditWatchlistEntry: { id: string };
+  AuditTrail: undefined;
+  Retention: undefined;
+  PersonalData: undefined;
+};

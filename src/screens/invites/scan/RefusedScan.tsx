@@ -51,10 +51,14 @@ export function RefusedScan({ refusal, onDone }: RefusedScanProps) {
   const needsHost = refusal.code === 'host_inactive';
   const offersWalkIn =
     needsHost || refusal.code === 'wrong_day' || refusal.code === 'invite_used';
+  const reason =
+    refusal.code === 'held' && visit?.refused
+      ? t('common.events.refused')
+      : errorText(refusal);
   return (
     <Verdict
       {...lookOf(refusal)}
-      title={needsHost ? t('invites.scan.hostGone') : errorText(refusal)}
+      title={needsHost ? t('invites.scan.hostGone') : reason}
       name={visit && words.name(visit)}
       detail={visit && words.window(visit)}
     >

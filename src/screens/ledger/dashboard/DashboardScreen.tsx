@@ -3,6 +3,7 @@ import { FirstSteps } from '../../../components/first-steps';
 import { MainHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
+import { ReviewsNotice } from '../../../components/reviews';
 import { useEndpoint } from '../../../hooks/api';
 import { useIsWide } from '../../../hooks/layout';
 import { space } from '../../../themes';
@@ -37,6 +38,7 @@ export function DashboardScreen({
         />
       }
     >
+      <ReviewsNotice />
       <WaitingNotice />
       <QueryState query={query}>
         {dashboard => (

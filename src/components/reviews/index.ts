@@ -1,0 +1,3 @@
+export { ReviewButtons } from './ReviewButtons';
+export { ReviewMatches } from './ReviewMatches';
+export { ReviewsNotice } from './ReviewsNotice';
