@@ -27,13 +27,8 @@ export async function signIn(page: Page, { email, password }: Login) {
   await button.waitFor({ state: 'detached' });
 }
 
-/** The real server with the built browser app, and a Chromium to use it. */
-export async function startStage(options?: Parameters<typeof startServer>[0]) {
-  const [server, ownBrowser] = await Promise.all([
-    startServer({ browserApp: builtBrowserApp(BROWSER_APP), ...options }),
-    launchChromium(),
-  ]);
-
+/** Pages of the browser app that the server at `url` serves. */
+export function pagesOf(url: string, ownBrowser: Browser) {
   /** A page in a browser profile of its own, signed in if a login is given. */
   async function open(
     login?: Login,
@@ -43,7 +38,7 @@ export async function startStage(options?: Parameters<typeof startServer>[0]) {
       viewport: PHONE,
       locale: 'en-GB',
       timezoneId: 'Europe/London',
-      baseURL: `${server.url}/app/`,
+      baseURL: `${url}/app/`,
       ...profile,
     });
     const page = await context.newPage();
@@ -56,13 +51,24 @@ export async function startStage(options?: Parameters<typeof startServer>[0]) {
   }
 
   return {
-    server,
     browser: ownBrowser,
     open,
     closePages: () =>
       Promise.all(ownBrowser.contexts().map(each => each.close())),
+  };
+}
+
+/** The real server with the built browser app, and a Chromium to use it. */
+export async function startStage(options?: Parameters<typeof startServer>[0]) {
+  const [server, browser] = await Promise.all([
+    startServer({ browserApp: builtBrowserApp(BROWSER_APP), ...options }),
+    launchChromium(),
+  ]);
+  return {
+    server,
+    ...pagesOf(server.url, browser),
     async stop() {
-      await ownBrowser.close();
+      await browser.close();
       await server.stop();
     },
   };

@@ -8,7 +8,7 @@ import {
 } from '@anteroom/contract';
 import type { ReceivedMail } from '../../dev/inbox/inbox';
 import type { Office } from './office';
-import type { TestServer } from './server';
+import type { Served } from './served';
 
 type Invite = Input<'createInvite'>['body'];
 
@@ -19,7 +19,7 @@ export const someGuest = (full_name = 'Mei Tanaka') => ({
 });
 
 /** Invitations of an office. Unless told otherwise they last all of today, so they admit at any hour. */
-export function invitesOf(server: TestServer, office: Office) {
+export function invitesOf(server: Served, office: Office) {
   const { admin, host, receptionist, location } = office;
 
   /** The office's date, so many days from today. */

@@ -1,7 +1,7 @@
-import type { TestServer } from './server';
+import type { Served } from './served';
 
 /** The newest mail to an address, with the link in it and the code that the link holds. */
-export async function mailedCode(server: TestServer, email: string) {
+export async function mailedCode(server: Served, email: string) {
   await server.settle();
   const mail = server.inbox.to(email).at(-1);
   const [link, code] = /http\S+code=(\w+)/.exec(mail?.text ?? '') ?? [];

@@ -7,13 +7,13 @@ import { USER_COLUMNS } from '../../server/src/features/accounts/users';
 import type { Member } from '../../server/src/features/context';
 import { insertLocation } from '../../server/src/features/locations/insert';
 import { createClient } from './client';
-import type { TestServer } from './server';
+import type { Served } from './served';
 
 const password = randomBytes(12).toString('hex');
 const passwordHash = hashPassword(password);
 
 /** A member of staff with an API client, who stays signed in however far the clock is moved. */
-function actAs(server: TestServer, user: Member) {
+export function actAs(server: Served, user: Member) {
   let session: { since: number; token: Promise<string> } | undefined;
   function token() {
     const now = server.clock.now().getTime();
@@ -30,7 +30,7 @@ export type Person = ReturnType<typeof actAs>;
 
 /** An organisation of its own, with one location and one person in each role. */
 export async function createOffice(
-  server: TestServer,
+  server: Served,
   { timezone = 'Europe/London' } = {},
 ) {
   const organisation = await insertOrganisation(
@@ -38,11 +38,24 @@ export async function createOffice(
     server.ctx.db,
     'Northwind',
   );
+  const location = await insertLocation(
+    server.ctx.db,
+    { org_id: organisation.id, name: 'HQ', timezone },
+    'en',
+  );
+  return staffOffice(server, organisation, location);
+}
+
+/** Adds one person in each role to a location. */
+export async function staffOffice(
+  server: Served,
+  organisation: Awaited<ReturnType<typeof insertOrganisation>>,
+  location: Awaited<ReturnType<typeof insertLocation>>,
+) {
   const org_id = organisation.id;
 
-  const addLocation = (name: string, zone = timezone) =>
-    insertLocation(server.ctx.db, { org_id, name, timezone: zone }, 'en');
-  const location = await addLocation('HQ');
+  const addLocation = (name: string, timezone = location.timezone) =>
+    insertLocation(server.ctx.db, { org_id, name, timezone }, 'en');
 
   async function addPerson(
     role: Role,
