@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { anyOf, inBatches, type Db } from '../../../platform/database';
 
-// Small enough that decrypting one keeps other requests waiting for only a few milliseconds.
 const BATCH_ROWS = 250;
+const ROWS_A_TURN = 50;
 
 const epochMs = (column: string) =>
   sql<number | null>`1000 * date_part('epoch', ${sql.ref(column)})`;
@@ -34,6 +34,14 @@ const readBatch = (db: Db, ids: string[]) =>
 
 export type ExportRow = Awaited<ReturnType<typeof readBatch>>[number];
 
+/** A few rows in each turn of the event loop, so that decrypting them keeps no other request waiting. */
+async function* inTurns(rows: ExportRow[]) {
+  for (const few of inBatches(rows, ROWS_A_TURN)) {
+    await setImmediate();
+    yield few;
+  }
+}
+
 /** These visits, a batch at a time. No connection is held in between, so a slow download cannot starve the pool. */
 export async function* readInBatches(db: Db, ids: string[]) {
   let ready: ExportRow[] = [];
@@ -41,9 +49,8 @@ export async function* readInBatches(db: Db, ids: string[]) {
     // The database reads this batch while the caller decrypts the one before, and may never ask for it.
     const reading = readBatch(db, batch);
     reading.catch(() => {});
-    await setImmediate();
-    yield ready;
+    yield* inTurns(ready);
     ready = await reading;
   }
-  yield ready;
+  yield* inTurns(ready);
 }
