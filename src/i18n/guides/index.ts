@@ -1,0 +1,2 @@
+export { searchTopics, type FoundTopic } from './search';
+export { topicsFor, type Topic, type TopicId } from './topics';
