@@ -1,3 +1,3 @@
 export type HelpParams = {
-  Help: undefined;
+  Help: { topic?: string } | undefined;
 };

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/text';
+import { useColors } from '../../hooks/theme';
+import { radius, space } from '../../themes';
+
+interface ListItemProps {
+  /** Without one, it has a bullet. */
+  step?: number;
+  children: ReactNode;
+}
+
+export function ListItem({ step, children }: ListItemProps) {
+  const colors = useColors();
+  return (
+    <View role="listitem" style={styles.item}>
+      {step ? (
+        <View style={[styles.marker, { backgroundColor: colors.primary }]}>
+          <Text weight="bold" color="onPrimary">
+            {step}
+          </Text>
+        </View>
+      ) : (
+        <View style={styles.marker}>
+          <View style={[styles.bullet, { backgroundColor: colors.muted }]} />
+        </View>
+      )}
+      <View style={styles.words}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  marker: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 26,
+    minHeight: 26,
+    borderRadius: radius.pill,
+  },
+  bullet: { width: 6, height: 6, borderRadius: radius.pill },
+  words: { flex: 1 },
+});
