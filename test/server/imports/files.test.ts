@@ -178,6 +178,12 @@ test('a file of exactly 20,000 people is read whole', async () => {
   expect((await preview(peopleFile(20_000))).rows).toHaveLength(20_000);
 });
 
+test('the one accent of a Windows file is read, however late it comes', async () => {
+  const text = `${peopleFile(15_000)}José Muñoz,jose@example.org`;
+  const { rows } = await preview(Buffer.from(text, 'latin1'));
+  expect(rows.at(-1)).toMatchObject({ full_name: 'José Muñoz' });
+});
+
 const swollenWorkbook = async () =>
   Buffer.from(
     zipSync(

@@ -1,13 +1,16 @@
 import { buffer } from 'node:stream/consumers';
+import { LIST_LIMITS } from '@anteroom/contract';
 import { zipSync } from 'fflate';
 import readSheets from 'read-excel-file/node';
 import yauzl from 'yauzl';
 import { Refusal } from '../../platform/http';
 import { meaningOf } from './headings';
-import { LEAD_ROWS, addRow, type Sheet } from './sheet';
+import { LEAD_ROWS, addRow, listTooLong, type Sheet } from './sheet';
 
 const MOST_UNPACKED_BYTES = 50 * 1024 * 1024;
 const MOST_CELLS = 5_000_000;
+/** The reader holds every row at once, so a sheet far past any list's limit is not given to it. */
+const MOST_FILLED_ROWS = 2 * LIST_LIMITS.staff;
 
 const FILLED_CELL = /\sr="([A-Z]+)(\d+)"[^<>]{0,200}(?<!\/)>/g;
 
@@ -15,18 +18,20 @@ const columnNumber = (letters: string) =>
   [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 
 /** The reader fills the whole rectangle up to a sheet's farthest value. */
-function cellsSpanned(xml: string) {
+function measure(xml: string) {
   let columns = 0;
   let rows = 0;
+  let filledRows = 0;
   for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL)) {
     columns = Math.max(columns, columnNumber(letters));
+    if (Number(digits) > rows) filledRows += 1;
     rows = Math.max(rows, Number(digits));
   }
-  return columns * rows;
+  return { cellsSpanned: columns * rows, filledRows };
 }
 
 /** The workbook with only parts that were measured, since the reader itself unpacks without any limit. */
-async function withinLimits(bytes: Buffer) {
+async function withinLimits(bytes: Buffer, mostPeople: number) {
   const zip = await yauzl.fromBufferPromise(bytes);
   const parts: Record<string, Buffer> = {};
   let size = 0;
@@ -37,7 +42,9 @@ async function withinLimits(bytes: Buffer) {
     size += entry.uncompressedSize;
     if (size > MOST_UNPACKED_BYTES) throw new Refusal('workbook_too_large');
     const part = await buffer(await zip.openReadStreamPromise(entry));
-    cells += cellsSpanned(part.toString('latin1'));
+    const { cellsSpanned, filledRows } = measure(part.toString('latin1'));
+    if (filledRows > MOST_FILLED_ROWS) throw listTooLong(mostPeople);
+    cells += cellsSpanned;
     if (cells > MOST_CELLS) throw new Refusal('workbook_too_large');
     parts[entry.fileName] = part;
   }
@@ -52,7 +59,7 @@ const hasEmailHeading = (rows: unknown[][]) =>
 
 /** The first sheet that lists people, which may come after a cover sheet. */
 export async function readWorkbook(bytes: Buffer, mostPeople: number) {
-  const tabs = await withinLimits(bytes)
+  const tabs = await withinLimits(bytes, mostPeople)
     .then(workbook => readSheets(workbook))
     .catch((error: unknown) => {
       throw error instanceof Refusal ? error : new Refusal('list_unreadable');

@@ -1,6 +1,8 @@
 import { Refusal } from '../../platform/http';
 
 const MOST_COLUMNS = 200;
+/** What a cell of Excel can hold. */
+const LONGEST_CELL = 32_767;
 
 /** How many filled rows may stand above the people: titles, notes and the headings. */
 export const LEAD_ROWS = 20;
@@ -29,6 +31,9 @@ export function addRow(sheet: Sheet, row: SheetRow, mostPeople: number) {
   const width = row.cells.findLastIndex(cell => cell.trim()) + 1;
   if (width === 0) return;
   if (width > MOST_COLUMNS) throw new Refusal('list_too_wide');
+  if (row.cells.some(cell => cell.length > LONGEST_CELL)) {
+    throw new Refusal('list_unreadable');
+  }
   if (sheet.length >= mostPeople + LEAD_ROWS) throw listTooLong(mostPeople);
   sheet.push({ line: row.line, cells: row.cells.slice(0, width).map(tidy) });
 }
