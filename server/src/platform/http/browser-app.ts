@@ -14,6 +14,7 @@ export const builtBrowserApp =
           preCompressed: true,
           cacheControl: false,
           setHeaders(response, path) {
+            response.setHeader('vary', 'accept-encoding');
             // Files in assets/ are named after their content.
             response.setHeader(
               'cache-control',
