@@ -31,6 +31,8 @@ export function createSmtpMailer(
     // The job queues set the limit and do the retrying, so that no alert waits in here.
     maxConnections: Infinity,
     maxRequeues: 1,
+    // Before a firewall forgets the connection, and the next alert waits on it.
+    idleTimeout: 30_000,
     // Well inside the 30 seconds after which a job is taken for dead.
     connectionTimeout: 5_000,
     greetingTimeout: 8_000,
