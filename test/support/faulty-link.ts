@@ -47,7 +47,8 @@ async function startFaultyLink(target: NetConnectOpts) {
     /** Passes nothing more and closes nothing. Connections of this time stay dead after `restore`. */
     silence() {
       state = 'silent';
-      for (const socket of peers.keys()) socket.unpipe().pause();
+      // What comes is thrown away: a PostgreSQL backend that is stuck writing holds up every DROP DATABASE.
+      for (const socket of peers.keys()) socket.unpipe().resume();
       peers.clear();
     },
     restore: () => void (state = 'up'),

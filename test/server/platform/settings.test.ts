@@ -34,10 +34,15 @@ test.each([
   ['MAIL_FROM', 'Front desk'],
   ['PORT', '70000'],
   ['SIGN_UP', 'yes'],
+  ['TRUST_PROXY', '10.0.0.0/33'],
 ])('%s=%s is named, and not repeated', (name, value) => {
   expect(() => read({ [name]: value })).toThrow(
     new RegExp(`^${name} must(?!.*${value})`),
   );
+});
+
+test.each(['2', '10.0.0.0/8, ::1'])('TRUST_PROXY may be %s', TRUST_PROXY => {
+  expect(read({ TRUST_PROXY })).toMatchObject({ TRUST_PROXY });
 });
 
 test('a gateway needs its secret', () => {
