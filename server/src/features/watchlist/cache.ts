@@ -1,10 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
 import { fold, type Listing, type WatchlistEntry } from '@anteroom/contract';
 import type { Selectable } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
-import type { Db, Tables } from '../../platform/database';
+import { inBatches, type Db, type Tables } from '../../platform/database';
 import type { Context } from '../context';
+import type { Sweep } from '../feature';
 import { maskIdNumber } from '../visits/visitors';
 import { Matcher } from './matching/matcher';
+
+// Few enough that decrypting them keeps no other request waiting.
+export const DECRYPTED_AT_ONCE = 100;
 
 type Row = Selectable<Tables['watchlist_entries']>;
 
@@ -71,6 +76,30 @@ export async function readWatchlist(ctx: Context, db: Db, orgId: string) {
     .where('revision', '>', list.revision)
     .orderBy('revision')
     .execute();
-  for (const row of changes) list.apply(row);
+  for (const batch of inBatches(changes, DECRYPTED_AT_ONCE)) {
+    for (const row of batch) list.apply(row);
+    await setImmediate();
+  }
   return list;
 }
+
+/** Loads the lists soon after a start, so that the first visitor doesn't wait for a long one. */
+export const loadAhead: Sweep = {
+  name: 'load watchlists',
+  everyMs: 5_000,
+  async run(ctx) {
+    const listing = await ctx.db
+      .selectFrom('organisations')
+      .select('id')
+      .where(
+        'id',
+        'in',
+        ctx.db.selectFrom('watchlist_entries').select('org_id'),
+      )
+      .execute();
+    for (const { id } of listing) {
+      const isLoaded = copies.has(await ctx.keys.of(ctx.db, id));
+      if (!isLoaded) await readWatchlist(ctx, ctx.db, id);
+    }
+  },
+};

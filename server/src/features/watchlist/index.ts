@@ -1,5 +1,6 @@
 import type { watchlistEndpoints } from '@anteroom/contract';
 import type { Feature, Handlers } from '../feature';
+import { loadAhead } from './cache';
 import { decideReview } from './decide';
 import {
   addToWatchlist,
@@ -25,6 +26,6 @@ const handlers: Handlers<typeof watchlistEndpoints> = {
 
 export const watchlist: Feature = {
   handlers,
-  sweeps: [finishChecks],
+  sweeps: [finishChecks, loadAhead],
   followVisits: screenReturns,
 };

@@ -6,12 +6,9 @@ import { inBatches, type Db } from '../../platform/database';
 import type { Context, Happening, VisitRef } from '../context';
 import { moveVisits } from '../visits/change';
 import { openVisitor } from '../visits/visitors';
-import { readWatchlist, type Entry } from './cache';
+import { DECRYPTED_AT_ONCE, readWatchlist, type Entry } from './cache';
 import { holdWatchlist } from './lock';
 import type { Matcher } from './matching/matcher';
-
-// Few enough that decrypting them keeps no other request waiting.
-const BATCH = 200;
 
 interface Screen {
   cipher: Cipher;
@@ -53,7 +50,7 @@ export async function holdMatching(
 ) {
   const rows = await visits.where('visits.held', '=', false).execute();
   const ids: string[] = [];
-  for (const batch of inBatches(rows, BATCH)) {
+  for (const batch of inBatches(rows, DECRYPTED_AT_ONCE)) {
     for (const row of batch) {
       const isCleared = matchesOf(screen, row).every(({ mark }) =>
         row.cleared_matches.includes(mark),
