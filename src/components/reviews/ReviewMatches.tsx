@@ -45,12 +45,8 @@ export function ReviewMatches({ visitId }: ReviewMatchesProps) {
               );
               return (
                 <Card key={entry.id} style={styles.match}>
-                  <View style={styles.heading}>
-                    <Text variant="title" style={styles.name}>
-                      {entry.full_name}
-                    </Text>
-                    {grounds.map(tagOf)}
-                  </View>
+                  <Text variant="title">{entry.full_name}</Text>
+                  <View style={styles.grounds}>{grounds.map(tagOf)}</View>
                   {!!known && (
                     <Text variant="caption" color="muted">
                       {known}
@@ -69,11 +65,5 @@ export function ReviewMatches({ visitId }: ReviewMatchesProps) {
 
 const styles = StyleSheet.create({
   match: { gap: space.sm },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
-  },
-  name: { flexGrow: 1 },
+  grounds: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

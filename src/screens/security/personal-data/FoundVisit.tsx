@@ -16,7 +16,8 @@ interface FoundVisitProps {
 export function FoundVisit({ visit, ticked, onToggle }: FoundVisitProps) {
   const { visitor, location, host } = visit;
   const lines = [
-    dotted(visitor?.email, visitor?.phone),
+    visitor?.email,
+    visitor?.phone,
     dotted(visitor?.company, location.name, host.full_name),
   ];
   return (

@@ -1,6 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LoadingState } from '../../../components/feedback';
+import { InnerHeader } from '../../../components/headers';
+import { Screen } from '../../../components/layout';
 import { useAction, useEndpoint } from '../../../hooks/api';
 import { useToast } from '../../../hooks/toast';
 import type { ScreenProps } from '../../../types/routes';
@@ -20,7 +23,7 @@ export function EditEntryScreen({
   const query = useEndpoint(
     'getWatchlistEntry',
     { params },
-    { live: false, persist: false },
+    { live: false, persist: false, staleTime: 0 },
   );
   const change = useAction('changeWatchlistEntry', {
     onSuccess: () => leaveWith(t('security.entry.saved')),
@@ -36,6 +39,14 @@ export function EditEntryScreen({
   }, [navigation, isRemoved]);
   if (isRemoved) return null;
 
+  // Saving rewrites the whole entry, so the form must not start from an earlier copy.
+  if (query.isFetching && !query.isFetchedAfterMount) {
+    return (
+      <Screen header={<InnerHeader title={title} />}>
+        <LoadingState />
+      </Screen>
+    );
+  }
   return (
     <WhenLoaded title={title} query={query}>
       {entry => (
