@@ -50,6 +50,7 @@ function bundle(platform) {
     '--dev=false',
     '--minify=false',
     '--entry-file=index.js',
+    `--assets-dest=out/${platform}-assets`,
     `--bundle-output=${output}`,
     `--sourcemap-output=${output}.map`,
   );

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     height: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
+    marginLeft: space.sm,
     marginRight: space.md,
     borderWidth: 2,
   },

@@ -13,7 +13,7 @@ import { afterAll, afterEach, expect, test } from 'vitest';
 import { builtBrowserApp } from '../../../server/src/platform/http';
 import { startStage } from '../../support/browser';
 import { BROWSER_APP } from '../../support/build-browser-app';
-import { button, field, heading } from '../../support/desk';
+import { button, heading } from '../../support/desk';
 import { createOffice } from '../../support/office';
 
 const folder = mkdtempSync(join(tmpdir(), 'anteroom-release-'));
