@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { WIDE, startStage } from '../support/browser';
+import { PHONE, WIDE, startStage } from '../support/browser';
 import { createOffice } from '../support/office';
 
 const stage = await startStage();
@@ -18,6 +18,10 @@ test('on a wide screen a found topic opens beside the list, at an address of its
   await page.getByLabel('Search the guides').fill('badge');
   await button(page, 'Print a badge').click();
   await page.waitForURL('**/help/badges');
+
+  await page.setViewportSize(PHONE);
+  await page.getByLabel('Search the guides').waitFor({ state: 'detached' });
+  await page.setViewportSize(WIDE);
   expect(await page.getByLabel('Search the guides').inputValue()).toBe('badge');
   expect(await button(page, 'Read the dashboard').count()).toBe(0);
 

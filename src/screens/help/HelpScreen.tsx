@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { InnerHeader } from '../../components/headers';
@@ -18,6 +18,8 @@ export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
   const { role } = useUser();
   const language = bestLanguage(i18n.languages);
   const topics = useMemo(() => topicsFor(role, language), [role, language]);
+  // Kept here, as the list goes when a tablet is turned upright.
+  const [search, setSearch] = useState('');
 
   const wanted = route.params?.topic;
   const found = topics.find(({ id }) => id === wanted);
@@ -46,6 +48,8 @@ export function HelpScreen({ route, navigation }: ScreenProps<'Help'>) {
               topics={topics}
               selected={shown?.id}
               notice={!!wanted && !found && t('help.noSuchTopic')}
+              search={search}
+              onSearch={setSearch}
               onOpen={open}
             />
           </View>

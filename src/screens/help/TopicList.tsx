@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState, Notice } from '../../components/feedback';
@@ -12,19 +11,30 @@ interface TopicListProps {
   topics: Topic[];
   selected?: TopicId;
   notice: string | false;
+  search: string;
+  onSearch: (text: string) => void;
   onOpen: (id: TopicId) => void;
 }
 
-export function TopicList({ topics, notice, ...rows }: TopicListProps) {
+export function TopicList({
+  topics,
+  notice,
+  search,
+  onSearch,
+  ...rows
+}: TopicListProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const query = text.trim();
+  const query = search.trim();
   const guides = [...new Set(topics.map(({ guide }) => guide))];
   const matches = query ? searchTopics(topics, query) : undefined;
 
   return (
     <>
-      <SearchBox label={t('help.search')} value={text} onChangeText={setText} />
+      <SearchBox
+        label={t('help.search')}
+        value={search}
+        onChangeText={onSearch}
+      />
       {/* Keyed, so that each search starts at its best match. */}
       <Scroller key={query} contentStyle={[styles.list, listStyles.content]}>
         <Notice tone="neutral" message={!query && notice} />
