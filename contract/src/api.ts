@@ -3,7 +3,6 @@ import { commonErrors, type Problems } from './core';
 import { accountEndpoints, accountErrors } from './accounts';
 import { alertEndpoints, alertErrors } from './alerts';
 import { auditEndpoints, auditErrors } from './audit';
-import { badgeEndpoints, badgeErrors } from './badges';
 import { formEndpoints } from './forms';
 import { groupEndpoints, groupErrors } from './groups';
 import { importEndpoints, importErrors } from './imports';
@@ -21,7 +20,6 @@ export const endpoints = {
   ...accountEndpoints,
   ...alertEndpoints,
   ...auditEndpoints,
-  ...badgeEndpoints,
   ...formEndpoints,
   ...groupEndpoints,
   ...importEndpoints,
@@ -40,7 +38,6 @@ export const errors = {
   ...accountErrors,
   ...alertErrors,
   ...auditErrors,
-  ...badgeErrors,
   ...groupErrors,
   ...importErrors,
   ...inviteErrors,

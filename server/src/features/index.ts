@@ -1,7 +1,6 @@
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { audit } from './audit';
-import { badges } from './badges';
 import { forms } from './forms';
 import { groups } from './groups';
 import { imports } from './imports';
@@ -19,7 +18,6 @@ export const features: Feature[] = [
   accounts,
   alerts,
   audit,
-  badges,
   forms,
   groups,
   imports,
