@@ -5,11 +5,9 @@ import { useAction } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
 import { useUser } from '../../hooks/session';
 import { errorText } from '../../services/api';
-import { Button } from '../buttons';
 import { DateTimeField } from '../date-inputs';
-import { Notice } from '../feedback';
 import { HostField } from '../hosts';
-import { Sheet } from '../sheets';
+import { FormSheet } from '../sheets';
 import { Text } from '../text';
 
 const BACK: Input<'setAway'> = { body: { away_until: null } };
@@ -35,27 +33,20 @@ export function AwaySheet({ away, today, onClose }: AwaySheetProps) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('host.away.title')}
-      onClose={onClose}
-      footer={
-        <>
-          <Button
-            label={t('common.save')}
-            busy={form.isSubmitting}
-            onPress={form.submit}
-          />
-          {away && (
-            <Button
-              variant="outline"
-              label={t('host.away.back')}
-              busy={comeBack.isPending}
-              onPress={() => comeBack.mutate(BACK)}
-            />
-          )}
-        </>
+      submitLabel={t('common.save')}
+      form={
+        comeBack.error ? { ...form, failure: errorText(comeBack.error) } : form
       }
+      secondary={
+        away && {
+          label: t('host.away.back'),
+          busy: comeBack.isPending,
+          onPress: () => comeBack.mutate(BACK),
+        }
+      }
+      onClose={onClose}
     >
       <Text color="muted">{t('host.away.help')}</Text>
       <DateTimeField
@@ -73,10 +64,6 @@ export function AwaySheet({ away, today, onClose }: AwaySheetProps) {
         value={cover}
         onChange={setCover}
       />
-      <Notice
-        tone="danger"
-        message={comeBack.error ? errorText(comeBack.error) : form.failure}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -11,11 +11,9 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useDates } from '../../hooks/dates';
 import { useSchemaForm } from '../../hooks/forms';
-import { Button } from '../buttons';
 import { SegmentedTabs } from '../choices';
 import { DateTimeField } from '../date-inputs';
-import { Notice } from '../feedback';
-import { Sheet } from '../sheets';
+import { FormSheet } from '../sheets';
 import { Text } from '../text';
 import { useVisitWords } from '../visits';
 
@@ -77,17 +75,11 @@ export function LeftAtSheet({ visit, onSubmit, onClose }: LeftAtSheetProps) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('desk.checkout.whenLeft', { name })}
+      submitLabel={t('desk.checkout.title')}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('desk.checkout.title')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <Text color="muted">
         {t('desk.checkout.arrived', {
@@ -113,7 +105,6 @@ export function LeftAtSheet({ visit, onSubmit, onClose }: LeftAtSheetProps) {
           <DateTimeField {...fieldOf('time')} />
         </>
       )}
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

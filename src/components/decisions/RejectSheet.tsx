@@ -3,11 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSchemaForm } from '../../hooks/forms';
-import { Button } from '../buttons';
 import { ChoiceRow } from '../choices';
-import { Notice } from '../feedback';
 import { TextField } from '../inputs';
-import { Sheet } from '../sheets';
+import { FormSheet } from '../sheets';
 
 const REASONS = ['notExpected', 'notIn', 'other'] as const;
 
@@ -32,18 +30,13 @@ export function RejectSheet({ name, onReject, onClose }: RejectSheetProps) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      danger
       title={t('host.reject.title', { name })}
+      submitLabel={t('host.actions.reject')}
+      unsaved={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          variant="danger"
-          label={t('host.actions.reject')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <View role="radiogroup" aria-label={t('host.reject.why')}>
         {REASONS.map(reason => (
@@ -62,7 +55,6 @@ export function RejectSheet({ name, onReject, onClose }: RejectSheetProps) {
           autoFocus
         />
       )}
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,9 +7,7 @@ import {
 } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
-import { Button } from '../buttons';
-import { Notice } from '../feedback';
-import { Sheet } from '../sheets';
+import { FormSheet } from '../sheets';
 import { Text } from '../text';
 import { WindowFields } from './WindowFields';
 
@@ -40,22 +38,15 @@ export function RescheduleSheet({
     onSubmit: window => onSave(window).then(onClose),
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('invites.detail.reschedule')}
+      submitLabel={t('invites.detail.saveAndSend')}
+      disabled={!form.dirty}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('invites.detail.saveAndSend')}
-          busy={form.isSubmitting}
-          disabled={!form.dirty}
-          onPress={form.submit}
-        />
-      }
     >
       <Text color="muted">{message}</Text>
       <WindowFields form={form} location={location} />
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

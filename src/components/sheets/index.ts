@@ -1,4 +1,5 @@
 export { ConfirmDialog } from './ConfirmDialog';
 export { DiscardDialog } from './DiscardDialog';
+export { FormSheet } from './FormSheet';
 export { Sheet } from './Sheet';
 export { UnsavedGuard } from './UnsavedGuard';

@@ -1,9 +1,7 @@
 import Server from 'lucide-react-native/icons/server';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons';
-import { Notice } from '../../components/feedback';
 import { TextField } from '../../components/inputs';
-import { Sheet } from '../../components/sheets';
+import { FormSheet } from '../../components/sheets';
 import { useServerForm } from '../../hooks/accounts';
 
 interface ServerSheetProps {
@@ -14,17 +12,11 @@ export function ServerSheet({ onClose }: ServerSheetProps) {
   const { t } = useTranslation();
   const form = useServerForm(onClose);
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('auth.server.title')}
+      submitLabel={t('auth.server.submit')}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('auth.server.submit')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <TextField
         {...form.field('address', t('auth.server.address'))}
@@ -35,7 +27,6 @@ export function ServerSheet({ onClose }: ServerSheetProps) {
         placeholder="visitors.example.com"
         help={t('auth.server.help')}
       />
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,7 @@
 import { endpoints, type Visit } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons';
-import { Notice } from '../../../components/feedback';
 import { PhraseField } from '../../../components/inputs';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { useAction } from '../../../hooks/api';
 import { useSchemaForm } from '../../../hooks/forms';
 
@@ -21,18 +19,12 @@ export function CancelSheet({ visit, onClose }: CancelSheetProps) {
     onSubmit: body => cancel.mutateAsync({ params: { id: visit.id }, body }),
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
+      danger
       title={t('desk.cancel.question')}
+      submitLabel={t('desk.cancel.title')}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          variant="danger"
-          label={t('desk.cancel.title')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <PhraseField
         {...form.field(
@@ -42,7 +34,6 @@ export function CancelSheet({ visit, onClose }: CancelSheetProps) {
         phrases={[t('desk.cancel.left'), t('desk.cancel.parcel')]}
         onSubmitEditing={form.submit}
       />
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

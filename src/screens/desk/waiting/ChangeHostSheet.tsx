@@ -1,10 +1,8 @@
 import type { Visit } from '@anteroom/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons';
-import { Notice } from '../../../components/feedback';
 import { HostField, type ChosenHost } from '../../../components/hosts';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { useAction } from '../../../hooks/api';
 import { useUser } from '../../../hooks/session';
 import { errorText } from '../../../services/api';
@@ -27,19 +25,17 @@ export function ChangeHostSheet({ visit, onClose }: ChangeHostSheetProps) {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       tall
       title={t('desk.waiting.changeHost')}
+      submitLabel={t('desk.walkIn.submit')}
+      disabled={!host}
+      form={{
+        submit,
+        isSubmitting: change.isPending,
+        failure: change.error && errorText(change.error),
+      }}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('desk.walkIn.submit')}
-          disabled={!host}
-          busy={change.isPending}
-          onPress={submit}
-        />
-      }
     >
       <HostField
         autoFocus
@@ -50,7 +46,6 @@ export function ChangeHostSheet({ visit, onClose }: ChangeHostSheetProps) {
         onChange={setHost}
         onSubmitEditing={submit}
       />
-      <Notice tone="danger" message={change.error && errorText(change.error)} />
-    </Sheet>
+    </FormSheet>
   );
 }

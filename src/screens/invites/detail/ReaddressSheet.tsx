@@ -1,10 +1,8 @@
 import { endpoints, type Visit } from '@anteroom/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons';
-import { Notice } from '../../../components/feedback';
 import { TextField } from '../../../components/inputs';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { Text } from '../../../components/text';
 import { useAction } from '../../../hooks/api';
 import { useSchemaForm } from '../../../hooks/forms';
@@ -23,17 +21,12 @@ export function ReaddressSheet({ visit, onClose }: ReaddressSheetProps) {
     onSubmit: body => readdress.mutateAsync({ params: { id: visit.id }, body }),
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('invites.detail.readdress')}
+      submitLabel={t('invites.detail.saveAndSend')}
+      unsaved={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('invites.detail.saveAndSend')}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <Text color="muted">{t('invites.detail.readdressMessage')}</Text>
       <TextField
@@ -43,7 +36,6 @@ export function ReaddressSheet({ visit, onClose }: ReaddressSheetProps) {
         autoComplete="off"
         {...form.field('email', t('invites.form.email'))}
       />
-      <Notice tone="danger" message={form.failure} />
-    </Sheet>
+    </FormSheet>
   );
 }

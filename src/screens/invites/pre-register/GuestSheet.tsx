@@ -1,8 +1,7 @@
 import { guestSchema } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button, ButtonRow } from '../../../components/buttons';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { useSchemaForm } from '../../../hooks/forms';
 import { GuestFields } from './GuestFields';
 import type { GuestValues } from './invite-values';
@@ -28,22 +27,15 @@ export function GuestSheet({ guest, onChange, onClose }: GuestSheetProps) {
     onSubmit: (_checked, { visitor }) => finish(visitor),
   });
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('groups.list.guest')}
+      submitLabel={t('common.done')}
+      secondary={{ label: t('groups.list.remove'), onPress: () => finish() }}
+      unsaved={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outline"
-            label={t('groups.list.remove')}
-            onPress={() => finish()}
-          />
-          <Button label={t('common.done')} onPress={form.submit} />
-        </ButtonRow>
-      }
     >
       <GuestFields form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,5 @@
 import { FIELD_TYPES } from '@anteroom/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow } from '../../../components/buttons';
 import { ChipGroup } from '../../../components/choices';
 import {
   FieldFrame,
@@ -9,7 +7,7 @@ import {
   SwitchRow,
   TextField,
 } from '../../../components/inputs';
-import { DiscardDialog, Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import type { DraftField } from './draft-fields';
 import { useFieldForm } from './useFieldForm';
 
@@ -31,28 +29,22 @@ export function FieldSheet({
 }: FieldSheetProps) {
   const { t } = useTranslation();
   const form = useFieldForm(field, others, onDone);
-  const [isLeaving, setIsLeaving] = useState(false);
   const { type, required, ocr_key } = form.values;
   const isName = ocr_key === 'full_name';
   const isFixed = field.ocr_key === 'full_name';
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t(onRemove ? 'manage.field.edit' : 'manage.field.add')}
-      onClose={form.dirty ? () => setIsLeaving(true) : onClose}
-      footer={
-        <ButtonRow>
-          {onRemove && !isFixed && (
-            <Button
-              variant="outline"
-              label={t('manage.remove')}
-              onPress={onRemove}
-            />
-          )}
-          <Button label={t('common.done')} onPress={form.submit} />
-        </ButtonRow>
+      submitLabel={t('common.done')}
+      secondary={
+        onRemove && !isFixed
+          ? { label: t('manage.remove'), onPress: onRemove }
+          : undefined
       }
+      unsaved={form.dirty}
+      form={form}
+      onClose={onClose}
     >
       <TextField
         {...form.field('label', t('manage.field.label'))}
@@ -112,12 +104,6 @@ export function FieldSheet({
         disabled={isName}
         onChange={isRequired => form.setValue('required', isRequired)}
       />
-      {isLeaving && (
-        <DiscardDialog
-          onConfirm={onClose}
-          onCancel={() => setIsLeaving(false)}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,12 +1,10 @@
 import { OPEN_STATUSES, type Reply } from '@anteroom/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons';
-import { Notice } from '../../../components/feedback';
 import { HostField, type ChosenHost } from '../../../components/hosts';
 import { Section } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { Text } from '../../../components/text';
 import { VisitCard } from '../../../components/visits';
 import { useAction, useEndpoint } from '../../../hooks/api';
@@ -46,34 +44,25 @@ export function DeactivateSheet({ person, onClose }: DeactivateSheetProps) {
     : 'manage.deactivate.action';
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={
         active
           ? t('manage.deactivate.question', { name })
           : t('manage.deactivate.handOver')
       }
+      submitLabel={t(active ? deactivateLabel : 'manage.deactivate.handOver')}
+      danger={active}
+      disabled={!active && !successor}
+      form={{
+        submit: () =>
+          deactivate.mutate({
+            params: { id },
+            body: { active: false, hand_over_to: successor?.id },
+          }),
+        isSubmitting: deactivate.isPending,
+        failure: deactivate.error && errorText(deactivate.error),
+      }}
       onClose={onClose}
-      footer={
-        <>
-          <Notice
-            tone="danger"
-            message={deactivate.error && errorText(deactivate.error)}
-          />
-          <Button
-            variant={active ? 'danger' : 'primary'}
-            label={t(active ? deactivateLabel : 'manage.deactivate.handOver')}
-            disabled={!active && !successor}
-            busy={deactivate.isPending}
-            onPress={() =>
-              deactivate.mutate({
-                params: { id },
-                body: { active: false, hand_over_to: successor?.id },
-              })
-            }
-          />
-        </>
-      }
     >
       {active && (
         <Text color="muted">{t('manage.deactivate.consequence')}</Text>
@@ -102,6 +91,6 @@ export function DeactivateSheet({ person, onClose }: DeactivateSheetProps) {
           </Section>
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
