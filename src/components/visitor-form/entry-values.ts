@@ -4,6 +4,7 @@ import type {
   FormField,
   VisitorKey,
 } from '@anteroom/contract';
+import { i18n } from '../../i18n';
 
 /** Everything typed so far, also for fields that the form has since dropped. */
 export interface EntryValues {
@@ -49,8 +50,18 @@ export function entryFor(fields: FormField[], values: EntryValues) {
   return { visitor: details, answers };
 }
 
-/** The name is always asked and required, whatever the location's form says. */
-export function withName(fields: FormField[], label: string): FormField[] {
+const stockLabel = (key: VisitorKey, lng?: string) =>
+  i18n.t(`manage.ocrKeys.${key}`, { lng });
+
+/** A label that forms start with follows the reader's language. An administrator's own stays. */
+const translated = (field: FormField) =>
+  field.ocr_key !== 'none' && field.label === stockLabel(field.ocr_key, 'en')
+    ? { ...field, label: stockLabel(field.ocr_key) }
+    : field;
+
+/** A location's form as the desk asks it. The name is always there, and required. */
+export function askedFields(form: FormField[]): FormField[] {
+  const fields = form.map(translated);
   const name = { required: true, ocr_key: 'full_name' } as const;
   if (fields.some(field => field.ocr_key === name.ocr_key)) {
     return fields.map(field =>
@@ -62,7 +73,7 @@ export function withName(fields: FormField[], label: string): FormField[] {
       ...name,
       id: name.ocr_key,
       location_id: '',
-      label,
+      label: stockLabel(name.ocr_key),
       type: 'text',
       options: [],
       text: null,

@@ -2,7 +2,7 @@ export {
   blankEntry,
   entryFor,
   valueOf,
-  withName,
+  askedFields,
   type EntryValues,
 } from './entry-values';
 export { Signature } from './Signature';

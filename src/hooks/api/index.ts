@@ -1,3 +1,4 @@
 export { useAction } from './useAction';
 export { useEndpoint } from './useEndpoint';
 export { usePagedEndpoint } from './usePagedEndpoint';
+export { useSendOnce, type Attempt } from './useSendOnce';

@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/feedback';
 import { InnerHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
-import { withName } from '../../../components/visitor-form';
+import { askedFields } from '../../../components/visitor-form';
 import { useLocationForm, useWatchedVisit } from '../../../hooks/desk';
 import { useUser } from '../../../hooks/session';
 import type { ScreenProps } from '../../../types/routes';
@@ -32,7 +32,7 @@ export function DetailsScreen({
         key={fresh.id}
         header={header}
         visit={fresh}
-        fields={withName(form.data.items, t('desk.form.fullName'))}
+        fields={askedFields(form.data.items)}
         onlyMissing={route.name === 'MissingDetails'}
       />
     );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingState, Notice } from '../../../components/feedback';
 import { QueryState } from '../../../components/queries';
-import { withName } from '../../../components/visitor-form';
+import { askedFields } from '../../../components/visitor-form';
 import { useEndpoint } from '../../../hooks/api';
 import { useDraft, useLocationForm } from '../../../hooks/desk';
 import { blankWalkIn, fillFrom, type WalkInValues } from './walk-in-values';
@@ -46,7 +46,7 @@ export function WalkInLoader({
     <WalkInForm
       key={String(startedOver)}
       locationId={locationId}
-      fields={withName(fields.data.items, t('desk.form.fullName'))}
+      fields={askedFields(fields.data.items)}
       draft={saved}
       untouched={
         earlier.data ? fillFrom(earlier.data, blankWalkIn) : blankWalkIn

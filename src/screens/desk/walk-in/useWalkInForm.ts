@@ -1,9 +1,16 @@
-import { check, endpoints, type FormField } from '@anteroom/contract';
+import {
+  check,
+  endpoints,
+  type FormField,
+  type Visit,
+} from '@anteroom/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { entryFor, useEntryForm } from '../../../components/visitor-form';
-import { useAction } from '../../../hooks/api';
-import { useDevice } from '../../../hooks/services';
+import { useAction, useSendOnce } from '../../../hooks/api';
+import { useToast } from '../../../hooks/toast';
+import { failedWith } from '../../../services/api';
 import type { WalkInValues } from './walk-in-values';
 
 export interface WalkInOptions {
@@ -22,9 +29,15 @@ export function useWalkInForm({
   draft,
   keepDraft,
 }: WalkInOptions) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { random } = useDevice();
+  const toast = useToast();
   const register = useAction('registerWalkIn');
+  const correct = useAction('correctVisit');
+  const changeHost = useAction('changeHost');
+  const sendOnce = useSendOnce(attempt => {
+    form.setValue('attempt', { ...attempt, locationId });
+  });
   const isOver = useRef(false);
 
   function bodyOf(values: WalkInValues) {
@@ -39,9 +52,39 @@ export function useWalkInForm({
     };
   }
 
-  function dropDraft() {
+  type Body = ReturnType<typeof bodyOf>;
+
+  /** Brings a visit that an earlier try made up to date. False if it can't be changed any more. */
+  async function applyEdits(visit: Visit, body: Body, rivals: Body[]) {
+    const params = { id: visit.id };
+    const entryOf = ({ visitor, answers, purpose }: Body) => ({
+      visitor,
+      answers,
+      purpose,
+    });
+    const entry = JSON.stringify(entryOf(body));
+    try {
+      if (rivals.some(rival => JSON.stringify(entryOf(rival)) !== entry)) {
+        await correct.mutateAsync({ params, body: entryOf(body) });
+      }
+      const { host_id } = body;
+      if (rivals.length > 0 && visit.host_id !== host_id) {
+        await changeHost.mutateAsync({ params, body: { host_id } });
+      }
+      return true;
+    } catch (error) {
+      if (
+        failedWith(error, 'already_handled', 'wrong_status', 'held', 'own_host')
+      ) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  function finish(leftOver?: WalkInValues) {
     isOver.current = true;
-    keepDraft();
+    keepDraft(leftOver);
   }
 
   const form = useEntryForm({
@@ -51,19 +94,19 @@ export function useWalkInForm({
       check(endpoints.registerWalkIn.body, bodyOf(values)).problems,
     async onSubmit(values): Promise<void> {
       const body = bodyOf(values);
-      const request = JSON.stringify(body);
-      const key =
-        values.attempt?.request === request
-          ? values.attempt.key
-          : random.uuid();
-      form.setValue('attempt', { key, request });
-      const { id } = await register.mutateAsync({
+      const { reply: visit, rivals } = await sendOnce(
+        values.attempt?.locationId === locationId ? values.attempt : null,
         body,
-        options: { idempotencyKey: key },
-      });
-      dropDraft();
+        register.mutateAsync,
+      );
+      if (await applyEdits(visit, body, rivals)) {
+        finish();
+      } else {
+        finish({ ...values, attempt: null });
+        toast(t('desk.walkIn.editsKept'), { tone: 'danger' });
+      }
       if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.replace('Waiting', { id }));
+        navigation.dispatch(StackActions.replace('Waiting', { id: visit.id }));
       }
     },
   });
@@ -77,7 +120,7 @@ export function useWalkInForm({
   }, [isUntouched, keepDraft, values]);
 
   function abandon() {
-    dropDraft();
+    finish();
     if (navigation.isFocused()) {
       navigation.goBack();
     }

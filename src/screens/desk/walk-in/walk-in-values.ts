@@ -1,6 +1,7 @@
 import type { Visit } from '@anteroom/contract';
 import type { ChosenHost } from '../../../components/hosts';
 import { blankEntry, type EntryValues } from '../../../components/visitor-form';
+import type { Attempt } from '../../../hooks/api';
 
 export interface WalkInValues extends EntryValues {
   host: ChosenHost | null;
@@ -9,8 +10,8 @@ export interface WalkInValues extends EntryValues {
   scanned: Partial<EntryValues['visitor']>;
   /** The earlier visit that the desk picked as this person's. */
   earlier: { id: string; name: string } | null;
-  /** The last request, so that sending the same again repeats its key. */
-  attempt: { key: string; request: string } | null;
+  /** Kept with the draft, so that a try after a reload makes no second visit. */
+  attempt: (Attempt & { locationId: string }) | null;
 }
 
 export const blankWalkIn: WalkInValues = {

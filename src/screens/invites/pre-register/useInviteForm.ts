@@ -7,11 +7,12 @@ import {
 } from '@anteroom/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { useAction } from '../../../hooks/api';
+import { useAction, useSendOnce, type Attempt } from '../../../hooks/api';
 import { useSchemaForm } from '../../../hooks/forms';
-import { useDevice } from '../../../hooks/services';
 import { useLocations, usePreferences, useUser } from '../../../hooks/session';
+import { useToast } from '../../../hooks/toast';
 import { scheduleOf, startingValues, type InviteValues } from './invite-values';
 import { useGuestList } from './useGuestList';
 import { useScheduleCheck } from './useScheduleCheck';
@@ -21,10 +22,11 @@ const ONE_GUEST = v.omit(endpoints.createInvite.body, ['repeat']);
 const GROUP = v.omit(occasionSchema, ['repeat']);
 
 export function useInviteForm(firstLocation: Location, earlier?: Visit) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
   const { language } = usePreferences();
-  const { random } = useDevice();
+  const toast = useToast();
   const locations = useLocations();
   const [isGroup, setGroup] = useState(false);
   const list = useGuestList();
@@ -34,7 +36,8 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
   const createInvite = useAction('createInvite');
   const createGroup = useAction('createGroup');
   const checkSchedule = useScheduleCheck(isGroup ? list.guests.length : 1);
-  const attempt = useRef({ request: '', idempotencyKey: '' });
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const sendOnce = useSendOnce(setAttempt);
   const suggested = useRef(
     initialValues.date + initialValues.start + initialValues.end,
   );
@@ -43,18 +46,6 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
     locations.all.find(each => each.id === id) ?? firstLocation;
   const slotsOf = (values: InviteValues) =>
     checkSchedule(scheduleOf(values), locationOf(values.location_id).timezone);
-
-  /** The same request sent again, after a timeout say, invites no one twice. */
-  function once<Body>(body: Body) {
-    const request = JSON.stringify(body);
-    if (attempt.current.request !== request) {
-      attempt.current = { request, idempotencyKey: random.uuid() };
-    }
-    return {
-      body,
-      options: { idempotencyKey: attempt.current.idempotencyKey },
-    };
-  }
 
   const form = useSchemaForm({
     schema: isGroup ? GROUP : ONE_GUEST,
@@ -70,16 +61,27 @@ export function useInviteForm(firstLocation: Location, earlier?: Visit) {
         ...scheduleOf(values),
         host_id: values.host?.id,
       };
-      const { id, group_id } = await (isGroup
-        ? createGroup.mutateAsync(once({ ...occasion, guests: list.guests }))
-        : createInvite.mutateAsync(
-            once({ ...occasion, visitor: values.visitor }),
+      const { reply, rivals } = await (isGroup
+        ? sendOnce(
+            attempt,
+            { ...occasion, guests: list.guests },
+            createGroup.mutateAsync,
+          )
+        : sendOnce(
+            attempt,
+            { ...occasion, visitor: values.visitor },
+            createInvite.mutateAsync,
           ));
+      setAttempt(null);
+      // An invitation can't take every kind of edit, so the form stays behind it.
+      const mayLackEdits = rivals.length > 0;
+      if (mayLackEdits) toast(t('invites.form.editsKept'), { tone: 'danger' });
       if (!navigation.isFocused()) return;
+      const open = mayLackEdits ? StackActions.push : StackActions.replace;
       navigation.dispatch(
-        group_id
-          ? StackActions.replace('Group', { id: group_id })
-          : StackActions.replace('InviteDetail', { id }),
+        reply.group_id
+          ? open('Group', { id: reply.group_id })
+          : open('InviteDetail', { id: reply.id }),
       );
     },
   });

@@ -8,7 +8,7 @@ import {
   VisitorForm,
   blankEntry,
   useEntryForm,
-  withName,
+  askedFields,
 } from '../../../components/visitor-form';
 import { useToast } from '../../../hooks/toast';
 import { space } from '../../../themes';
@@ -22,7 +22,7 @@ export function FormPreview({ fields }: FormPreviewProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const form = useEntryForm({
-    fields: withName(fields, t('manage.ocrKeys.full_name')),
+    fields: askedFields(fields),
     initialValues: blankEntry,
     onSubmit: () => toast(t('manage.form.previewPassed')),
   });
