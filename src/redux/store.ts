@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import {
   PERSIST,
@@ -9,21 +9,23 @@ import {
 import type { Device } from '../device';
 import type { Services } from '../services';
 import { accountSlice } from './account-slice';
+import { deskSlice } from './desk-slice';
 import { preferencesSlice } from './preferences-slice';
 
 // `timeout: 0`: by default redux-persist gives up on a slow read, and saves the defaults over it.
 const buildStore = (device: Device) =>
   configureStore({
-    reducer: {
+    reducer: combineReducers({
       account: persistReducer(
         { key: 'account', storage: device.cache, timeout: 0 },
         accountSlice.reducer,
       ),
+      desk: deskSlice.reducer,
       preferences: persistReducer(
         { key: 'preferences', storage: device.preferences, timeout: 0 },
         preferencesSlice.reducer,
       ),
-    },
+    }),
     middleware: defaults =>
       defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
   });
@@ -32,6 +34,7 @@ export type ReduxStore = ReturnType<typeof buildStore>;
 
 interface Stored {
   account: ReturnType<typeof accountSlice.reducer>;
+  desk: ReturnType<typeof deskSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
 }
 

@@ -49,4 +49,5 @@ export const deskArea: Area = {
       load: loadDetails,
     },
   ],
+  overlays: [async () => (await import('./decisions/DeskWatch')).DeskWatch],
 };

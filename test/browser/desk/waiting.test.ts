@@ -54,6 +54,28 @@ test('Desk Home announces a rejection, whose reason shows only on request', asyn
   await desk.getByText('A cold caller').waitFor();
 });
 
+test('an administrator who never opened Desk Home hears of their own walk-in', async () => {
+  const { id } = await office.admin.call('registerWalkIn', {
+    body: office.walkInBody(),
+  });
+  const page = await stage.open();
+  await Promise.all([
+    page.waitForResponse(/status=pending/),
+    signIn(page, office.admin),
+  ]);
+  await button(page, 'Pending approvals: 1').waitFor();
+
+  await office.host.call('decideVisit', {
+    params: { id },
+    body: { decision: 'reject' },
+  });
+
+  await page.getByText('Amara Okafor was rejected').waitFor();
+  await button(page, 'Desk').click();
+  await button(page, 'Dismiss: Amara Okafor').click();
+  await expect.poll(() => button(page, /^Amara Okafor/).count()).toBe(0);
+});
+
 test('the desk reminds, changes the host, asks the administrators and cancels', async () => {
   const sam = await office.addPerson('host', 'Sam Osei');
   const { id } = await office.walkIn();

@@ -1,0 +1,8 @@
+import { useDeskLocation } from '../../../hooks/session';
+import { Decisions } from './Decisions';
+
+/** Follows this device's desk on every screen, whether or not Desk Home was ever opened. */
+export function DeskWatch() {
+  const { location } = useDeskLocation();
+  return location && <Decisions key={location.id} locationId={location.id} />;
+}
