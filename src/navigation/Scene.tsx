@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardPlace } from './useKeyboardPlace';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -19,7 +20,12 @@ interface SceneProps {
  */
 function Scene({ children }: SceneProps) {
   const isBehind = !useIsFocused() && isBrowser;
-  return <View style={[styles.scene, isBehind && unseen]}>{children}</View>;
+  const place = useKeyboardPlace(isBehind);
+  return (
+    <View {...(isBrowser && place)} style={[styles.scene, isBehind && unseen]}>
+      {children}
+    </View>
+  );
 }
 
 export const renderScene = ({ children }: SceneProps) => (

@@ -6,6 +6,7 @@ import { CurvedTabs } from './CurvedTabs';
 import { LazyScreen } from './LazyScreen';
 import { renderScene, scenePresentation } from './Scene';
 import { Shell } from './Shell';
+import { isInRail } from './site-map';
 import { reachingTabs } from './tab-routing';
 import { useSiteMap } from './useSiteMap';
 
@@ -35,11 +36,7 @@ export function ScreenStack() {
         <Stack.Screen key={name} name={name}>
           {props => (
             <PlacementContext
-              value={
-                isWide && map.menu.some(entry => entry.name === name)
-                  ? inRail
-                  : inner
-              }
+              value={isWide && isInRail(map, name) ? inRail : inner}
             >
               <LazyScreen {...props} />
             </PlacementContext>

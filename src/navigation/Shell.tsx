@@ -11,7 +11,7 @@ import { overlays } from './areas';
 import { TABS } from './bars';
 import { Overlay } from './Overlay';
 import { SideRail } from './SideRail';
-import { isTab } from './site-map';
+import { isInRail, isTab } from './site-map';
 import { useSiteMap } from './useSiteMap';
 
 interface ShellProps {
@@ -43,9 +43,7 @@ export function Shell({ state, children }: ShellProps) {
         ? (getFocusedRouteNameFromRoute(route) ?? map.tabs[0]?.name)
         : route.name,
     )
-    .filter(
-      name => name === 'Settings' || entries.some(entry => entry.name === name),
-    )
+    .filter(name => isInRail(map, name))
     .pop();
 
   return (

@@ -36,3 +36,6 @@ export type SiteMap = ReturnType<typeof siteMap>;
 
 export const isTab = (map: SiteMap, name: string) =>
   map.tabs.some(tab => tab.name === name);
+
+export const isInRail = (map: SiteMap, name?: string) =>
+  name === 'Settings' || map.menu.some(entry => entry.name === name);

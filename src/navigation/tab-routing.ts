@@ -6,16 +6,23 @@ import {
   type StackNavigationState,
 } from '@react-navigation/native';
 import { TABS } from './bars';
-import { isTab, type SiteMap } from './site-map';
+import { isInRail, isTab, type SiteMap } from './site-map';
 
 type StackRouter<Action extends NavigationAction> = Router<
   StackNavigationState<ParamListBase>,
   Action
 >;
 
+interface Destination {
+  name?: string;
+  params?: object;
+  pop?: boolean;
+}
+
 /**
  * Lets any screen open a tab by its plain name. Which screens are tabs depends
- * on the role, and screens should not have to know.
+ * on the role, and screens should not have to know. The side rail's other
+ * entries likewise close the screens that are open, so unsaved work is asked about.
  */
 export const reachingTabs =
   (map: SiteMap) =>
@@ -23,8 +30,7 @@ export const reachingTabs =
     stack: StackRouter<Action>,
   ): Partial<StackRouter<Action>> => ({
     getStateForAction(state, action, options) {
-      const { name, params }: { name?: string; params?: object } =
-        action.payload ?? {};
+      const { name, params, pop }: Destination = action.payload ?? {};
       const resolved =
         name && isTab(map, name)
           ? (CommonActions.navigate(
@@ -33,6 +39,17 @@ export const reachingTabs =
               { pop: true },
             ) as Action)
           : action;
-      return stack.getStateForAction(state, resolved, options);
+      const startsAfresh =
+        pop &&
+        resolved === action &&
+        isInRail(map, name) &&
+        !state.routes.some(route => route.name === name);
+      return stack.getStateForAction(
+        startsAfresh
+          ? { ...state, index: 0, routes: state.routes.slice(0, 1) }
+          : state,
+        resolved,
+        options,
+      );
     },
   });

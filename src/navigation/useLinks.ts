@@ -27,8 +27,19 @@ export function useLinks(map: SiteMap) {
       initialRouteName: map.first,
       screens: { ...(isMember && { [TABS]: tabs }), ...pathsOf(map.stack) },
     };
-    const stateOf = (path: string) =>
+    const parse = (path: string) =>
       getStateFromPath<ParamListBase>(path, config);
+
+    /** `staff/invite` opens above `staff`, so that Back and the rail are right after a reload. */
+    function stateOf(path: string) {
+      const state = parse(path);
+      const [, section] = /^(\/?app\/[^/?]+)\/[^?]/.exec(path) ?? [];
+      const below = section ? parse(section)?.routes : undefined;
+      const top = state?.routes[state.routes.length - 1];
+      return below && top && !below.some(({ name }) => name === top.name)
+        ? { index: below.length, routes: [...below, top] }
+        : state;
+    }
     const start = { routes: [{ name: map.first }] };
 
     const linking: LinkingOptions<ParamListBase> = {

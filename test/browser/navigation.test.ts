@@ -25,6 +25,12 @@ test('an address opened while signed out is reached after signing in', async () 
   await expect.poll(() => page.url()).toMatch(/\/app\/desk$/);
 });
 
+test('Back from an address leads to the list that it belongs to', async () => {
+  const page = await stage.open(office.admin, { path: 'staff/invite' });
+  await button(page, 'Back').click();
+  await expect.poll(() => page.title()).toBe('Staff · Anteroom');
+});
+
 test("an address that is not for the role leads to the role's own start", async () => {
   const page = await stage.open(office.host, { path: 'desk/walk-in' });
   await expect.poll(() => page.title()).toBe('My Visits · Anteroom');

@@ -1,6 +1,12 @@
 import { CODE_LENGTH } from '@anteroom/contract';
-import { useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { useColors } from '../../hooks/theme';
 import { radius, sizes, space, typography } from '../../themes';
@@ -28,6 +34,8 @@ export function CodeBoxes({
 }: CodeBoxesProps) {
   const colors = useColors();
   const boxes = useRef<OtpInputRef>(null);
+  const [hasFocus, setHasFocus] = useState(false);
+  const next = Math.min(value.length, CODE_LENGTH - 1);
   useImperativeHandle(ref, () => ({ focus: () => boxes.current?.focus() }));
   useLayoutEffect(() => boxes.current?.setValue(value), [value]);
 
@@ -40,35 +48,57 @@ export function CodeBoxes({
 
   return (
     <FieldFrame label={label} error={error}>
-      <OtpInput
-        ref={boxes}
-        type="alphanumeric"
-        numberOfDigits={CODE_LENGTH}
-        autoFocus={autoFocus}
-        focusColor={colors.success}
-        textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.4 }}
-        textInputProps={{
-          value,
-          onChangeText: take,
-          onSubmitEditing,
-          maxLength: undefined,
-          'aria-label': label,
-          accessibilityHint: error,
-          autoCapitalize: 'characters',
-          autoCorrect: false,
-          enterKeyHint: 'next',
-          submitBehavior: 'submit',
-        }}
-        theme={{
-          containerStyle: styles.row,
-          pinCodeContainerStyle: {
-            ...styles.box,
-            backgroundColor: colors.input,
-            borderColor: error ? colors.danger : colors.input,
-          },
-          pinCodeTextStyle: { ...styles.character, color: colors.text },
-        }}
-      />
+      <View>
+        {/* Its boxes are buttons, each a Tab stop. They are switched off, and only the input over them is live. */}
+        <OtpInput
+          disabled
+          ref={boxes}
+          type="alphanumeric"
+          numberOfDigits={CODE_LENGTH}
+          autoFocus={autoFocus}
+          textProps={{ 'aria-hidden': true, maxFontSizeMultiplier: 1.4 }}
+          textInputProps={{
+            editable: true,
+            'aria-disabled': false,
+            onFocus: () => setHasFocus(true),
+            onBlur: () => setHasFocus(false),
+            value,
+            onChangeText: take,
+            onSubmitEditing,
+            maxLength: undefined,
+            'aria-label': label,
+            accessibilityHint: error,
+            autoCapitalize: 'characters',
+            autoCorrect: false,
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+          }}
+          theme={{
+            containerStyle: styles.row,
+            pinCodeContainerStyle: {
+              ...styles.box,
+              backgroundColor: colors.input,
+              borderColor: error ? colors.danger : colors.input,
+            },
+            pinCodeTextStyle: { ...styles.character, color: colors.text },
+          }}
+        />
+        {hasFocus && (
+          <View style={[StyleSheet.absoluteFill, styles.row, styles.rings]}>
+            {Array.from({ length: CODE_LENGTH }, (_, at) => (
+              <View
+                key={at}
+                style={[
+                  styles.box,
+                  at === next
+                    ? { borderColor: colors.success }
+                    : styles.unringed,
+                ]}
+              />
+            ))}
+          </View>
+        )}
+      </View>
     </FieldFrame>
   );
 }
@@ -81,5 +111,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 2,
   },
+  rings: { flexDirection: 'row', pointerEvents: 'none' },
+  unringed: { opacity: 0 },
   character: { ...typography.name, textTransform: 'uppercase' },
 });

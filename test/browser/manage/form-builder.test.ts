@@ -15,7 +15,7 @@ async function openBuilder(options?: Parameters<typeof stage.open>[1]) {
     path: 'form-builder',
     ...options,
   });
-  await button(page, 'Edit Phone').waitFor();
+  await button(page, /^Edit Phone/).waitFor();
   async function save() {
     await button(page, 'Save form').click();
     await page.getByText('Form saved').waitFor();
@@ -147,14 +147,15 @@ test("copying another location's form keeps the fields that both ask", async () 
 test.each([
   ['Back', undefined],
   ['Dashboard', { viewport: WIDE }],
+  ['Staff', { viewport: WIDE }],
 ])('leaving by %s with unsaved changes asks first', async (exit, options) => {
   const { page } = await openBuilder(options);
-  await button(page, 'Edit Phone').click();
+  await button(page, /^Edit Phone/).click();
   await button(page, 'Remove').click();
 
   await button(page, exit).click();
   await button(page, 'Keep editing').click();
-  expect(await button(page, 'Edit Phone').count()).toBe(0);
+  expect(await button(page, /^Edit Phone/).count()).toBe(0);
 
   await button(page, exit).click();
   await button(page, 'Discard').click();

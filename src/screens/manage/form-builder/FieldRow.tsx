@@ -65,8 +65,7 @@ export function FieldRow({
         <Icon icon={GripVertical} color="muted" />
       </Pressable>
       <Touchable
-        label={t('manage.field.editNamed', { label })}
-        accessibilityHint={summary}
+        label={t('manage.field.editNamed', { label: `${label}, ${summary}` })}
         onPress={onEdit}
         style={styles.words}
       >

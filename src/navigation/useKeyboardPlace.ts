@@ -1,0 +1,23 @@
+import { useEffect, useRef } from 'react';
+import type { FocusEvent } from 'react-native';
+
+/** Props that give a screen's focus back to the control that led away from it. */
+export function useKeyboardPlace(isBehind: boolean) {
+  const place = useRef<FocusEvent['target']>(null);
+  useEffect(() => {
+    if (!isBehind) {
+      place.current?.focus();
+    }
+  }, [isBehind]);
+
+  return {
+    onFocus({ target }: FocusEvent) {
+      place.current = target;
+    },
+    onBlur() {
+      if (!isBehind) {
+        place.current = null;
+      }
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import type { Locator } from 'playwright-core';
+import { afterAll, afterEach, expect, test } from 'vitest';
+import { startStage, WIDE } from '../../support/browser';
+import { button, field, heading } from '../../support/desk';
+import { invitesOf } from '../../support/invites';
+import { createOffice } from '../../support/office';
+
+const stage = await startStage();
+afterEach(stage.closePages);
+afterAll(stage.stop);
+
+const hasFocus = (control: Locator) =>
+  control.evaluate(element => element === document.activeElement);
+
+/** Presses Tab until the control is reached, and then Enter. */
+async function tabAndEnter(control: Locator, mostTabs: number) {
+  const { keyboard } = control.page();
+  for (let tabs = 0; !(await hasFocus(control)); tabs++) {
+    expect(tabs, `Tabs to ${control}`).toBeLessThan(mostTabs);
+    await keyboard.press('Tab');
+  }
+  await keyboard.press('Enter');
+}
+
+test('the desk serves a queue by keyboard alone, and keeps its place', async () => {
+  const office = await createOffice(stage.server);
+  await invitesOf(stage.server, office).invite();
+  const desk = await stage.open(office.receptionist, { viewport: WIDE });
+
+  await tabAndEnter(button(desk, 'New walk-in'), 10);
+  await field(desk, 'Full name').waitFor();
+  await desk.keyboard.type('Sukarno\nArcus\n\n020 7946-0000\nlen\n');
+  await expect
+    .poll(() => desk.getByRole('searchbox', { name: 'Host' }).inputValue())
+    .toBe('Lena Fischer');
+  for (const key of ['Tab', 'Tab', 'Tab', 'Space']) {
+    await desk.keyboard.press(key);
+  }
+  await tabAndEnter(button(desk, 'Alert host'), 3);
+  await heading(desk, 'Waiting for Lena Fischer').waitFor();
+  await tabAndEnter(button(desk, 'Next visitor'), 6);
+  await expect.poll(() => hasFocus(button(desk, 'New walk-in'))).toBe(true);
+
+  await tabAndEnter(button(desk, /^Check in.*Mei Tanaka/), 6);
+  await tabAndEnter(button(desk, 'Check out Mei Tanaka'), 20);
+
+  await expect
+    .poll(
+      async () => (await office.admin.call('listVisits', { query: {} })).items,
+    )
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ source: 'invite', status: 'checked_out' }),
+        expect.objectContaining({
+          purpose: 'Interview',
+          visitor: expect.objectContaining({
+            full_name: 'Sukarno',
+            company: 'Arcus',
+            email: null,
+            phone: '02079460000',
+          }),
+        }),
+      ]),
+    );
+});
+
+test('the six code boxes are one Tab stop', async () => {
+  const page = await stage.open(undefined, { path: 'accept-invitation' });
+  await field(page, 'E-mail').press('Tab');
+  await page.keyboard.type('K7M');
+  await page.keyboard.press('Tab');
+
+  expect(await field(page, 'Code').inputValue()).toBe('K7M');
+  expect(await hasFocus(field(page, 'Your password'))).toBe(true);
+});
