@@ -1,7 +1,7 @@
-import { type CSSProperties, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import type { ViewfinderProps } from '../../src/device';
+import { CameraVideo } from './CameraVideo';
 import { photoOf } from './card-photo';
-import { useCameraStream } from './useCameraStream';
 
 async function capture(video: HTMLVideoElement | null) {
   if (!video) {
@@ -14,31 +14,8 @@ async function capture(video: HTMLVideoElement | null) {
   );
 }
 
-export function CardViewfinder({
-  ref,
-  label,
-  onReady,
-  onFailure,
-}: ViewfinderProps) {
+export function CardViewfinder({ ref, ...camera }: ViewfinderProps) {
   const video = useRef<HTMLVideoElement>(null);
-  useCameraStream(video, onFailure);
   useImperativeHandle(ref, () => ({ capture: () => capture(video.current) }));
-  return (
-    <video
-      ref={video}
-      aria-label={label}
-      autoPlay
-      muted
-      playsInline
-      onPlaying={onReady}
-      style={style}
-    />
-  );
+  return <CameraVideo video={video} {...camera} />;
 }
-
-const style: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-};

@@ -1,7 +1,7 @@
-import { type CSSProperties, useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { QrViewfinderProps } from '../../src/device/barcode-camera';
 import { decodeBarcodes } from './barcode-decoder';
-import { useCameraStream } from './useCameraStream';
+import { CameraVideo } from './CameraVideo';
 
 const LONGEST_SIDE = 960;
 const REST_MS = 40;
@@ -21,7 +21,6 @@ export function QrViewfinder({ label, onCode, onFailure }: QrViewfinderProps) {
   const video = useRef<HTMLVideoElement>(null);
   const report = useEffectEvent(onCode);
   const fail = useEffectEvent(onFailure);
-  useCameraStream(video, onFailure);
 
   useEffect(() => {
     const canvas = new OffscreenCanvas(1, 1);
@@ -41,21 +40,5 @@ export function QrViewfinder({ label, onCode, onFailure }: QrViewfinderProps) {
     };
   }, []);
 
-  return (
-    <video
-      ref={video}
-      aria-label={label}
-      autoPlay
-      muted
-      playsInline
-      style={style}
-    />
-  );
+  return <CameraVideo video={video} label={label} onFailure={onFailure} />;
 }
-
-const style: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-};
