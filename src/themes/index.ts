@@ -9,6 +9,7 @@ export {
 } from './palette';
 export {
   fonts,
+  mostTextScale,
   typography,
   type FontWeight,
   type TextVariant,

@@ -27,3 +27,17 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Small text doubles. Large text grows less, as the systems' own does, so that its words stay whole. */
+export const mostTextScale: Record<TextVariant | 'header', number> = {
+  caption: 2,
+  body: 2,
+  row: 2,
+  title: 2,
+  button: 1.6,
+  name: 1.5,
+  welcome: 1.5,
+  figure: 1.5,
+  /** A header never scrolls away. */
+  header: 1.3,
+};

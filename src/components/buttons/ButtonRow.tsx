@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/layout';
 import { space } from '../../themes';
 
 interface ButtonRowProps {
@@ -10,7 +11,7 @@ interface ButtonRowProps {
 
 /** Equal buttons side by side, stacked where large text needs the room. */
 export function ButtonRow({ minWidth = 110, children }: ButtonRowProps) {
-  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  const flexBasis = minWidth * useTextScale();
   return (
     <View style={styles.row}>
       {Children.map(

@@ -29,21 +29,19 @@ export function IconRow({
   const row = (
     <View style={styles.row}>
       {icon && <Icon icon={icon} color={color} size={22} />}
-      <View style={styles.words}>
-        <Text variant="row" color={color}>
-          {label}
-        </Text>
-        {!!detail && (
-          <Text variant="caption" color="muted">
-            {detail}
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="row" color={color}>
+            {label}
           </Text>
-        )}
+          {!!detail && (
+            <Text variant="caption" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!value && <Text color={valueColor}>{value}</Text>}
       </View>
-      {!!value && (
-        <Text color={valueColor} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {right}
     </View>
   );
@@ -59,6 +57,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside its label goes below it.
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, maxWidth: '100%' },
 });

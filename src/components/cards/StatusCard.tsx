@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/layout';
 import { useCardSurface, useColors, useSheetSurface } from '../../hooks/theme';
 import { space, type Tone } from '../../themes';
 import { Touchable } from '../buttons';
@@ -42,10 +43,11 @@ export function StatusCard({
   const colors = useColors();
   const surface = useCardSurface();
   const floatingSurface = useSheetSurface();
+  const isLargeText = useIsLargeText();
 
   const summary = (
     <>
-      {leading ?? <Avatar name={title} />}
+      {leading ?? (!isLargeText && <Avatar name={title} />)}
       <View style={styles.lines}>
         <View style={styles.line}>
           <Text variant="title" numberOfLines={4} style={styles.title}>
@@ -61,7 +63,7 @@ export function StatusCard({
               variant="caption"
               color="muted"
               numberOfLines={3}
-              style={styles.subtitle}
+              style={isLargeText ? styles.title : styles.subtitle}
             >
               {subtitle}
             </Text>

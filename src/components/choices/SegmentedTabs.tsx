@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/layout';
 import { useCardSurface, useColors } from '../../hooks/theme';
 import { space } from '../../themes';
 import { Touchable } from '../buttons';
@@ -19,8 +20,12 @@ export function SegmentedTabs<Value extends string>({
 }: SegmentedTabsProps<Value>) {
   const colors = useColors();
   const surface = useCardSurface();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" style={[surface, styles.track]}>
+    <View
+      role="tablist"
+      style={[surface, styles.track, isLargeText && styles.wrapped]}
+    >
       {tabs.map(tab => {
         const selected = tab.value === value;
         return (
@@ -53,6 +58,7 @@ export function SegmentedTabs<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: CORNER + 2, padding: 1 },
+  wrapped: { flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

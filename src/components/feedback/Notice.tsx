@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { radius, sizes, space, type Tone } from '../../themes';
 import type { Offer } from '../../types/offer';
@@ -19,6 +20,9 @@ export const toneIcons: Record<Tone, LucideIcon> = {
   neutral: Info,
 };
 
+/** With less room than this for the words, the action goes below them. */
+const WORDS_WIDTH = 170;
+
 interface NoticeProps {
   /** Without one, nothing is drawn. */
   message: string | false | null | undefined;
@@ -29,6 +33,7 @@ interface NoticeProps {
 
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
   const colors = useColors();
+  const flexBasis = WORDS_WIDTH * useTextScale();
   useAnnouncement(tone === 'danger' && message);
   if (!message) {
     return null;
@@ -45,7 +50,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
         },
       ]}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis }]}>
         <Icon icon={icon ?? toneIcons[tone]} color={tone} />
         <Text>{message}</Text>
       </View>
@@ -67,7 +72,6 @@ const styles = StyleSheet.create({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/connection';
 import { useColors } from '../../hooks/theme';
-import { radius } from '../../themes';
+import { mostTextScale, radius } from '../../themes';
 import { Text } from '../text';
 
 const tones = {
@@ -20,7 +20,7 @@ export function ConnectionPill() {
       <View
         style={[styles.dot, { backgroundColor: colors[tones[connection]] }]}
       />
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" maxFontSizeMultiplier={mostTextScale.header}>
         {t(`common.connection.${connection}`)}
       </Text>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlacement } from '../../hooks/layout';
-import { sizes, space } from '../../themes';
+import { mostTextScale, sizes, space } from '../../themes';
 import { Text } from '../text';
 import { BackButton } from './BackButton';
 
@@ -19,7 +19,11 @@ export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
   if (isTopLevel && !onBack) {
     return (
       <View style={[styles.header, styles.topLevel]}>
-        <Text variant="name" heading={1}>
+        <Text
+          variant="name"
+          heading={1}
+          maxFontSizeMultiplier={mostTextScale.header}
+        >
           {title}
         </Text>
         <View style={[styles.side, styles.right]}>{right}</View>
@@ -32,7 +36,13 @@ export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
         <BackButton onPress={onBack} />
       </View>
       {title !== '' && (
-        <Text variant="title" weight="bold" heading={1} centered>
+        <Text
+          variant="title"
+          weight="bold"
+          heading={1}
+          centered
+          maxFontSizeMultiplier={mostTextScale.header}
+        >
           {title}
         </Text>
       )}

@@ -9,7 +9,7 @@ import { useDevice } from '../../hooks/services';
 import { useUser } from '../../hooks/session';
 import { useColors } from '../../hooks/theme';
 import { useNow } from '../../hooks/time';
-import { radius, space } from '../../themes';
+import { mostTextScale, radius, space } from '../../themes';
 import { dotted } from '../../utils/dotted';
 import { initials } from '../../utils/initials';
 import { Touchable } from '../buttons';
@@ -65,12 +65,17 @@ export function MainHeader<Value>({
           weight={isWide ? 'medium' : 'bold'}
           heading={1}
           numberOfLines={2}
+          maxFontSizeMultiplier={mostTextScale.header}
         >
           {title}
         </Text>
         {canPick && <Icon icon={ChevronDown} size={18} />}
       </View>
-      <Text variant="caption" color="muted">
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={mostTextScale.header}
+      >
         {today}
       </Text>
     </>

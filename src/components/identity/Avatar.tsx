@@ -18,7 +18,10 @@ export function Avatar({ name, size = 40, ring }: AvatarProps) {
       style={[
         styles.avatar,
         { width: size, height: size, backgroundColor: colors.avatar },
-        ring && [styles.ringed, { borderColor: colors[ring] }],
+        ring && [
+          styles.ringed,
+          { borderColor: colors[ring === 'success' ? 'primary' : ring] },
+        ],
       ]}
     >
       <Text

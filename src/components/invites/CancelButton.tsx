@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { errorText } from '../../services/api';
@@ -37,7 +38,13 @@ export function CancelButton({
 
   return (
     <>
-      <Button variant="outline" label={label} onPress={ask} />
+      <Button
+        compact
+        variant="outline"
+        icon={CircleX}
+        label={label}
+        onPress={ask}
+      />
       <ConfirmDialog
         danger
         visible={isAsking}

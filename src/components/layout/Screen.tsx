@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePlacement } from '../../hooks/layout';
+import { useIsWide, usePlacement } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { sizes, space } from '../../themes';
 import { listStyles } from './list-styles';
@@ -41,6 +41,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const placement = usePlacement();
+  const isWide = useIsWide();
   const barHeight = covering ? 0 : placement.barHeight;
   const column = [styles.column, { maxWidth: widths[width] }];
   return (
@@ -64,10 +65,12 @@ export function Screen({
         </View>
         {scroll ? (
           <Scroller
+            aboveFooter={!!footer}
+            snug={!!footer && isWide && !centered && width !== 'full'}
             contentStyle={[
               column,
               styles.content,
-              listStyles.content,
+              footer ? styles.aboveFooter : listStyles.content,
               centered && styles.centered,
             ]}
           >
@@ -97,5 +100,6 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.md },
   centered: { justifyContent: 'center' },
-  footer: { gap: 10, paddingTop: space.sm, paddingBottom: space.lg },
+  aboveFooter: { paddingBottom: space.md },
+  footer: { gap: 10, paddingTop: space.md, paddingBottom: space.lg },
 });

@@ -90,7 +90,12 @@ export function Sheet({
           </View>
           <OnSheetContext value>
             {scroll ? (
-              <Scroller contentStyle={styles.content}>{children}</Scroller>
+              <Scroller
+                aboveFooter={!!footer}
+                contentStyle={[styles.content, styles.scrolled]}
+              >
+                {children}
+              </Scroller>
             ) : (
               <View style={[styles.content, styles.list]}>{children}</View>
             )}
@@ -133,6 +138,7 @@ const styles = StyleSheet.create({
   },
   title: { paddingVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: 20, paddingVertical: 2 },
+  scrolled: { paddingBottom: space.sm },
   list: { flexGrow: 1, flexShrink: 1 },
-  footer: { gap: space.sm, paddingHorizontal: 20, paddingTop: space.lg },
+  footer: { gap: space.sm, paddingHorizontal: 20, paddingTop: space.md },
 });

@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { useColors } from '../../hooks/theme';
 import type { ColorName } from '../../themes';
+
+const MOST_GROWTH = 1.3;
 
 interface IconProps {
   icon: LucideIcon;
@@ -12,9 +14,13 @@ interface IconProps {
 /** Hidden from screen readers: the words beside it carry the meaning. */
 export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
   const colors = useColors();
+  const growth = Math.min(
+    Math.max(Dimensions.get('window').fontScale, 1),
+    MOST_GROWTH,
+  );
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
+      <Glyph color={colors[color]} size={size * growth} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
 import { useColors } from '../../hooks/theme';
 import {
   fonts,
+  mostTextScale,
   typography,
   type ColorName,
   type FontWeight,
@@ -35,7 +36,7 @@ export function Text({
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={mostTextScale[variant]}
       {...rest}
       style={[
         styles.text,

@@ -1,4 +1,5 @@
 import type { Group } from '@anteroom/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -69,7 +70,9 @@ export function GroupSummary({ group }: GroupSummaryProps) {
       {mayChange && (
         <ButtonRow>
           <Button
+            compact
             variant="outline"
+            icon={CalendarClock}
             label={t('groups.moveAll')}
             onPress={() => setMoving(true)}
           />

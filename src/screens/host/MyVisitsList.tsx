@@ -5,10 +5,12 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/feedback';
 import { UpcomingCard } from '../../components/invites';
 import { ListGap, listStyles } from '../../components/layout';
 import type { MyVisitsTab } from '../../hooks/my-visits';
+import { useUser } from '../../hooks/session';
 import { MyVisitCard } from './MyVisitCard';
 
 const emptyIcons = {
@@ -34,6 +36,8 @@ export function MyVisitsList({
 }: MyVisitsListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Everyone else has it as the bar's raised action.
+  const offersInvite = useUser().role === 'receptionist' && tab === 'upcoming';
   const invite = {
     label: t('host.myVisits.invite'),
     onPress: () => navigation.navigate('PreRegister'),
@@ -63,6 +67,14 @@ export function MyVisitsList({
             onPress={() => onOpen(item.id)}
           />
         )
+      }
+      ListHeaderComponent={
+        offersInvite ? (
+          <>
+            <Button variant="accent" icon={CalendarPlus} {...invite} />
+            <ListGap />
+          </>
+        ) : null
       }
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -7,7 +7,6 @@ import { InnerHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
 import { UnsavedGuard } from '../../components/sheets';
 import type { SchemaForm } from '../../hooks/forms';
-import { useIsWide } from '../../hooks/layout';
 
 interface SettingsFormProps {
   title: string;
@@ -28,7 +27,6 @@ export function SettingsForm({
 }: SettingsFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isWide = useIsWide();
 
   useEffect(() => {
     if (saved) navigation.goBack();
@@ -46,9 +44,8 @@ export function SettingsForm({
   );
 
   return (
-    <Screen header={<InnerHeader title={title} />} footer={!isWide && save}>
+    <Screen header={<InnerHeader title={title} />} footer={save}>
       {children}
-      {isWide && save}
       <UnsavedGuard when={form.dirty && !saved} />
     </Screen>
   );

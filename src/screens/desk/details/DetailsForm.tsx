@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../../components/buttons';
+import { EmptyState } from '../../../components/feedback';
 import { Screen } from '../../../components/layout';
 import { UnsavedGuard } from '../../../components/sheets';
 import { Text } from '../../../components/text';
@@ -50,10 +52,16 @@ export function DetailsForm({ header, ...options }: DetailsFormProps) {
       }
     >
       <VisitCard visit={visit} />
-      {onlyMissing && (
-        <Text color="muted">
-          {t(hasFields ? 'desk.details.help' : 'desk.details.complete')}
-        </Text>
+      {onlyMissing && hasFields && (
+        <Text color="muted">{t('desk.details.help')}</Text>
+      )}
+      {!hasFields && (
+        <EmptyState
+          icon={CircleCheck}
+          tone="success"
+          title={t('desk.details.complete')}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
+        />
       )}
       <VisitorForm
         form={form}

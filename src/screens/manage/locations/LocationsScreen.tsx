@@ -1,4 +1,4 @@
-import type { Location } from '@anteroom/contract';
+import { cityOf, type Location } from '@anteroom/contract';
 import Archive from 'lucide-react-native/icons/archive';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
@@ -45,11 +45,11 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
         />
       }
       title={location.name}
-      subtitle={dotted(
-        location.address?.replace(/\s*\n\s*/g, ', '),
-        location.timezone.replace(/_/g, ' '),
+      subtitle={location.address?.replace(/\s*\n\s*/g, ', ')}
+      note={dotted(
+        cityOf(location.timezone),
+        dates.time(now, location.timezone),
       )}
-      note={dates.time(now, location.timezone)}
       onPress={() => navigation.navigate('EditLocation', { id: location.id })}
     />
   );
