@@ -1,11 +1,5 @@
 import { CODE_LENGTH } from '@anteroom/contract';
-import {
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { useColors } from '../../hooks/theme';
@@ -37,7 +31,6 @@ export function CodeBoxes({
   const [hasFocus, setHasFocus] = useState(false);
   const next = Math.min(value.length, CODE_LENGTH - 1);
   useImperativeHandle(ref, () => ({ focus: () => boxes.current?.focus() }));
-  useLayoutEffect(() => boxes.current?.setValue(value), [value]);
 
   // Left to itself the library ignores a pasted code that has a space around it.
   function take(typed: string) {
@@ -49,9 +42,10 @@ export function CodeBoxes({
   return (
     <FieldFrame label={label} error={error}>
       <View>
-        {/* Its boxes are buttons, each a Tab stop. They are switched off, and only the input over them is live. */}
+        {/* Its boxes are buttons, each a Tab stop. Switched off, they only show what the input over them holds. */}
         <OtpInput
           disabled
+          placeholder={value.padEnd(CODE_LENGTH)}
           ref={boxes}
           type="alphanumeric"
           numberOfDigits={CODE_LENGTH}
@@ -80,6 +74,7 @@ export function CodeBoxes({
               backgroundColor: colors.input,
               borderColor: error ? colors.danger : colors.input,
             },
+            placeholderTextStyle: styles.solid,
             pinCodeTextStyle: { ...styles.character, color: colors.text },
           }}
         />
@@ -113,5 +108,6 @@ const styles = StyleSheet.create({
   },
   rings: { flexDirection: 'row', pointerEvents: 'none' },
   unringed: { opacity: 0 },
+  solid: { opacity: 1 },
   character: { ...typography.name, textTransform: 'uppercase' },
 });

@@ -30,7 +30,7 @@ export function IconRow({
     <View style={styles.row}>
       {icon && <Icon icon={icon} color={color} size={22} />}
       <View style={styles.line}>
-        <View style={styles.words}>
+        <View style={[styles.words, !!detail && styles.wrapping]}>
           <Text variant="row" color={color}>
             {label}
           </Text>
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.md,
   },
+  wrapping: { flexBasis: '60%' },
   words: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,11 +1,5 @@
 import { pathOfField, type FormField } from '@anteroom/contract';
-import {
-  Fragment,
-  useEffect,
-  useRef,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { Fragment, useRef, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '../../themes';
 import type { EntryForm } from './useEntryForm';
@@ -35,19 +29,9 @@ export function VisitorForm({
   renderAfterDetails,
   afterDetailsInput,
 }: VisitorFormProps) {
-  const { fields, problems, submitCount } = form;
+  const { fields } = form;
   const inputs = useRef<Record<string, TextInput | null>>({});
   const lastDetail = fields.filter(field => field.ocr_key !== 'none').pop();
-  const typed = fields.filter(isTyped);
-
-  const firstWrongId = typed.find(field => problems[pathOfField(field)])?.id;
-  const seenSubmits = useRef(submitCount);
-  useEffect(() => {
-    if (submitCount > seenSubmits.current && firstWrongId) {
-      inputs.current[firstWrongId]?.focus();
-    }
-    seenSubmits.current = submitCount;
-  }, [firstWrongId, submitCount]);
 
   function enterKeyAfter(
     field: FormField,
@@ -80,6 +64,7 @@ export function VisitorForm({
         autoFocus: autoFocus && field.ocr_key === 'full_name',
         ref(input) {
           inputs.current[field.id] = input;
+          form.refAt(pathOfField(field))(input);
         },
       }}
     />,

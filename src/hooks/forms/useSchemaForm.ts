@@ -87,6 +87,9 @@ export function useSchemaForm<
     void formik.setFieldValue(path, value);
   }
 
+  const refAt = (path: string) => (input: Focusable | null) =>
+    void inputs.set(path, input);
+
   async function submit() {
     if (submitting.current) return;
     submitting.current = true;
@@ -114,6 +117,8 @@ export function useSchemaForm<
     failure:
       refusal && !isShownBesideFields ? errorText(refusal.error) : undefined,
     errorAt,
+    /** For an input that `field` does not fit, so that a failed submit can focus it. */
+    refAt,
     setValue,
     setValues: formik.setValues,
 
@@ -126,7 +131,7 @@ export function useSchemaForm<
       error: errorAt(path, label),
       onChangeText: (text: string) => setValue(path, text),
       onBlur: () => void formik.setFieldTouched(path),
-      ref: (input: Focusable | null) => void inputs.set(path, input),
+      ref: refAt(path),
       onSubmitEditing: nextPath ? () => inputs.get(nextPath)?.focus() : submit,
       ...(nextPath && MOVES_ON),
     }),

@@ -70,6 +70,7 @@ test('the six code boxes are one Tab stop', async () => {
   await page.keyboard.type('K7M');
   await page.keyboard.press('Tab');
 
-  expect(await field(page, 'Code').inputValue()).toBe('K7M');
+  const boxes = await page.getByTestId('otp-input').allTextContents();
+  expect(boxes.join('')).toBe('K7M   ');
   expect(await hasFocus(field(page, 'Your password'))).toBe(true);
 });

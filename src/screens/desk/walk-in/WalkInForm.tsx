@@ -71,7 +71,10 @@ export function WalkInForm({ children, ...options }: WalkInFormProps) {
           <>
             <HostField
               required
-              ref={hostInput}
+              ref={input => {
+                hostInput.current = input;
+                form.refAt('host_id')(input);
+              }}
               label={hostLabel}
               error={form.errorAt('host_id', hostLabel)}
               locationId={options.locationId}

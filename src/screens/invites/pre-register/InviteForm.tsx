@@ -72,6 +72,7 @@ export function InviteForm({
       {isAdmin && (
         <HostField
           required
+          ref={form.refAt('host')}
           label={t('invites.form.host')}
           locationId={location.id}
           value={form.values.host}
