@@ -11,11 +11,14 @@ import type { Person } from './office';
 type Upload = 'previewStaffImport' | 'importStaff' | 'readGuestFile';
 export type FileContent = string | Buffer;
 
-function post(person: Person, name: Upload, content: FileContent, query = {}) {
+export function formWith(content: FileContent) {
   const body = new FormData();
   body.append('file', new Blob([new Uint8Array(Buffer.from(content))]), 'list');
-  return person.send(name, { query, body });
+  return body;
 }
+
+const post = (person: Person, name: Upload, content: FileContent, query = {}) =>
+  person.send(name, { query, body: formWith(content) });
 
 /** The reply to a file that must be accepted. */
 export async function upload<Name extends Upload>(
