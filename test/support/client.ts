@@ -71,3 +71,5 @@ export function createClient(url: string, token?: () => Promise<string>) {
 
   return { send, call, refusal };
 }
+
+export type Client = ReturnType<typeof createClient>;
