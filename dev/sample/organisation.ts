@@ -7,6 +7,7 @@ import { insertLocation } from '../../server/src/features/locations/insert';
 import type { Db } from '../../server/src/platform/database';
 import { PLACES, SAMPLE_PASSWORD, STAFF, addressOf } from './people';
 import { addSampleVisits } from './visits';
+import { addSampleWatchlist } from './watchlist';
 
 const NAME = 'Halden Instruments';
 
@@ -72,6 +73,7 @@ async function insertSample(ctx: Context, trx: Db) {
     .returning(USER_COLUMNS)
     .execute();
 
+  await addSampleWatchlist(ctx, trx, org_id);
   await addSampleVisits(
     ctx,
     trx,

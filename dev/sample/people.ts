@@ -25,7 +25,7 @@ export const PLACES = {
     retention_days: 365,
   },
 };
-export type Place = keyof typeof PLACES;
+type Place = keyof typeof PLACES;
 
 /** The first person in each role is the test login for it. */
 export const STAFF: [name: string, role: Role, places: Place[]][] = [
