@@ -72,6 +72,15 @@ test('turning a tablet swaps the bar for the rail and keeps what was typed', asy
     .toBe(0);
 });
 
+test('a window that was opened wide has a working bar once it is narrow', async () => {
+  const page = await stage.open(office.host, { viewport: WIDE });
+  await heading(page, 'My Visits').waitFor();
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await button(page, 'Settings').click();
+  await expect.poll(() => page.title()).toBe('Settings · Anteroom');
+});
+
 test('a long list behind another screen draws no more rows than it did in front', async () => {
   await addBareVisits(stage.server, office, 300);
   const page = await stage.open(office.receptionist);

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/layout';
 import { sizes, space, type ColorName } from '../../themes';
 import { Touchable } from '../buttons';
 import { Icon, Text } from '../text';
@@ -26,11 +27,14 @@ export function IconRow({
   right,
   onPress,
 }: IconRowProps) {
+  const isLargeText = useIsLargeText();
   const row = (
     <View style={styles.row}>
       {icon && <Icon icon={icon} color={color} size={22} />}
       <View style={styles.line}>
-        <View style={[styles.words, !!detail && styles.wrapping]}>
+        <View
+          style={[styles.words, !!detail && !isLargeText && styles.wrapping]}
+        >
           <Text variant="row" color={color}>
             {label}
           </Text>

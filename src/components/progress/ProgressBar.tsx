@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { useColors } from '../../hooks/theme';
-import { radius, space } from '../../themes';
+import { space } from '../../themes';
 import { Text } from '../text';
+import { Track } from './Track';
 
 interface ProgressBarProps {
   label: string;
@@ -9,7 +9,6 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, percent }: ProgressBarProps) {
-  const colors = useColors();
   return (
     <View
       accessible
@@ -21,19 +20,11 @@ export function ProgressBar({ label, percent }: ProgressBarProps) {
       style={styles.progress}
     >
       <Text color="muted">{label}</Text>
-      <View style={[styles.bar, { backgroundColor: colors.border }]}>
-        <View
-          style={[
-            styles.bar,
-            { width: `${percent}%`, backgroundColor: colors.success },
-          ]}
-        />
-      </View>
+      <Track done={percent} total={100} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   progress: { flexGrow: 1, flexShrink: 1, gap: space.sm },
-  bar: { height: 4, borderRadius: radius.pill },
 });

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/layout';
 import { OnSheetContext, useColors, useSheetSurface } from '../../hooks/theme';
-import { radius, space } from '../../themes';
+import { mostTextScale, radius, space } from '../../themes';
 import { IconButton } from '../buttons';
 import { Scroller } from '../layout';
 import { Text } from '../text';
@@ -78,7 +78,13 @@ export function Sheet({
           ]}
         >
           <View style={styles.heading}>
-            <Text variant="button" heading={2} style={styles.title}>
+            <Text
+              variant="button"
+              heading={2}
+              numberOfLines={4}
+              maxFontSizeMultiplier={mostTextScale.header}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton

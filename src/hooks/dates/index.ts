@@ -1,1 +1,2 @@
 export { useDates } from './useDates';
+export { useZoneMark } from './useZoneMark';

@@ -2,7 +2,7 @@ import type { Group } from '@anteroom/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/buttons';
 import { Card } from '../../components/cards';
 import { Notice } from '../../components/feedback';
@@ -11,11 +11,10 @@ import {
   RescheduleSheet,
   useInviteWords,
 } from '../../components/invites';
+import { Track } from '../../components/progress';
 import { Text } from '../../components/text';
 import { useAction } from '../../hooks/api';
 import { useUser } from '../../hooks/session';
-import { useColors } from '../../hooks/theme';
-import { radius, space } from '../../themes';
 import { dotted } from '../../utils/dotted';
 
 interface GroupSummaryProps {
@@ -25,7 +24,6 @@ interface GroupSummaryProps {
 export function GroupSummary({ group }: GroupSummaryProps) {
   const { t } = useTranslation();
   const user = useUser();
-  const colors = useColors();
   const words = useInviteWords();
   const [isMoving, setMoving] = useState(false);
   const reschedule = useAction('rescheduleGroup');
@@ -41,14 +39,7 @@ export function GroupSummary({ group }: GroupSummaryProps) {
         <Text variant="figure" heading={2}>
           {guests > 0 ? words.arrivals(group) : t('common.status.cancelled')}
         </Text>
-        <View style={[styles.track, { backgroundColor: colors.barEdge }]}>
-          <View
-            style={{
-              flex: arrived / Math.max(guests, 1),
-              backgroundColor: colors.success,
-            }}
-          />
-        </View>
+        <Track done={arrived} total={guests} />
         <View>
           <Text variant="row">{words.window(visit)}</Text>
           <Text color="muted">
@@ -98,12 +89,3 @@ export function GroupSummary({ group }: GroupSummaryProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    height: space.sm,
-    borderRadius: radius.pill,
-    overflow: 'hidden',
-  },
-});

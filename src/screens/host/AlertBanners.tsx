@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, LinkButton } from '../../components/buttons';
-import { useIsWide } from '../../hooks/layout';
+import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import { useServices, useWatched } from '../../hooks/services';
 import { useColors, useSheetSurface } from '../../hooks/theme';
 import { radius, space } from '../../themes';
 import { AlertBanner } from './AlertBanner';
 import { useFolding } from './useFolding';
-
-const MOST_UNASKED = 2;
 
 /** Opens what was tapped, on a banner or on a notification that may have launched the app. */
 function useOpenTapped() {
@@ -33,6 +31,7 @@ export function AlertBanners() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const mostUnasked = useIsLargeText() ? 1 : 2;
   const colors = useColors();
   const surface = useSheetSurface();
   const all = useWatched(useServices().alerts.banners.shown);
@@ -40,8 +39,8 @@ export function AlertBanners() {
   const { isFolded, keepOpen } = useFolding(all);
   useOpenTapped();
 
-  if (showsAll && all.length <= MOST_UNASKED) setShowsAll(false);
-  const shown = showsAll ? all : all.slice(0, MOST_UNASKED);
+  if (showsAll && all.length <= mostUnasked) setShowsAll(false);
+  const shown = showsAll ? all : all.slice(0, mostUnasked);
   if (shown.length === 0) return null;
 
   if (isFolded) {

@@ -1,9 +1,8 @@
 import { markSchema, type RollCall } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button } from '../../components/buttons';
 import { Checkbox, TextField } from '../../components/inputs';
-import { Sheet } from '../../components/sheets';
+import { FormSheet } from '../../components/sheets';
 import { useSchemaForm } from '../../hooks/forms';
 import { useRollCallActions } from '../../hooks/roll-call';
 import { useDevice } from '../../hooks/services';
@@ -11,16 +10,11 @@ import { useDevice } from '../../hooks/services';
 const schema = v.pick(markSchema, ['full_name', 'safe']);
 
 interface AddNameSheetProps {
-  visible: boolean;
   rollCall: RollCall;
   onClose: () => void;
 }
 
-export function AddNameSheet({
-  visible,
-  rollCall,
-  onClose,
-}: AddNameSheetProps) {
+export function AddNameSheet({ rollCall, onClose }: AddNameSheetProps) {
   const { t } = useTranslation();
   const { random } = useDevice();
   const { mark } = useRollCallActions();
@@ -30,17 +24,17 @@ export function AddNameSheet({
     initialValues: { full_name: '', safe: false },
     onSubmit(person) {
       mark(rollCall, { ...person, person_id: random.uuid() });
-      form.reset();
       onClose();
     },
   });
 
   return (
-    <Sheet
-      visible={visible}
+    <FormSheet
       title={t('rollCall.add.title')}
+      submitLabel={t('rollCall.add.action')}
+      unsaved={form.dirty}
+      form={form}
       onClose={onClose}
-      footer={<Button label={t('rollCall.add.action')} onPress={form.submit} />}
     >
       <TextField
         {...form.field('full_name', t('rollCall.add.name'))}
@@ -53,6 +47,6 @@ export function AddNameSheet({
         value={form.values.safe}
         onChange={safe => form.setValue('safe', safe)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -53,11 +53,12 @@ export function RollCallScreen({ route }: ScreenProps<'RollCall'>) {
           <>
             <Headcount people={rollCall.people} />
             <PeopleList rollCall={rollCall} />
-            <AddNameSheet
-              visible={adding}
-              rollCall={rollCall}
-              onClose={() => setAdding(false)}
-            />
+            {adding && (
+              <AddNameSheet
+                rollCall={rollCall}
+                onClose={() => setAdding(false)}
+              />
+            )}
           </>
         )}
       </QueryState>

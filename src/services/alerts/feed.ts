@@ -15,6 +15,8 @@ export function createFeed(
 ) {
   let alerts: Alert[] = [];
   let isBehind = false;
+  // The server refuses the list to someone who has no organisation yet.
+  let isNewcomer = false;
   let current = Promise.resolve();
   let next: Promise<void> | undefined;
 
@@ -22,7 +24,8 @@ export function createFeed(
 
   async function read() {
     const userId = await readUserId().finally(() => (next = undefined));
-    const list = userId ? await api.call('listAlerts', {}) : undefined;
+    const list =
+      userId && !isNewcomer ? await api.call('listAlerts', {}) : undefined;
     if (userId !== session.userId.get()) return;
     alerts = list?.items ?? [];
     await present(list?.items);
@@ -57,6 +60,7 @@ export function createFeed(
     return [
       () => clearInterval(timer),
       session.userId.subscribe(followUser),
+      session.onProfile(user => void (isNewcomer = !user.org_id)),
       device.attention.onReturn(refresh),
       live.connected.subscribe(connected => connected && refresh()),
       live.onEvent(({ name }) => name === ALERTS_SIGNAL && refresh()),

@@ -6,7 +6,7 @@ import { Touchable } from '../../../components/buttons';
 import { Section } from '../../../components/layout';
 import { Text } from '../../../components/text';
 import { TimelineRow, eventTones } from '../../../components/visits';
-import { useDates } from '../../../hooks/dates';
+import { useDates, useZoneMark } from '../../../hooks/dates';
 import { useNow } from '../../../hooks/time';
 import { space } from '../../../themes';
 import { dotted } from '../../../utils/dotted';
@@ -19,6 +19,7 @@ export function Feed({ entries }: FeedProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dates = useDates();
+  const marked = useZoneMark();
   const now = useNow();
 
   function rowOf({ type, source, channel, location, at, ...names }: FeedEntry) {
@@ -30,7 +31,11 @@ export function Feed({ entries }: FeedProps) {
         host: names.host_name,
       }),
       detail: dotted(location.name, channel && t(`common.channels.${channel}`)),
-      time: dates.when(at, location.timezone, now),
+      time: marked(
+        dates.when(at, location.timezone, now),
+        at,
+        location.timezone,
+      ),
     };
   }
 

@@ -41,10 +41,10 @@ export function Tiles({ counts, onOpen }: TilesProps) {
           onPress={() => open(tile)}
           style={[surface, styles.tile, isWide && styles.quarter]}
         >
+          <Text color="muted">{t(`ledger.tiles.${tile}`)}</Text>
           <Text variant="figure" color={ink}>
             {counts[tile]}
           </Text>
-          <Text color="muted">{t(`ledger.tiles.${tile}`)}</Text>
         </Touchable>
       ))}
     </View>
@@ -53,7 +53,10 @@ export function Tiles({ counts, onOpen }: TilesProps) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  // The words come first, as they are spoken, and stand below the figure.
   tile: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexBasis: '40%',
     flexGrow: 1,
     paddingHorizontal: space.lg,

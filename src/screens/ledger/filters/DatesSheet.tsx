@@ -7,11 +7,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import { Button } from '../../../components/buttons';
 import { ChipGroup } from '../../../components/choices';
 import { DateTimeField } from '../../../components/date-inputs';
 import { Section } from '../../../components/layout';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { useSchemaForm } from '../../../hooks/forms';
 import { space } from '../../../themes';
 import type { LogFilters } from '../../../types/routes/ledger';
@@ -44,17 +43,12 @@ export function DatesSheet({ value, onChoose, onClose }: DatesSheetProps) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('ledger.filters.dates')}
+      submitLabel={t('ledger.filters.apply')}
+      disabled={!form.values.from && !form.values.to}
+      form={form}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('ledger.filters.apply')}
-          disabled={!form.values.from && !form.values.to}
-          onPress={form.submit}
-        />
-      }
     >
       <ChipGroup
         label={t('ledger.filters.dates')}
@@ -80,7 +74,7 @@ export function DatesSheet({ value, onChoose, onClose }: DatesSheetProps) {
           ))}
         </View>
       </Section>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { Visit } from '@anteroom/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons';
 import { StatusTag } from '../../../components/cards';
@@ -17,27 +16,22 @@ export interface LogRowProps {
 }
 
 export function LogRow({ visit, selected, onPress }: LogRowProps) {
-  const { t } = useTranslation();
   const colors = useColors();
   const words = useVisitWords();
   const now = useNow();
-  const { came, left } = useStayTimes(visit, now);
+  const { came, left, withZone } = useStayTimes(visit, now);
   const tag = words.tag(visit, now);
   const cells = {
     visitor: words.name(visit),
     company: visit.visitor?.company,
     host: visit.host.full_name,
     status: tag.label,
-    in: came,
+    in: came && withZone(came),
     out: left,
   };
-  const spoken = COLUMNS.filter(column => cells[column]).map(
-    column => `${t(`ledger.facts.${column}`)}: ${cells[column]}`,
-  );
 
   return (
     <Touchable
-      label={spoken.join(', ')}
       corner={0}
       onPress={onPress}
       style={[

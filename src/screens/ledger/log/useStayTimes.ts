@@ -1,18 +1,22 @@
 import { localDate, type Visit } from '@anteroom/contract';
-import { useDates } from '../../../hooks/dates';
+import { useDates, useZoneMark } from '../../../hooks/dates';
 
 /** When a visitor came and left. The second has a date only if it differs from the first's. */
-export function useStayTimes(
-  { checked_in_at, checked_out_at, location: { timezone } }: Visit,
-  now: Date,
-) {
+export function useStayTimes(visit: Visit, now: Date) {
   const dates = useDates();
-  if (!checked_in_at) return {};
+  const mark = useZoneMark();
+  const { checked_in_at, checked_out_at } = visit;
+  const { timezone } = visit.location;
+  const start = checked_in_at ?? visit.scheduled_start ?? visit.created_at;
+  const withZone = (time: string) => mark(time, start, timezone);
+
+  if (!checked_in_at) return { withZone };
   const came = dates.when(checked_in_at, timezone, now);
-  if (!checked_out_at) return { came };
+  if (!checked_out_at) return { withZone, came };
   const isSameDay =
     localDate(checked_in_at, timezone) === localDate(checked_out_at, timezone);
   return {
+    withZone,
     came,
     left: isSameDay
       ? dates.time(checked_out_at, timezone)
