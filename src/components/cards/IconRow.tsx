@@ -30,7 +30,9 @@ export function IconRow({
   const isLargeText = useIsLargeText();
   const row = (
     <View style={styles.row}>
-      {icon && <Icon icon={icon} color={color} size={22} />}
+      {icon && !(isLargeText && right) && (
+        <Icon icon={icon} color={color} size={22} />
+      )}
       <View style={styles.line}>
         <View
           style={[styles.words, !!detail && !isLargeText && styles.wrapping]}

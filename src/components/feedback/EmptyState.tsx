@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReveal } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { radius, space, type Tone } from '../../themes';
 import type { Offer } from '../../types/offer';
@@ -26,7 +27,8 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   const colors = useColors();
-  return (
+  const isInScroller = !!useReveal();
+  const state = (
     <View style={styles.state}>
       {icon && (
         <View style={[styles.disc, { backgroundColor: `${colors[tone]}22` }]}>
@@ -47,9 +49,22 @@ export function EmptyState({
       {children && <View style={styles.more}>{children}</View>}
     </View>
   );
+  // In a list's place nothing else would scroll it into view.
+  return isInScroller ? (
+    state
+  ) : (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      {state}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, alignSelf: 'stretch' },
   state: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/connection';
+import { useIsLargeText } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { mostTextScale, radius } from '../../themes';
 import { Text } from '../text';
@@ -15,6 +16,11 @@ export function ConnectionPill() {
   const { t } = useTranslation();
   const colors = useColors();
   const connection = useConnection();
+  const isLargeText = useIsLargeText();
+  // The header's title needs the room, so only trouble is shown.
+  if (isLargeText && connection === 'live') {
+    return null;
+  }
   return (
     <View style={[styles.pill, { borderColor: colors.barEdge }]}>
       <View

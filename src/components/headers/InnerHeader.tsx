@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePlacement } from '../../hooks/layout';
+import { useIsLargeText, usePlacement } from '../../hooks/layout';
 import { mostTextScale, sizes, space } from '../../themes';
 import { Text } from '../text';
 import { BackButton } from './BackButton';
@@ -15,10 +15,13 @@ interface InnerHeaderProps {
 /** A back arrow and a centred title; a plain large title in the bar or rail. */
 export function InnerHeader({ title, right, onBack }: InnerHeaderProps) {
   const { isTopLevel } = usePlacement();
+  const isLargeText = useIsLargeText();
 
   if (isTopLevel && !onBack) {
     return (
-      <View style={[styles.header, styles.topLevel]}>
+      <View
+        style={[styles.header, styles.topLevel, isLargeText && styles.wrapped]}
+      >
         <Text
           variant="name"
           heading={1}
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   topLevel: { minHeight: 64, paddingTop: space.lg },
+  wrapped: { flexWrap: 'wrap' },
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   // The arrow, not its wider target, lines up with the content below.
   left: { marginLeft: -10 },

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWide, usePlacement } from '../../hooks/layout';
+import { usePlacement } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { sizes, space } from '../../themes';
 import { listStyles } from './list-styles';
@@ -41,7 +46,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const placement = usePlacement();
-  const isWide = useIsWide();
+  const isRoomy = useWindowDimensions().width > sizes.formWidth;
   const barHeight = covering ? 0 : placement.barHeight;
   const column = [styles.column, { maxWidth: widths[width] }];
   return (
@@ -66,7 +71,7 @@ export function Screen({
         {scroll ? (
           <Scroller
             aboveFooter={!!footer}
-            snug={!!footer && isWide && !centered && width !== 'full'}
+            snug={!!footer && isRoomy && !centered && width !== 'full'}
             contentStyle={[
               column,
               styles.content,

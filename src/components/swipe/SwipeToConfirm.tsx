@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useIsWide } from '../../hooks/layout';
+import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import { useCardSurface, useColors } from '../../hooks/theme';
 import { radius } from '../../themes';
 import { Button, LinkButton } from '../buttons';
@@ -37,6 +37,7 @@ export function SwipeToConfirm({
   const colors = useColors();
   const surface = useCardSurface();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const [travel, setTravel] = useState(0);
   const offset = useSharedValue(0);
   const moved = useAnimatedStyle(() => ({
@@ -57,7 +58,7 @@ export function SwipeToConfirm({
     },
   });
 
-  if (isWide) {
+  if (isWide || isLargeText) {
     return <Button label={label} busy={busy} onPress={onConfirm} />;
   }
   return (

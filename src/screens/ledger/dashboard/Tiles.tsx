@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components/buttons';
 import { Text } from '../../../components/text';
-import { useIsWide } from '../../../hooks/layout';
+import { useIsWide, useTextScale } from '../../../hooks/layout';
 import { logSearch } from '../../../hooks/ledger';
 import { useCardSurface } from '../../../hooks/theme';
 import { space, type ColorName } from '../../../themes';
@@ -16,6 +16,8 @@ const inks: [Tile, ColorName][] = [
   ['expected_today', 'info'],
 ];
 
+const NARROWEST = 84;
+
 interface TilesProps {
   counts: Record<Tile, number>;
   onOpen: (filters: LogFilters) => void;
@@ -25,6 +27,7 @@ export function Tiles({ counts, onOpen }: TilesProps) {
   const { t } = useTranslation();
   const surface = useCardSurface();
   const isWide = useIsWide();
+  const minWidth = NARROWEST * useTextScale();
 
   function open(tile: Tile) {
     // An earlier search would make the list shorter than the tile's number.
@@ -39,7 +42,7 @@ export function Tiles({ counts, onOpen }: TilesProps) {
           key={tile}
           label={`${t(`ledger.tiles.${tile}`)}: ${counts[tile]}`}
           onPress={() => open(tile)}
-          style={[surface, styles.tile, isWide && styles.quarter]}
+          style={[surface, styles.tile, isWide && styles.quarter, { minWidth }]}
         >
           <Text color="muted">{t(`ledger.tiles.${tile}`)}</Text>
           <Text variant="figure" color={ink}>
