@@ -113,3 +113,37 @@ test('cancelling the series sends one mail, and leaves a date that was kept', as
   expect(mails).toHaveLength(2);
   expect(calendarOf(mails[1])).toContain('METHOD:CANCEL');
 });
+
+test("a corrected timezone keeps each date's local time, and the guest's calendar follows", async () => {
+  const { admin, location, first, readDates, mailsOf } =
+    await inviteForMondays();
+  await admin.call('updateLocation', {
+    params: { id: location.id },
+    body: { timezone: 'Pacific/Honolulu' },
+  });
+
+  expect((await readDates()).slice(0, 2)).toMatchObject([
+    { scheduled_start: '2027-03-22T19:00:00.000Z' },
+    { scheduled_end: '2027-03-29T20:00:00.000Z' },
+  ]);
+  const mails = await mailsOf(first);
+  expect(mails).toHaveLength(2);
+  expect(mails[1]?.text).not.toContain('Moved to');
+  expect(calendarOf(mails[1])).toContain(
+    'DTSTART;TZID=Pacific/Honolulu:20270322T090000',
+  );
+});
+
+test('a guest is told once of a new host, to whom replies then go', async () => {
+  const { admin, host, first, mailsOf } = await inviteForMondays();
+  await admin.call('updateStaff', {
+    params: { id: host.id },
+    body: { active: false, hand_over_to: admin.id },
+  });
+
+  const mails = await mailsOf(first);
+  expect(mails.map(mail => mail.replyTo?.value[0]?.address)).toEqual([
+    host.email,
+    admin.email,
+  ]);
+});

@@ -15,7 +15,7 @@ import { lockInvited } from './dates';
 
 export type LockedVisits = { id: string; invite_id: string }[];
 
-const stillInvited = (visits: LockedVisits) =>
+export const stillInvited = (visits: LockedVisits) =>
   ({ ids: visits.map(visit => visit.id), from: ['invited'] }) as const;
 
 /** The visits to come that this member may change, locked. Callers say which. */
@@ -37,6 +37,17 @@ export const cancelVisits = (
     actorId: member.id,
     set: { status: 'cancelled' },
   });
+
+/** For invitations whose dates have moved. */
+export const renewExpiry = (trx: Db, inviteIds: string[]) =>
+  trx
+    .updateTable('invites')
+    .set({
+      expires_at: sql`(select max(scheduled_end) from visits where invite_id = invites.id)
+        + ${INVITE_GRACE} * interval '1 millisecond'`,
+    })
+    .where('id', '=', anyOf(inviteIds))
+    .execute();
 
 export async function rescheduleVisits(
   ctx: Context,
@@ -66,14 +77,7 @@ export async function rescheduleVisits(
     actorId: member.id,
     set: slot,
   });
-  await trx
-    .updateTable('invites')
-    .set({
-      expires_at: sql`(select max(scheduled_end) from visits where invite_id = invites.id)
-        + ${INVITE_GRACE} * interval '1 millisecond'`,
-    })
-    .where('id', '=', anyOf(inviteIds))
-    .execute();
+  await renewExpiry(trx, inviteIds);
 }
 
 /** Each date that an invitation still has to come, locked and ready for `amendVisit`. */

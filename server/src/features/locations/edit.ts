@@ -3,6 +3,7 @@ import { Refusal } from '../../platform/http';
 import { recordAudit } from '../audit/record';
 import { changedKeys, refuseIfReferenced } from '../edits';
 import type { Handler } from '../feature';
+import { keepLocalTimes } from '../invites/change-timezone';
 import { announceSetup } from './announce';
 import { lockLocation } from './find';
 import { insertLocation } from './insert';
@@ -42,6 +43,9 @@ export const updateLocation: Handler<'updateLocation'> = (
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();
+    if (changed.includes('timezone')) {
+      await keepLocalTimes(ctx, trx, caller, location, before.timezone);
+    }
     await recordAudit(ctx, trx, caller, 'location_changed', {
       id,
       name: location.name,

@@ -106,15 +106,21 @@ export async function queueNews(
   );
 }
 
+function newsOf({ type, visit }: Happening): News | null {
+  if (type === 'cancelled') return type;
+  const isNewPlan = type === 'rescheduled' || type === 'host_changed';
+  return isNewPlan && visit.status === 'invited' ? 'changed' : null;
+}
+
 export async function mailChanges(
   ctx: Context,
   trx: Db,
   happenings: Happening[],
 ) {
-  const invitesThatWere = (step: Happening['type']) =>
-    happenings.flatMap(({ type, visit }) =>
-      type === step && visit.invite_id ? visit.invite_id : [],
-    );
-  await queueNews(ctx, trx, invitesThatWere('rescheduled'), 'changed');
-  await queueNews(ctx, trx, invitesThatWere('cancelled'), 'cancelled');
+  for (const news of ['changed', 'cancelled'] as const) {
+    const inviteIds = happenings
+      .filter(happening => newsOf(happening) === news)
+      .flatMap(({ visit }) => visit.invite_id ?? []);
+    await queueNews(ctx, trx, inviteIds, news);
+  }
 }
