@@ -16,6 +16,7 @@ import {
 import { invitesOf, someGuest } from '../../support/invites';
 import { createOffice, type Office, type Person } from '../../support/office';
 import { startServer, type TestServer } from '../../support/server';
+import { LISTED, watchlistOf } from '../../support/watchlist';
 import { listen } from '../../support/socket';
 
 let server: TestServer;
@@ -189,4 +190,19 @@ test('a roll call alerts each host once, until it is withdrawn', async () => {
 
   await withdrawAlerts(ctx, ctx.db, subjectId);
   expect(await kindsOf(office.host)).toEqual([]);
+});
+
+test('a walk-in cleared after its host was deactivated goes to the administrators', async () => {
+  const own = await createOffice(server);
+  const watchlist = watchlistOf(own);
+  await watchlist.list();
+  const visit = await own.walkIn({ visitor: { full_name: LISTED } });
+  await own.admin.call('updateStaff', {
+    params: { id: own.host.id },
+    body: { active: false },
+  });
+
+  await watchlist.review(visit, 'clear');
+
+  expect(await kindsOf(own.admin)).toEqual(['escalated']);
 });

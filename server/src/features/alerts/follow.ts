@@ -4,7 +4,7 @@ import type { Context, Happening } from '../context';
 import { gatherArrivals } from './groups';
 import { KINDS } from './kinds';
 import { queueClearing } from './push';
-import { signalAlerts, storeAlerts, type Cause } from './raise';
+import { raiseAlerts, signalAlerts, storeAlerts, type Cause } from './raise';
 
 function kindOf({ type, visit, actorId }: Happening): AlertKind | false {
   switch (type) {
@@ -63,6 +63,13 @@ export async function followVisits(
     const rows = await storeAlerts(ctx, trx, kind, due);
     // A host's devices are woken by the visit's own signal.
     if (KINDS[kind].to === 'admins') await signalAlerts(trx, rows);
+    if (kind === 'waiting' && rows.length < due.length) {
+      // A deactivated host gets no alert, so the administrators are asked.
+      const unheard = due.filter(
+        ({ visit }) => !rows.some(row => row.visit_id === visit.id),
+      );
+      await raiseAlerts(ctx, trx, 'escalated', unheard);
+    }
   }
   await queueClearing(ctx, trx, happenings);
 }
