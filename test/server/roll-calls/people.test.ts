@@ -1,9 +1,11 @@
 import { DAY } from '@anteroom/contract';
 import { afterAll, expect, test } from 'vitest';
+import { kindsOf } from '../../support/alerts';
 import { createOffice } from '../../support/office';
 import { namesOn, startOnDevice } from '../../support/roll-call';
 import { startServer } from '../../support/server';
 import { listen } from '../../support/socket';
+import { LISTED, watchlistOf } from '../../support/watchlist';
 
 const server = await startServer();
 afterAll(server.stop);
@@ -168,4 +170,43 @@ test('a report loses purged and deleted names, and keeps its count', async () =>
     ['Kept', null, null, null],
   );
   expect(await storedTexts()).toEqual([]);
+});
+
+test('whoever becomes a host during a roll call is alerted to it', async () => {
+  const office = await createOffice(server);
+  const { receptionist, host } = office;
+  const watchlist = watchlistOf(office);
+  const colleague = await office.addPerson('host', 'Sam Osei');
+  await watchlist.list();
+  const held = await office.walkIn(named(LISTED));
+  const passedOn = await office.walkIn({ host_id: office.admin.id });
+  await startOnDevice(server, office, receptionist).sync();
+
+  await watchlist.review(held, 'clear');
+  await receptionist.call('changeHost', {
+    ...byId(passedOn),
+    body: { host_id: colleague.id },
+  });
+
+  expect(await kindsOf(host)).toContain('roll_call');
+  expect(await kindsOf(colleague)).toContain('roll_call');
+});
+
+test("a fire warden can't read the log through a roll call dated long ago", async () => {
+  const office = await createOffice(server);
+  const warden = await office.addPerson('host', 'Sam Osei');
+  await office.admin.call('updateStaff', {
+    ...byId(warden),
+    body: { fire_warden: true },
+  });
+  const visit = await office.onSite(named('Last Month'));
+  const wardens = startOnDevice(server, office, warden);
+  const desks = startOnDevice(server, office, office.receptionist);
+  desks.end();
+  await office.receptionist.call('checkOut', { ...byId(visit), body: {} });
+  server.clock.advance(20 * DAY);
+  wardens.end();
+
+  expect(namesOn(await wardens.sync())).toEqual([]);
+  expect(namesOn(await desks.sync())).toEqual(['Last Month']);
 });

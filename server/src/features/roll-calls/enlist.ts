@@ -3,11 +3,45 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { anyOf, inBatches, type Db } from '../../platform/database';
 import { rooms } from '../../platform/live';
 import { raiseAlerts } from '../alerts/raise';
-import type { Context, Happening } from '../context';
+import type { Context, Happening, VisitRef } from '../context';
 import { REF_COLUMNS } from '../visits/timeline';
 import { PRESENT } from './people';
 import { announce } from './scope';
 import type { RollCallRow } from './tables';
+
+async function addVisits(
+  trx: Db,
+  { id: roll_call_id, org_id }: RollCallRow,
+  visits: VisitRef[],
+) {
+  for (const batch of inBatches(visits)) {
+    await trx
+      .insertInto('roll_call_people')
+      .values(batch.map(({ id }) => ({ id, org_id, roll_call_id })))
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
+}
+
+async function alertHosts(
+  ctx: Context,
+  trx: Db,
+  rollCall: RollCallRow,
+  visits: VisitRef[],
+) {
+  const hosted = visits.filter(visit => !isHiddenFromHost(visit));
+  await raiseAlerts(
+    ctx,
+    trx,
+    'roll_call',
+    hosted.map(visit => ({ visit, subjectId: rollCall.id })),
+  );
+  await announce(
+    trx,
+    rollCall,
+    hosted.map(visit => rooms.user(visit.host_id)),
+  );
+}
 
 /** Lists those of the location's visits that meet the condition, and alerts their hosts. */
 export async function enlist(
@@ -33,26 +67,8 @@ export async function enlist(
     )
     .execute();
   if (visits.length === 0) return;
-  for (const batch of inBatches(visits)) {
-    await trx
-      .insertInto('roll_call_people')
-      .values(batch.map(({ id }) => ({ id, org_id, roll_call_id })))
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-  if (rollCall.ended_at) return;
-  const hosted = visits.filter(visit => !isHiddenFromHost(visit));
-  await raiseAlerts(
-    ctx,
-    trx,
-    'roll_call',
-    hosted.map(visit => ({ visit, subjectId: rollCall.id })),
-  );
-  await announce(
-    trx,
-    rollCall,
-    hosted.map(visit => rooms.user(visit.host_id)),
-  );
+  await addVisits(trx, rollCall, visits);
+  if (!rollCall.ended_at) await alertHosts(ctx, trx, rollCall, visits);
 }
 
 export const amongVisits = (ids: string[]) =>
@@ -67,15 +83,18 @@ export const presentBetween = (from: Date, to: Date) => sql<SqlBool>`(
   and (status in (${sql.join(PRESENT)})
     or (checked_out_at > ${from} and day_at > ${from}::timestamptz - interval '30 days')))`;
 
-/** Whoever arrives during a roll call joins it. Whoever leaves stays listed until marked. */
+const changesTheList = ({ type, visit, before }: Happening) =>
+  visit.status !== before?.status ||
+  type === 'host_changed' ||
+  type === 'cleared';
+
+/** Whoever arrives during a roll call joins it, and a new host is alerted. Whoever leaves stays listed until marked. */
 export async function followArrivals(
   ctx: Context,
   trx: Db,
   happenings: Happening[],
 ) {
-  const moved = happenings
-    .filter(({ visit, before }) => visit.status !== before?.status)
-    .map(({ visit }) => visit);
+  const moved = happenings.filter(changesTheList).map(({ visit }) => visit);
   if (moved.length === 0) return;
   const open = await trx
     .selectFrom('roll_calls')
@@ -87,11 +106,13 @@ export async function followArrivals(
     )
     .where('ended_at', 'is', null)
     .execute();
-  const arrived = moved
-    .filter(visit => PRESENT.includes(visit.status))
-    .map(visit => visit.id);
   for (const rollCall of open) {
-    await enlist(ctx, trx, rollCall, amongVisits(arrived));
-    await announce(trx, rollCall);
+    const present = moved.filter(
+      visit =>
+        visit.location_id === rollCall.location_id &&
+        PRESENT.includes(visit.status),
+    );
+    await addVisits(trx, rollCall, present);
+    await alertHosts(ctx, trx, rollCall, present);
   }
 }

@@ -1,6 +1,7 @@
-import { runsRollCalls } from '@anteroom/contract';
+import { DAY, runsDesk, runsRollCalls } from '@anteroom/contract';
 import { Refusal, invalidInput } from '../../platform/http';
 import { rooms } from '../../platform/live';
+import type { Member } from '../context';
 import type { Handler } from '../feature';
 import { lockLocation } from '../locations/find';
 import { enlist, presentBetween } from './enlist';
@@ -8,6 +9,22 @@ import { endUnlessContinued, joinOrStart, lapsedAt } from './lifecycle';
 import { mergeMarks } from './marks';
 import { showRollCall } from './read';
 import { announce } from './scope';
+import type { RollCallRow } from './tables';
+
+// A fire warden may not read the log, and a roll call dated far enough back would list all of it.
+const WARDENS_LOOK_BACK_MS = 7 * DAY;
+
+function presentDuring(rollCall: RollCallRow, member: Member, now: Date) {
+  const { started_at, ended_at, location_id } = rollCall;
+  const earliest = runsDesk(member, location_id)
+    ? 0
+    : now.getTime() - WARDENS_LOOK_BACK_MS;
+  const end = ended_at ?? now;
+  return presentBetween(
+    new Date(Math.max(started_at.getTime(), earliest)),
+    lapsedAt(started_at, end) ?? end,
+  );
+}
 
 /** A device's clock may be wrong, but it still tells how long ago something was. */
 const serverTimes = (now: Date, sentAt: string) => (at: string) => {
@@ -39,7 +56,7 @@ export const syncRollCall: Handler<'syncRollCall'> = async (
       ctx,
       trx,
       rollCall,
-      presentBetween(rollCall.started_at, rollCall.ended_at ?? ctx.clock.now()),
+      presentDuring(rollCall, caller, ctx.clock.now()),
     );
     const hostIds = await mergeMarks(
       ctx,
