@@ -60,6 +60,8 @@ const locationIdsSchema = v.pipe(
 );
 
 const profileEntries = {
+  /** It can be changed only until its owner has joined. */
+  email: emailSchema,
   full_name: nameSchema,
   phone: clearable(phoneSchema),
   role: v.picklist(ROLES),
@@ -76,6 +78,7 @@ export const staffEndpoints = {
     query: v.object({
       location_id: v.optional(idSchema),
       q: v.optional(lineSchema(), ''),
+      ...pageQuery,
     }),
     reply: listOf(hostSchema),
   },
@@ -107,7 +110,6 @@ export const staffEndpoints = {
     access: ADMINS,
     body: v.object({
       ...profileEntries,
-      email: emailSchema,
       location_ids: v.optional(locationIdsSchema, []),
     }),
     reply: staffMemberSchema,

@@ -59,3 +59,16 @@ test("an away host shows their cover through the location's last day away", asyn
     { away_until: null, cover: null },
   ]);
 });
+
+test('a long list goes on by its cursor', async () => {
+  const seen = [];
+  let cursor: string | undefined;
+  do {
+    const page = await office.host.call('findHosts', {
+      query: { limit: 1, cursor },
+    });
+    seen.push(...page.items.map(host => host.full_name));
+    cursor = page.next_cursor ?? undefined;
+  } while (cursor);
+  expect(seen).toEqual(['Alex Kovac', 'Lena Fischer', 'Rosa Ortiz']);
+});

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { linkIn, passTime } from '../../support/alerts';
 import { mailedCode } from '../../support/mailed-code';
 import { createOffice, type Person } from '../../support/office';
 import { startServer } from '../../support/server';
@@ -129,4 +130,58 @@ test("a colleague's address, or another organisation's location, is refused", as
       },
     }),
   ).toMatchObject({ status: 404 });
+});
+
+test('a corrected address is invited afresh, and the old one keeps no code or link', async () => {
+  const { admin, host, walkIn } = await createOffice(server);
+  const { id, email: mistyped } = await invite(admin, 'nor@northwind.example');
+  const oldCode = await acceptance(mistyped);
+  await walkIn({ host_id: id });
+  await passTime(server, 0);
+  const oldLink = linkIn(server.inbox.to(mistyped).at(-1), 'Accept');
+  const moveTo = (email: string) => ({ params: { id }, body: { email } });
+
+  expect(await admin.refusal('updateStaff', moveTo(host.email))).toMatchObject({
+    code: 'already_staff',
+  });
+  const { email } = await admin.call(
+    'updateStaff',
+    moveTo('n.rahman@northwind.example'),
+  );
+
+  expect((await fetch(oldLink)).status).toBe(410);
+  expect(await anyone.refusal('acceptInvitation', oldCode)).toMatchObject({
+    code: 'wrong_code',
+  });
+  await anyone.call('acceptInvitation', await acceptance(email));
+  expect(await admin.refusal('updateStaff', moveTo(mistyped))).toMatchObject({
+    code: 'already_joined',
+  });
+});
+
+test('someone reactivated before they joined gets a code that works', async () => {
+  const { admin } = await createOffice(server);
+  const { id, email } = await invite(admin, 'back@northwind.example');
+  for (const active of [false, true]) {
+    await admin.call('updateStaff', { params: { id }, body: { active } });
+  }
+  const { user } = await anyone.call(
+    'acceptInvitation',
+    await acceptance(email),
+  );
+  expect(user.id).toBe(id);
+});
+
+test('"Forgot password" before joining mails the way in, and leaves the invitation good', async () => {
+  const { admin } = await createOffice(server);
+  const { email } = await invite(admin, 'early@northwind.example');
+  const invitation = await acceptance(email);
+
+  await anyone.call('forgotPassword', { body: { email } });
+  await server.settle();
+
+  const mail = server.inbox.to(email).at(-1);
+  expect(mail?.subject).toBe("You haven't joined Anteroom yet");
+  expect(mail?.text).not.toContain('code=');
+  await anyone.call('acceptInvitation', invitation);
 });

@@ -47,6 +47,39 @@ function codeLetter(
   };
 }
 
+/** In place of a code that would be of no use, says where to go. */
+const noticeLetter = (
+  ctx: Context,
+  { language, words, screen }: CodeLetter,
+): Letter => ({
+  language,
+  subject: words.subject,
+  heading: words.subject,
+  blocks: [
+    { text: words.text },
+    {
+      buttons: [{ label: words.button, url: `${ctx.publicUrl}/app/${screen}` }],
+    },
+  ],
+});
+
+/** Staff get alerts by mail before they join, and so may think that they have a password. */
+async function notJoinedLetter(ctx: Context, email: string) {
+  const invited = await ctx.db
+    .selectFrom('users')
+    .select('language')
+    .where('email', '=', email)
+    .where('active', '=', true)
+    .executeTakeFirst();
+  if (!invited) return undefined;
+  const { language } = invited;
+  return noticeLetter(ctx, {
+    language,
+    words: accountWords[language].notJoined,
+    screen: 'accept-invitation',
+  });
+}
+
 // Whether an address has an account is looked up only here, where no reply can give it away.
 const writers: Record<CodePurpose, Writer> = {
   async sign_up(ctx, row, askedIn) {
@@ -58,21 +91,18 @@ const writers: Record<CodePurpose, Writer> = {
         screen: 'confirm-sign-up',
       });
     }
-    const { subject, text, button } = accountWords[account.language].hasAccount;
-    return {
-      language: account.language,
-      subject,
-      heading: subject,
-      blocks: [
-        { text },
-        { buttons: [{ label: button, url: `${ctx.publicUrl}/app/` }] },
-      ],
-    };
+    const { language } = account;
+    return noticeLetter(ctx, {
+      language,
+      words: accountWords[language].hasAccount,
+      screen: '',
+    });
   },
 
   async reset(ctx, row) {
     const account = await selectAccount(ctx.db, row.email).executeTakeFirst();
-    if (!account?.active) return undefined;
+    if (!account) return notJoinedLetter(ctx, row.email);
+    if (!account.active) return undefined;
     const { language } = account;
     return codeLetter(ctx, row, {
       language,

@@ -12,7 +12,7 @@ const RATES = {
   signInBySource: { burst: 500, everyMs: 3_000 },
   passwordRecheck: { burst: 8, everyMs: 2 * MINUTE },
   codeByEmail: { burst: 5, everyMs: 10 * MINUTE },
-  codeBySource: { burst: 200, everyMs: 10_000 },
+  codeBySource: { burst: 500, everyMs: 10_000 },
 };
 
 export type Throttle = ReturnType<typeof throttleOn>;

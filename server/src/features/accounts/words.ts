@@ -16,6 +16,11 @@ const en = {
     text: 'Someone asked to create an account with this address, which has one already. If that was you, sign in or reset your password.',
     button: 'Sign in',
   },
+  notJoined: {
+    subject: "You haven't joined Anteroom yet",
+    text: 'Someone asked to reset the password of this address, which has none yet. Use the code in your invitation e-mail. If it has expired or never came, ask your administrator to send one.',
+    button: 'Enter an invitation code',
+  },
   invitation: (organisation: string, name: string) => ({
     subject: `Join ${organisation} on Anteroom`,
     text: `Hello ${name},\n${organisation} uses Anteroom to welcome visitors. Choose a password to join.`,
@@ -45,6 +50,11 @@ export const accountWords: Record<Language, typeof en> = {
       text: 'Alguien pidió crear una cuenta con esta dirección, que ya tiene una. Si fuiste tú, inicia sesión o restablece tu contraseña.',
       button: 'Iniciar sesión',
     },
+    notJoined: {
+      subject: 'Aún no te has unido a Anteroom',
+      text: 'Alguien pidió restablecer la contraseña de esta dirección, que aún no tiene ninguna. Usa el código de tu correo de invitación. Si caducó o no llegó, pide a tu administrador que te envíe uno.',
+      button: 'Escribir un código de invitación',
+    },
     invitation: (organisation, name) => ({
       subject: `Únete a ${organisation} en Anteroom`,
       text: `Hola, ${name}:\n${organisation} usa Anteroom para recibir a sus visitas. Elige una contraseña para unirte.`,
@@ -71,6 +81,11 @@ export const accountWords: Record<Language, typeof en> = {
       text: 'किसी ने इस पते से खाता बनाना चाहा, पर इसका खाता पहले से है। अगर वह आप थे, तो साइन इन करें या पासवर्ड रीसेट करें।',
       button: 'साइन इन करें',
     },
+    notJoined: {
+      subject: 'आप अभी Anteroom से नहीं जुड़े हैं',
+      text: 'किसी ने इस पते का पासवर्ड रीसेट करना चाहा, पर इसका अभी कोई पासवर्ड नहीं है। अपने आमंत्रण ई-मेल का कोड डालें। अगर उसकी अवधि बीत गई है या वह मिला ही नहीं, तो अपने एडमिनिस्ट्रेटर से भेजने को कहें।',
+      button: 'आमंत्रण कोड डालें',
+    },
     invitation: (organisation, name) => ({
       subject: `Anteroom पर ${organisation} से जुड़ें`,
       text: `नमस्ते ${name},\n${organisation} में आगंतुकों का स्वागत Anteroom से होता है। जुड़ने के लिए एक पासवर्ड चुनें।`,
@@ -96,6 +111,11 @@ export const accountWords: Record<Language, typeof en> = {
       subject: 'আপনার Anteroom অ্যাকাউন্ট আগে থেকেই আছে',
       text: 'কেউ এই ঠিকানায় অ্যাকাউন্ট খুলতে চেয়েছেন, কিন্তু এতে আগে থেকেই অ্যাকাউন্ট আছে। সেটি আপনি হলে সাইন ইন করুন বা পাসওয়ার্ড রিসেট করুন।',
       button: 'সাইন ইন করুন',
+    },
+    notJoined: {
+      subject: 'আপনি এখনও Anteroom-এ যোগ দেননি',
+      text: 'কেউ এই ঠিকানার পাসওয়ার্ড রিসেট করতে চেয়েছেন, কিন্তু এর এখনও কোনো পাসওয়ার্ড নেই। আপনার আমন্ত্রণ ই-মেইলের কোডটি ব্যবহার করুন। সেটির মেয়াদ শেষ হলে বা না পেলে প্রশাসককে পাঠাতে বলুন।',
+      button: 'আমন্ত্রণ কোড লিখুন',
     },
     invitation: (organisation, name) => ({
       subject: `Anteroom-এ ${organisation}-এ যোগ দিন`,

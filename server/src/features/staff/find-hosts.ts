@@ -1,10 +1,11 @@
 import { localDate } from '@anteroom/contract';
 import { sql } from 'kysely';
+import { readCursor, toPage } from '../cursor';
 import type { Handler } from '../feature';
 import { findLocation } from '../locations/find';
 import { matchesPerson, nameStartsLike } from './search';
 
-const MOST_HOSTS = 50;
+const LIST = 'hosts';
 
 export const findHosts: Handler<'findHosts'> = async (
   ctx,
@@ -15,6 +16,7 @@ export const findHosts: Handler<'findHosts'> = async (
     ? await findLocation(ctx.db, caller.org_id, locationId)
     : undefined;
   const today = localDate(ctx.clock.now(), location?.timezone ?? 'UTC');
+  const skipped = readCursor<number>(ctx, LIST, query.cursor) ?? 0;
 
   const rows = await ctx.db
     .selectFrom('users')
@@ -43,7 +45,9 @@ export const findHosts: Handler<'findHosts'> = async (
     )
     .orderBy(nameStartsLike(query.q), 'desc')
     .orderBy('users.search_name')
-    .limit(MOST_HOSTS)
+    .orderBy('users.id')
+    .offset(skipped)
+    .limit(query.limit + 1)
     .execute();
 
   const items = rows.map(({ away_until, cover_id, cover_name, ...host }) => {
@@ -57,5 +61,5 @@ export const findHosts: Handler<'findHosts'> = async (
           : null,
     };
   });
-  return { items, next_cursor: null };
+  return toPage(ctx, LIST, items, query.limit, () => skipped + query.limit);
 };

@@ -25,7 +25,11 @@ export async function handOver(
   await holdActiveHost(trx, admin.org_id, to);
   const ids = await lockOpenVisits(trx, admin.org_id, from);
   const step = { event: 'host_changed', actorId: admin.id } as const;
-  const askAfresh = { pending_since: ctx.clock.now(), escalated: false };
+  const askAfresh = {
+    pending_since: ctx.clock.now(),
+    escalated: false,
+    unreachable: false,
+  };
   await moveVisits(
     ctx,
     trx,

@@ -28,6 +28,9 @@ export async function sendInvitations(ctx: Context, trx: Db, ids: string[]) {
   await inviteStaff(ctx, trx, ids);
 }
 
+export const addressTaken = () =>
+  new Refusal('already_staff', { fields: { email: 'already_staff' } });
+
 export const addStaffMember: Handler<'inviteStaff'> = (ctx, { caller, body }) =>
   ctx.db.transaction().execute(async trx => {
     const { org_id, language } = caller;
@@ -44,10 +47,7 @@ export const addStaffMember: Handler<'inviteStaff'> = (ctx, { caller, body }) =>
       })
       .onConflict(row => row.columns(['org_id', 'email']).doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(
-        () =>
-          new Refusal('already_staff', { fields: { email: 'already_staff' } }),
-      );
+      .executeTakeFirstOrThrow(addressTaken);
     await sendInvitations(ctx, trx, [id]);
     await recordAudit(ctx, trx, caller, 'staff_invited', {
       id,

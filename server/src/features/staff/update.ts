@@ -10,6 +10,7 @@ import type { Handler } from '../feature';
 import { holdLocations } from '../locations/find';
 import { lockStaff, readmit } from './access';
 import { handOver, lockOpenVisits } from './hand-over';
+import { leaveAddress, renewInvitation } from './reinvite';
 import { STATE, findStaffMember, lockStaffMember, selectStaff } from './read';
 
 /** Someone who is only invited does not count: they may never accept. */
@@ -53,6 +54,8 @@ export const updateStaff: Handler<'updateStaff'> = (
     const changed = changedKeys(before, edit);
     if (changed.length > 0) {
       const after = { ...before, ...edit };
+      const isReaddressed = changed.includes('email');
+      if (isReaddressed) await leaveAddress(trx, org_id, after);
       await trx
         .updateTable('users')
         .set({ ...edit, search_name: fold(after.full_name) })
@@ -65,6 +68,9 @@ export const updateStaff: Handler<'updateStaff'> = (
       } else {
         await readmit(trx, [id]);
       }
+      // Either of these has ended the code that they were sent.
+      if (isReaddressed || !before.active)
+        await renewInvitation(ctx, trx, after);
       await recordChange(ctx, trx, caller, after, changed);
     }
     return findStaffMember(trx, org_id, id);
