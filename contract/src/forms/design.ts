@@ -18,7 +18,7 @@ export const fieldDesignSchema = v.pipe(
     id: v.nullish(idSchema),
     label: nameSchema,
     type: v.picklist(FIELD_TYPES),
-    required: v.optional(v.boolean(), false),
+    required: v.nullish(v.boolean(), false),
     options: v.nullish(
       v.pipe(
         v.array(nameSchema),
@@ -57,7 +57,7 @@ type Identity = Pick<FieldDesign, 'label' | 'ocr_key'>;
 const plainLabel = ({ label }: Identity) =>
   label.trim().replace(/\s+/g, ' ').toLowerCase();
 
-/** Two fields with one label would share a column in an export. */
+/** No one at the desk could tell two fields with one label apart. */
 export const sharesLabel = (one: Identity, other: Identity) =>
   plainLabel(one) === plainLabel(other);
 
