@@ -80,6 +80,7 @@ test.each(themes)(
     await signIn(page, newcomer);
     await walkUnseen();
 
+    expect(await page.locator('html').getAttribute('style')).toContain(theme);
     expect(routes).toContainEqual({ name: 'SignIn', path: 'sign-in' });
     expect([...unseen]).toEqual([]);
   },
@@ -94,7 +95,14 @@ test.each(['receptionist', 'host'] as const)(
   },
 );
 
-test('so do the pages that mails link to', async () => {
+test('the checks notice faint text, and text that sticks out', async () => {
+  const page = await stage.browser.newPage({ viewport: SMALLEST });
+  await page.setContent('<p style="width: 400px; color: #ccc">Faint</p>');
+  expect(await violations(page, COLOUR_RULES)).toHaveLength(1);
+  expect(await overflows(page)).toEqual(['overflows: Faint']);
+});
+
+test('the pages that mails link to pass too', async () => {
   const page = await stage.browser.newPage();
   const walker = createWalker(page, stage.server.url);
   const pages = await addMailedPages(stage.server);

@@ -13,6 +13,8 @@ interface FormSheetProps {
   /** Closing asks first. */
   unsaved?: boolean;
   secondary?: { label: string; onPress: () => void; busy?: boolean };
+  /** What the button will do, kept in view above it. */
+  consequence?: ReactNode;
   tall?: boolean;
   onClose: () => void;
   children: ReactNode;
@@ -26,6 +28,7 @@ export function FormSheet({
   disabled,
   unsaved,
   secondary,
+  consequence,
   onClose,
   children,
   ...sheet
@@ -38,6 +41,7 @@ export function FormSheet({
       onClose={unsaved ? () => setIsLeaving(true) : onClose}
       footer={
         <>
+          {consequence}
           <Notice tone="danger" message={form.failure} />
           <ButtonRow>
             {secondary && <Button variant="outline" {...secondary} />}

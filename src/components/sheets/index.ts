@@ -3,3 +3,4 @@ export { DiscardDialog } from './DiscardDialog';
 export { FormSheet } from './FormSheet';
 export { Sheet } from './Sheet';
 export { UnsavedGuard } from './UnsavedGuard';
+export { ConfirmedRow } from './ConfirmedRow';

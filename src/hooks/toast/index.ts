@@ -1,2 +1,3 @@
 export { ToastContext, useToast, type ToastOptions } from './useToast';
 export { useFailureToast } from './useFailureToast';
+export { useLeaveWith } from './useLeaveWith';

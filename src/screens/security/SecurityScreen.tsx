@@ -1,19 +1,15 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, IconRow } from '../../components/cards';
+import { LinkGroup } from '../../components/cards';
 import { InnerHeader } from '../../components/headers';
 import { Screen, Section } from '../../components/layout';
 import { QueryState } from '../../components/queries';
-import { Icon } from '../../components/text';
 import { VisitCard, useVisitWords } from '../../components/visits';
 import { useEndpoint } from '../../hooks/api';
 import { useNow } from '../../hooks/time';
-import { space } from '../../themes';
 import type { ScreenProps } from '../../types/routes';
 import { dotted } from '../../utils/dotted';
 
@@ -32,18 +28,14 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
 
   return (
     <Screen width="list" header={<InnerHeader title={t('security.title')} />}>
-      <Card style={styles.tools}>
-        {TOOLS.map(({ route, texts, icon }) => (
-          <IconRow
-            key={route}
-            icon={icon}
-            label={t(`security.${texts}.title`)}
-            detail={t(`security.${texts}.about`)}
-            right={<Icon icon={ChevronRight} color="muted" />}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
-      </Card>
+      <LinkGroup
+        links={TOOLS.map(({ route, texts, icon }) => ({
+          icon,
+          label: t(`security.${texts}.title`),
+          detail: t(`security.${texts}.about`),
+          onPress: () => navigation.navigate(route),
+        }))}
+      />
       <QueryState query={reviews}>
         {({ items }) =>
           items.length > 0 && (
@@ -67,7 +59,3 @@ export function SecurityScreen({ navigation }: ScreenProps<'Security'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tools: { gap: 0, paddingVertical: space.xs, paddingHorizontal: space.md },
-});

@@ -2,19 +2,19 @@ import { endpoints } from '@anteroom/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { NewPasswordField } from '../../components/accounts';
+import { FormScreen } from '../../components/frames';
 import { TextField } from '../../components/inputs';
 import { Text } from '../../components/text';
 import { useAction } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
-import { useToast } from '../../hooks/toast';
-import { SettingsForm } from './SettingsForm';
+import { useLeaveWith } from '../../hooks/toast';
 
 export function PasswordScreen() {
   const { t } = useTranslation();
-  const toast = useToast();
+  const leaveWith = useLeaveWith();
   const change = useAction('changePassword', {
     refresh: false,
-    onSuccess: () => toast(t('settings.password.saved'), { tone: 'success' }),
+    onSuccess: () => leaveWith(t('settings.password.saved')),
   });
   const form = useSchemaForm({
     schema: endpoints.changePassword.body,
@@ -23,10 +23,10 @@ export function PasswordScreen() {
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       title={t('settings.password.title')}
       form={form}
-      saved={change.isSuccess}
+      submitLabel={t('common.save')}
     >
       <Text color="muted">{t('settings.password.message')}</Text>
       <TextField
@@ -42,6 +42,6 @@ export function PasswordScreen() {
       <NewPasswordField
         {...form.field('new_password', t('auth.fields.newPassword'))}
       />
-    </SettingsForm>
+    </FormScreen>
   );
 }

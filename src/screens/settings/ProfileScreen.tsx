@@ -3,17 +3,17 @@ import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/frames';
 import { TextField } from '../../components/inputs';
 import { useAction } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
 import { useServices } from '../../hooks/services';
 import { useUser } from '../../hooks/session';
-import { useToast } from '../../hooks/toast';
-import { SettingsForm } from './SettingsForm';
+import { useLeaveWith } from '../../hooks/toast';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const toast = useToast();
+  const leaveWith = useLeaveWith();
   const user = useUser();
   const { session } = useServices();
   const save = useAction('updateMe');
@@ -22,15 +22,15 @@ export function ProfileScreen() {
     initialValues: { full_name: user.full_name, phone: user.phone ?? '' },
     async onSubmit(body) {
       session.updateProfile(await save.mutateAsync({ body }));
-      toast(t('settings.profile.saved'), { tone: 'success' });
+      leaveWith(t('settings.profile.saved'));
     },
   });
 
   return (
-    <SettingsForm
+    <FormScreen
       title={t('settings.profile.title')}
       form={form}
-      saved={save.isSuccess}
+      submitLabel={t('common.save')}
     >
       <TextField
         {...form.field('full_name', t('auth.fields.fullName'), 'phone')}
@@ -53,6 +53,6 @@ export function ProfileScreen() {
         value={user.email}
         help={t('settings.profile.emailHelp')}
       />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { NoDesk } from '../../../components/frames';
 import { InnerHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { useDeskLocation } from '../../../hooks/session';
-import { NoDesk } from '../NoDesk';
 import { DeskList } from './DeskList';
 
 export function CheckOutScreen() {

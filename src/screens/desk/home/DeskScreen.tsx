@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { NoDesk } from '../../../components/frames';
 import { MainHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { useLocationForm } from '../../../hooks/desk';
 import { useDeskLocation } from '../../../hooks/session';
-import { NoDesk } from '../NoDesk';
 import { DeskBoard } from './DeskBoard';
 
 export function DeskScreen() {

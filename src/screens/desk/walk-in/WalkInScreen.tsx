@@ -1,6 +1,6 @@
+import { NoDesk } from '../../../components/frames';
 import { useDeskLocation } from '../../../hooks/session';
 import type { ScreenProps } from '../../../types/routes';
-import { NoDesk } from '../NoDesk';
 import { WalkInFrame } from './WalkInFrame';
 import { WalkInLoader } from './WalkInLoader';
 

@@ -1,12 +1,12 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/feedback';
+import { NoDesk } from '../../../components/frames';
 import { InnerHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
 import { useConnection } from '../../../hooks/connection';
 import { useDevice } from '../../../hooks/services';
 import { useDeskLocation } from '../../../hooks/session';
-import { NoDesk } from '../../desk/NoDesk';
 import { Scanner } from './Scanner';
 
 export function ScanQrScreen() {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLocationChoices } from '../../../components/filters';
 import { FirstSteps } from '../../../components/first-steps';
 import { MainHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
@@ -8,7 +9,6 @@ import { useEndpoint } from '../../../hooks/api';
 import { useIsWide } from '../../../hooks/layout';
 import { space } from '../../../themes';
 import type { ScreenProps } from '../../../types/routes';
-import { useLocationChoices } from '../filters/useLocationChoices';
 import { Feed } from './Feed';
 import { Tiles } from './Tiles';
 import { WaitingNotice } from './WaitingNotice';

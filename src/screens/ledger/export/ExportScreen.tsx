@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../../components/buttons';
 import { ChipGroup } from '../../../components/choices';
 import { Notice } from '../../../components/feedback';
+import { useFilterPickers } from '../../../components/filters';
 import { InnerHeader } from '../../../components/headers';
 import { FieldFrame, PickerField, SearchBox } from '../../../components/inputs';
 import { Screen } from '../../../components/layout';
@@ -19,7 +20,6 @@ import { useDebounced } from '../../../hooks/time';
 import { useToast } from '../../../hooks/toast';
 import { errorText } from '../../../services/api';
 import type { ScreenProps } from '../../../types/routes';
-import { useFilterPickers } from '../filters/useFilterPickers';
 import { RowCount } from './RowCount';
 
 export function ExportScreen({ route, navigation }: ScreenProps<'Export'>) {

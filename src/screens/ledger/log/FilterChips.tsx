@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons';
 import { Chip } from '../../../components/choices';
+import { useFilterPickers } from '../../../components/filters';
 import { useIsWide } from '../../../hooks/layout';
 import { space } from '../../../themes';
 import type { LogFilters } from '../../../types/routes/ledger';
-import { useFilterPickers } from '../filters/useFilterPickers';
 
 interface FilterChipsProps {
   filters: LogFilters;

@@ -3,10 +3,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FilterChip } from '../../../components/filters';
 import { DiscardDialog } from '../../../components/sheets';
 import { useLocations } from '../../../hooks/session';
 import { space } from '../../../themes';
-import { FilterChip } from '../FilterChip';
 
 interface FormToolbarProps {
   locationId: string;

@@ -6,13 +6,12 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { IconRow } from '../../../components/cards';
+import { WhenLoaded } from '../../../components/frames';
+import { ConfirmedRow } from '../../../components/sheets';
 import { useAction, useEndpoint } from '../../../hooks/api';
-import { useToast } from '../../../hooks/toast';
+import { useLeaveWith, useToast } from '../../../hooks/toast';
 import type { ScreenProps } from '../../../types/routes';
-import { ConfirmedRow } from '../ConfirmedRow';
-import { useLeaveWith } from '../useLeaveWith';
 import { useOutcomeToasts } from '../useOutcomeToasts';
-import { WhenLoaded } from '../WhenLoaded';
 import { LocationForm } from './LocationForm';
 
 export function EditLocationScreen({

@@ -7,9 +7,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimezoneField } from '../../../components/accounts';
+import { FormScreen } from '../../../components/frames';
 import { TextField } from '../../../components/inputs';
 import { useDevice } from '../../../hooks/services';
-import { FormScreen } from '../FormScreen';
 import { useEditForm, type SubmitEdit } from '../useEditForm';
 
 interface LocationFormProps {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../hooks/api';
-import { useLeaveWith } from '../useLeaveWith';
+import { useLeaveWith } from '../../../hooks/toast';
 import { LocationForm } from './LocationForm';
 
 export function NewLocationScreen() {

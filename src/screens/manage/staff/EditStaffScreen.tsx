@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { WhenLoaded } from '../../../components/frames';
 import { useAction, useEndpoint } from '../../../hooks/api';
+import { useLeaveWith } from '../../../hooks/toast';
 import type { ScreenProps } from '../../../types/routes';
-import { useLeaveWith } from '../useLeaveWith';
-import { WhenLoaded } from '../WhenLoaded';
 import { StaffForm } from './StaffForm';
 
 export function EditStaffScreen({

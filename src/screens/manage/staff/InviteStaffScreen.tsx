@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { WhenLoaded } from '../../../components/frames';
 import { useAction } from '../../../hooks/api';
 import { useDeskLocation } from '../../../hooks/session';
-import { useLeaveWith } from '../useLeaveWith';
-import { WhenLoaded } from '../WhenLoaded';
+import { useLeaveWith } from '../../../hooks/toast';
 import { StaffForm } from './StaffForm';
 
 export function InviteStaffScreen() {

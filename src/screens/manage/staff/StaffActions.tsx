@@ -10,11 +10,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconRow } from '../../../components/cards';
+import { ConfirmedRow } from '../../../components/sheets';
 import { useAction } from '../../../hooks/api';
 import { useDates } from '../../../hooks/dates';
 import { useDevice } from '../../../hooks/services';
 import { useToast } from '../../../hooks/toast';
-import { ConfirmedRow } from '../ConfirmedRow';
 import { useOutcomeToasts } from '../useOutcomeToasts';
 import { DeactivateSheet } from './DeactivateSheet';
 

@@ -11,8 +11,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/choices';
+import { FormScreen } from '../../../components/frames';
 import { FieldFrame, SwitchRow, TextField } from '../../../components/inputs';
-import { FormScreen } from '../FormScreen';
 import { useEditForm, type SubmitEdit } from '../useEditForm';
 import { LocationsField } from './LocationsField';
 

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatusCard } from '../../../components/cards';
 import { EmptyState } from '../../../components/feedback';
+import { FilterChip } from '../../../components/filters';
 import { SearchBox } from '../../../components/inputs';
 import { ListGap, listStyles } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
@@ -18,7 +19,6 @@ import { usePagedEndpoint } from '../../../hooks/api';
 import { useDebounced } from '../../../hooks/time';
 import { space } from '../../../themes';
 import { dotted } from '../../../utils/dotted';
-import { FilterChip } from '../FilterChip';
 import { stateTones } from './state-tones';
 import { UninvitedNotice } from './UninvitedNotice';
 

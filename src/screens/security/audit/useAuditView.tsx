@@ -9,12 +9,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/choices';
+import { FilterChip, useFilterPickers } from '../../../components/filters';
 import { useDevice } from '../../../hooks/services';
 import { usePreferences } from '../../../hooks/session';
 import { space } from '../../../themes';
 import type { LogFilters } from '../../../types/routes/ledger';
-import { useFilterPickers } from '../../ledger/filters/useFilterPickers';
-import { FilterChip } from '../../manage/FilterChip';
 
 /** Which part of the trail is shown and exported. Draw `chips`. */
 export function useAuditView() {

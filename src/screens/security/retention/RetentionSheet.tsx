@@ -1,10 +1,8 @@
 import type { Location } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons';
 import { ChipGroup } from '../../../components/choices';
-import { Notice } from '../../../components/feedback';
 import { SwitchRow, TextField } from '../../../components/inputs';
-import { Sheet } from '../../../components/sheets';
+import { FormSheet } from '../../../components/sheets';
 import { useToast } from '../../../hooks/toast';
 import { PurgePreview } from './PurgePreview';
 import { useRetentionForm } from './useRetentionForm';
@@ -31,23 +29,14 @@ export function RetentionSheet({ location, onClose }: RetentionSheetProps) {
   const removesNow = Boolean(preview?.data?.count);
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={location.name}
+      submitLabel={t(removesNow ? 'security.retention.confirm' : 'common.save')}
+      consequence={preview && <PurgePreview query={preview} />}
+      danger={removesNow}
+      disabled={isUncounted}
+      form={{ ...form, submit }}
       onClose={onClose}
-      footer={
-        <>
-          {preview && <PurgePreview query={preview} />}
-          <Notice tone="danger" message={form.failure} />
-          <Button
-            variant={removesNow ? 'danger' : 'primary'}
-            label={t(removesNow ? 'security.retention.confirm' : 'common.save')}
-            busy={form.isSubmitting}
-            disabled={isUncounted}
-            onPress={submit}
-          />
-        </>
-      }
     >
       <SwitchRow
         label={t('security.retention.switch')}
@@ -72,6 +61,6 @@ export function RetentionSheet({ location, onClose }: RetentionSheetProps) {
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,14 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../../components/feedback';
+import { WhenLoaded } from '../../../components/frames';
 import { InnerHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
+import { ConfirmedRow } from '../../../components/sheets';
 import { useAction, useEndpoint } from '../../../hooks/api';
-import { useToast } from '../../../hooks/toast';
+import { useLeaveWith, useToast } from '../../../hooks/toast';
 import type { ScreenProps } from '../../../types/routes';
-import { ConfirmedRow } from '../../manage/ConfirmedRow';
-import { useLeaveWith } from '../../manage/useLeaveWith';
-import { WhenLoaded } from '../../manage/WhenLoaded';
 import { ListingForm } from './ListingForm';
 
 export function EditEntryScreen({

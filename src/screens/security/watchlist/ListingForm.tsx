@@ -6,8 +6,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/buttons';
+import { FormScreen } from '../../../components/frames';
 import { TextField } from '../../../components/inputs';
-import { FormScreen } from '../../manage/FormScreen';
 import { useListingForm } from './useListingForm';
 
 interface ListingFormProps {

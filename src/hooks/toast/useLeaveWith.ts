@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useToast } from '../../hooks/toast';
+import { useToast } from './useToast';
 
 /** Goes back from a screen whose work is done, with a word on what happened. */
 export function useLeaveWith() {

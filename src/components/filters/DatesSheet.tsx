@@ -7,13 +7,13 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import { ChipGroup } from '../../../components/choices';
-import { DateTimeField } from '../../../components/date-inputs';
-import { Section } from '../../../components/layout';
-import { FormSheet } from '../../../components/sheets';
-import { useSchemaForm } from '../../../hooks/forms';
-import { space } from '../../../themes';
-import type { LogFilters } from '../../../types/routes/ledger';
+import { ChipGroup } from '../choices';
+import { DateTimeField } from '../date-inputs';
+import { Section } from '../layout';
+import { FormSheet } from '../sheets';
+import { useSchemaForm } from '../../hooks/forms';
+import { space } from '../../themes';
+import type { LogFilters } from '../../types/routes/ledger';
 
 type Dates = Pick<LogFilters, 'period' | 'from' | 'to'>;
 

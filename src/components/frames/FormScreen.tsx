@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/buttons';
-import { Notice } from '../../components/feedback';
-import { InnerHeader } from '../../components/headers';
-import { Screen } from '../../components/layout';
-import { UnsavedGuard } from '../../components/sheets';
+import { Button } from '../buttons';
+import { Notice } from '../feedback';
+import { InnerHeader } from '../headers';
+import { Screen } from '../layout';
+import { UnsavedGuard } from '../sheets';
 import type { SchemaForm } from '../../hooks/forms';
 
 interface FormScreenProps {

@@ -1,7 +1,7 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/feedback';
-import { QueryState } from '../../components/queries';
+import { EmptyState } from '../feedback';
+import { QueryState } from '../queries';
 import { useLocations, useUser } from '../../hooks/session';
 
 /** In place of a desk screen while the user has no location to run. */

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
-import { IconRow } from '../../components/cards';
-import { ConfirmDialog } from '../../components/sheets';
+import { IconRow } from '../cards';
+import { ConfirmDialog } from './ConfirmDialog';
 import { errorText } from '../../services/api';
 
 interface ConfirmedRowProps {

@@ -1,11 +1,11 @@
 import { TILES, type VisitStatus } from '@anteroom/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChosenHost } from '../../../components/hosts';
-import { ChoiceSheet } from '../../../components/inputs';
-import { useEndpoint } from '../../../hooks/api';
-import { useDates } from '../../../hooks/dates';
-import type { LogFilters } from '../../../types/routes/ledger';
+import type { ChosenHost } from '../hosts';
+import { ChoiceSheet } from '../inputs';
+import { useEndpoint } from '../../hooks/api';
+import { useDates } from '../../hooks/dates';
+import type { LogFilters } from '../../types/routes/ledger';
 import { DatesSheet } from './DatesSheet';
 import { HostSheet } from './HostSheet';
 import { useLocationChoices } from './useLocationChoices';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ChosenHost } from '../../../components/hosts';
-import { ChoiceSheet } from '../../../components/inputs';
-import { QueryState } from '../../../components/queries';
-import { useEndpoint } from '../../../hooks/api';
-import { useDebounced } from '../../../hooks/time';
+import type { ChosenHost } from '../hosts';
+import { ChoiceSheet } from '../inputs';
+import { QueryState } from '../queries';
+import { useEndpoint } from '../../hooks/api';
+import { useDebounced } from '../../hooks/time';
 
 interface HostSheetProps {
   value: string | undefined;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { Choice } from '../../../components/choices';
-import { useLocations } from '../../../hooks/session';
+import type { Choice } from '../choices';
+import { useLocations } from '../../hooks/session';
 
 /** All, then each location. Archived ones come last, as their visits stay in the log. */
 export function useLocationChoices(chosenId: string | undefined) {

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
-import { Chip, type Choice } from '../../components/choices';
-import { ChoiceSheet } from '../../components/inputs';
+import { Chip, type Choice } from '../choices';
+import { ChoiceSheet } from '../inputs';
 
 interface FilterChipProps<Value> {
   title: string;

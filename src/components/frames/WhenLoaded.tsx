@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { InnerHeader } from '../../components/headers';
-import { Screen } from '../../components/layout';
-import { QueryState } from '../../components/queries';
+import { InnerHeader } from '../headers';
+import { Screen } from '../layout';
+import { QueryState } from '../queries';
 
 interface WhenLoadedProps<Data> {
   title: string;

@@ -1,0 +1,3 @@
+export { FilterChip } from './FilterChip';
+export { useFilterPickers } from './useFilterPickers';
+export { useLocationChoices } from './useLocationChoices';

@@ -1,0 +1,3 @@
+export { FormScreen } from './FormScreen';
+export { NoDesk } from './NoDesk';
+export { WhenLoaded } from './WhenLoaded';
