@@ -2,7 +2,7 @@ import { isOverdue, matchesSearch, type Visit } from '@anteroom/contract';
 import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback';
@@ -56,6 +56,12 @@ export function DeskList({
     return overdueFirst(found ?? [], now);
   }, [data, now, text]);
 
+  const renderRow = useCallback(
+    // Keyed, or a recycled row would carry a swipe over to another visitor.
+    ({ item }: { item: Visit }) => <Row key={item.id} visit={item} />,
+    [Row],
+  );
+
   const empty = text ? (
     <EmptyState
       title={t('common.noMatches.title')}
@@ -74,8 +80,7 @@ export function DeskList({
       <FlashList
         data={visits}
         keyExtractor={visit => visit.id}
-        // Keyed, or a recycled row would carry a swipe over to another visitor.
-        renderItem={({ item }) => <Row key={item.id} visit={item} />}
+        renderItem={renderRow}
         ItemSeparatorComponent={ListGap}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

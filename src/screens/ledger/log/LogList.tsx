@@ -1,6 +1,12 @@
 import type { Visit } from '@anteroom/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ListGap, listStyles } from '../../../components/layout';
 import { LogCard } from './LogCard';
@@ -34,6 +40,17 @@ export function LogList({
   const isTable = width >= TABLE_FROM * fontScale;
   const Row = isTable ? LogRow : LogCard;
 
+  const renderRow = useCallback(
+    ({ item }: { item: Visit }) => (
+      <Row
+        visit={item}
+        selected={item.id === selectedId}
+        onPress={() => onOpen(item.id)}
+      />
+    ),
+    [Row, onOpen, selectedId],
+  );
+
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [question]);
@@ -50,13 +67,7 @@ export function LogList({
         ref={list}
         data={visits}
         keyExtractor={visit => visit.id}
-        renderItem={({ item }) => (
-          <Row
-            visit={item}
-            selected={item.id === selectedId}
-            onPress={() => onOpen(item.id)}
-          />
-        )}
+        renderItem={renderRow}
         ItemSeparatorComponent={isTable ? undefined : ListGap}
         ListEmptyComponent={empty}
         // At the top, arrivals come into view; further down they must not move what is being read.

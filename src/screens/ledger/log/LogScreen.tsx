@@ -1,7 +1,7 @@
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import Download from 'lucide-react-native/icons/download';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons';
@@ -35,8 +35,11 @@ export function LogScreen({ route, navigation }: ScreenProps<'Log'>) {
     clearFilters();
     setText('');
   }
-  const open = (id: string) =>
-    isWide ? setSelectedId(id) : navigation.navigate('VisitDetail', { id });
+  const open = useCallback(
+    (id: string) =>
+      isWide ? setSelectedId(id) : navigation.navigate('VisitDetail', { id }),
+    [isWide, navigation],
+  );
 
   const empty = Object.values(query).some(Boolean) ? (
     <EmptyState

@@ -2,14 +2,14 @@ import {
   ROLES,
   STAFF_STATES,
   type Role,
+  type StaffMember,
   type StaffState,
 } from '@anteroom/contract';
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { StatusCard } from '../../../components/cards';
 import { EmptyState } from '../../../components/feedback';
 import { FilterChip } from '../../../components/filters';
 import { SearchBox } from '../../../components/inputs';
@@ -18,8 +18,7 @@ import { QueryState } from '../../../components/queries';
 import { usePagedEndpoint } from '../../../hooks/api';
 import { useDebounced } from '../../../hooks/time';
 import { space } from '../../../themes';
-import { dotted } from '../../../utils/dotted';
-import { stateTones } from './state-tones';
+import { StaffCard } from './StaffCard';
 import { UninvitedNotice } from './UninvitedNotice';
 
 interface StaffListProps {
@@ -37,6 +36,16 @@ export function StaffList({ selectedId, onOpen }: StaffListProps) {
     'listStaff',
     { query: { q, role, state } },
     { keepPrevious: true, live: false },
+  );
+  const renderPerson = useCallback(
+    ({ item }: { item: StaffMember }) => (
+      <StaffCard
+        person={item}
+        selected={item.id === selectedId}
+        onPress={() => onOpen(item.id)}
+      />
+    ),
+    [onOpen, selectedId],
   );
 
   return (
@@ -92,31 +101,7 @@ export function StaffList({ selectedId, onOpen }: StaffListProps) {
                 message={t('manage.staff.noMatches')}
               />
             }
-            renderItem={({ item: person }) => (
-              <StatusCard
-                tone={stateTones[person.state]}
-                title={person.full_name}
-                subtitle={dotted(
-                  t(`common.roles.${person.role}`),
-                  person.email,
-                )}
-                tags={
-                  person.state === 'joined'
-                    ? []
-                    : [
-                        {
-                          label: t(`manage.states.${person.state}`),
-                          tone: stateTones[person.state],
-                        },
-                      ]
-                }
-                note={
-                  person.fire_warden ? t('manage.member.fireWarden') : undefined
-                }
-                selected={person.id === selectedId}
-                onPress={() => onOpen(person.id)}
-              />
-            )}
+            renderItem={renderPerson}
           />
         )}
       </QueryState>

@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '../../../components/buttons';
@@ -18,6 +18,11 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [selectedId, setSelectedId] = useState<string>();
+  const open = useCallback(
+    (id: string) =>
+      isWide ? setSelectedId(id) : navigation.navigate('StaffMember', { id }),
+    [isWide, navigation],
+  );
 
   const importButton = (
     <Button
@@ -64,14 +69,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
       }
     >
       <View style={styles.columns}>
-        <StaffList
-          selectedId={isWide ? selectedId : undefined}
-          onOpen={id =>
-            isWide
-              ? setSelectedId(id)
-              : navigation.navigate('StaffMember', { id })
-          }
-        />
+        <StaffList selectedId={isWide ? selectedId : undefined} onOpen={open} />
         {isWide && (
           <ScrollView
             style={styles.pane}
