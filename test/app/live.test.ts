@@ -106,6 +106,38 @@ describe("the device's cache", () => {
     });
   });
 
+  test('holds a list that was read to its end, and the first pages of one that goes on', async () => {
+    const { api, device, services } = await startShowingVisit();
+    for (const [name, lastPage] of [
+      ['whole', 6],
+      ['longer', 7],
+    ] as const) {
+      await services.queries.client.fetchInfiniteQuery({
+        queryKey: [name],
+        queryFn: ({ pageParam }) => ({
+          next_cursor: pageParam < lastPage ? pageParam + 1 : null,
+        }),
+        initialPageParam: 1,
+        getNextPageParam: (page: { next_cursor: number | null }) =>
+          page.next_cursor,
+        pages: 6,
+        ...cachingFor({}, {}),
+      });
+    }
+    await waitFor(() => expect(device.cache.contents()).toContain('longer'));
+
+    const { queries } = launch(device, api);
+    await queries.restore();
+    expect(queries.client.getQueryData(['whole'])).toHaveProperty(
+      'pages.length',
+      6,
+    );
+    expect(queries.client.getQueryData(['longer'])).toHaveProperty(
+      'pages.length',
+      4,
+    );
+  });
+
   test('never holds a search or the reply to an action', async () => {
     const { device, services } = await startShowingVisit();
     const { client } = services.queries;
