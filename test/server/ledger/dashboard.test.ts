@@ -1,4 +1,4 @@
-import { HOUR, TILES, localDate } from '@anteroom/contract';
+import { HOUR, TILES, WEEKDAYS, localDate } from '@anteroom/contract';
 import { afterAll, expect, test } from 'vitest';
 import { invitesOf } from '../../support/invites';
 import { named, readLog } from '../../support/log';
@@ -82,4 +82,14 @@ test("the feed holds the chosen location's latest events, newest first", async (
   const atHq = ['Mei accepted HQ', 'Mei created HQ'];
   expect(await lines()).toEqual(['Owen created Depot', ...atHq]);
   expect(await lines({ location_id: location.id })).toEqual(atHq);
+});
+
+test('a series takes one line of the feed', async () => {
+  const office = await createOffice(server);
+  const { invite, day } = invitesOf(server, office);
+  await office.walkIn(named('Owen'));
+  await invite({ repeat: { weekdays: WEEKDAYS, until: day(30) } });
+
+  const { feed } = await office.admin.call('getDashboard');
+  expect(feed.map(entry => entry.visitor_name)).toEqual(['Mei Tanaka', 'Owen']);
 });

@@ -15,6 +15,8 @@ export async function readFeed(
     .selectFrom('locations')
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('visit_events')
+        // One action on a series or a group writes hundreds of events at one instant.
+        .distinctOn('at')
         .select(['visit_events.id', 'seq', 'visit_id', 'type', 'channel', 'at'])
         .whereRef('location_id', '=', 'locations.id')
         .where('type', 'in', FEED_EVENT_TYPES)
