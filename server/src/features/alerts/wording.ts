@@ -19,6 +19,7 @@ export function wordAlert(
     new Date(arrivedAt).toLocaleString(words.locale, {
       dateStyle: 'medium',
       timeStyle: 'short',
+      hourCycle: 'h23',
       timeZone: location.timezone,
     });
   const facts: Fact[] = [

@@ -16,7 +16,7 @@ export const bn: Words = {
       `${location}-এ একটি ভিজিটের নিরাপত্তা পর্যালোচনা দরকার`,
     overdue: ({ visitor, location }) =>
       `${visitor} কি ${location} থেকে চলে গেছেন?`,
-    roll_call: ({ location }) => `${location}-এ রোল কল`,
+    roll_call: ({ location }) => `${location}-এ হাজিরা`,
   },
   advice: {
     escalated: 'অনুগ্রহ করে হোস্টের হয়ে সিদ্ধান্ত নিন।',

@@ -13,7 +13,7 @@ export const hi: Words = {
       `${visitor} अब ${location} पर प्रतीक्षा में नहीं हैं`,
     held: ({ location }) => `${location} पर एक विज़िट की सुरक्षा समीक्षा ज़रूरी है`,
     overdue: ({ visitor, location }) => `क्या ${visitor} ${location} से जा चुके हैं?`,
-    roll_call: ({ location }) => `${location} पर रोल कॉल`,
+    roll_call: ({ location }) => `${location} में हाज़िरी`,
   },
   advice: {
     escalated: 'कृपया मेज़बान की ओर से फ़ैसला लें।',
