@@ -92,7 +92,7 @@ export const pageQuery = {
       v.transform(Number),
       v.integer(),
       v.minValue(1),
-      v.maxValue(LIMITS.page, `too_many:${LIMITS.page}`),
+      v.transform(limit => Math.min(limit, LIMITS.page)),
     ),
     50,
   ),
