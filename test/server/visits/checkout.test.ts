@@ -66,3 +66,16 @@ test('an overdue visitor is checked out at the time they left', async () => {
     'checked_in',
   );
 });
+
+test('no one is put back on site at a location that was archived since', async () => {
+  const annex = await office.addLocation('Annex');
+  const params = { id: (await office.onSite({ location_id: annex.id })).id };
+  await office.admin.call('checkOut', { params });
+  await office.admin.call('updateLocation', {
+    params: { id: annex.id },
+    body: { archived: true },
+  });
+  expect(await office.admin.refusal('undoCheckout', { params })).toMatchObject({
+    code: 'location_archived',
+  });
+});

@@ -1,5 +1,6 @@
 import { Refusal, invalidInput } from '../../platform/http';
 import type { Handler } from '../feature';
+import { holdOpenLocation } from '../locations/find';
 import { changeVisit, type Claim, type Move } from './change';
 import { showVisit } from './read';
 
@@ -41,11 +42,20 @@ export const undoCheckout: Handler<'undoCheckout'> = (
   ctx,
   { caller, params },
 ) =>
-  changeVisit(ctx, caller, params.id, 'undo_checkout', () => ({
-    event: 'checkout_undone',
-    set: {
-      status: 'checked_in',
-      checked_out_at: null,
-      checkout_recorded_at: null,
+  changeVisit(
+    ctx,
+    caller,
+    params.id,
+    'undo_checkout',
+    async ({ trx, visit }) => {
+      await holdOpenLocation(trx, visit.org_id, visit.location_id);
+      return {
+        event: 'checkout_undone',
+        set: {
+          status: 'checked_in',
+          checked_out_at: null,
+          checkout_recorded_at: null,
+        },
+      };
     },
-  }));
+  );
