@@ -80,3 +80,17 @@ test('a required answer can be changed, but not taken away', async () => {
   });
   expect(changed.answers).toEqual({ [plate]: 'KT19 RLM' });
 });
+
+test('details that are sent back as they were read keep the whole ID number', async () => {
+  const { admin } = office;
+  const visit = await office.onSite({
+    visitor: { full_name: 'Ivo Marin', id_number: 'K7734821' },
+  });
+  await correct(visit, { visitor: { ...visit.visitor, company: 'Arcus' } });
+  expect(
+    await admin.call('revealIdNumber', {
+      params: { id: visit.id },
+      body: { password: admin.password },
+    }),
+  ).toEqual({ id_number: 'K7734821' });
+});

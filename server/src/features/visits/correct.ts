@@ -38,11 +38,15 @@ async function mergeEntry(
   const kept = Object.fromEntries(
     Object.entries(visit.answers).filter(([id]) => !(id in changed)),
   );
+  const visitor = { ...known, ...correction.visitor };
+  // Details that were read and sent back carry the mask, not the number.
+  if (visitor.id_number === visit.visitor?.id_number)
+    visitor.id_number = known.id_number;
   const fields = await fieldsForAnswers(trx, visit.location_id, changed);
   const given = valid(
     checkEntry(
       fields.map(field => ({ ...field, required: false })),
-      { visitor: { ...known, ...correction.visitor }, answers: changed },
+      { visitor, answers: changed },
     ),
   );
   const entry = { ...given, answers: { ...kept, ...given.answers } };
