@@ -86,7 +86,8 @@ test('details that are sent back as they were read keep the whole ID number', as
   const visit = await office.onSite({
     visitor: { full_name: 'Ivo Marin', id_number: 'K7734821' },
   });
-  await correct(visit, { visitor: { ...visit.visitor, company: 'Arcus' } });
+  const { visitor } = await read(visit);
+  await correct(visit, { visitor: { ...visitor, company: 'Arcus' } });
   expect(
     await admin.call('revealIdNumber', {
       params: { id: visit.id },
