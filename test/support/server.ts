@@ -1,8 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { setTimeout as pause } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { createDatabase, databaseUrl, dropDatabase } from '../../dev/databases';
 import { Inbox } from '../../dev/inbox/inbox';
 import { buildApp, type Parts } from '../../server/src/app';
@@ -11,6 +9,7 @@ import { connectDatabase } from '../../server/src/platform/database';
 import { createLogger } from '../../server/src/platform/logger';
 import { createSmtpMailer } from '../../server/src/platform/mail';
 import { TestClock } from './clock';
+import { jobsTried } from './served';
 
 type Options = Partial<Pick<Parts, 'browserApp' | 'push' | 'log'>> & {
   settings?: Partial<Parts['settings']>;
@@ -82,14 +81,7 @@ export async function startServer(options: Options = {}) {
         for (const sweep of feature.sweeps ?? []) await sweep.run(running.ctx);
       }
     },
-    /** Waits until every job has been tried. Those waiting for a retry are left. */
-    async settle() {
-      const unfinished = sql`select from pgboss.job
-        where state = 'active' or data->'failures' is null limit 1`;
-      while ((await unfinished.execute(running.ctx.db)).rows.length > 0) {
-        await pause(20);
-      }
-    },
+    settle: () => jobsTried(running.ctx),
     async stop() {
       await running.stop();
       await inbox.stop();
