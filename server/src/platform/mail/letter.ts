@@ -29,7 +29,7 @@ export interface Letter {
 
 const MUTED = 'color:#626262;font-size:14px';
 const PILL =
-  'display:inline-block;margin:0 8px 8px 0;padding:13px 32px;border-radius:26px;font-weight:600;text-decoration:none';
+  'display:block;margin:0 0 8px;text-align:center;padding:13px 16px;border-radius:26px;font-weight:600;text-decoration:none';
 const MAIN_PILL = `${PILL};border:1px solid #62C268;background:#62C268;color:#06210A`;
 const OTHER_PILL = `${PILL};border:1px solid #C6C6C6;color:#000000`;
 
