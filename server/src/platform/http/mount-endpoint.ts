@@ -1,6 +1,6 @@
 import { check, successStatus, type Endpoint } from '@anteroom/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal, valid } from './refusal';
+import { invalidInput, valid } from './refusal';
 
 export interface Exchange {
   request: FastifyRequest;
@@ -25,9 +25,7 @@ function refuseCrowded(body: unknown) {
     if (!value || typeof value !== 'object') continue;
     const inner = Object.values(value);
     if (values.length + inner.length > MOST_VALUES) {
-      throw new Refusal('too_large', {
-        message: `A request may hold at most ${MOST_VALUES} values`,
-      });
+      throw invalidInput({ body: `too_many:${MOST_VALUES}` });
     }
     values.push(...inner);
   }
