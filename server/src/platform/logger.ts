@@ -15,4 +15,19 @@ function describeError(error: Error & { code?: string; constraint?: string }) {
 export const createLogger = (
   level: LevelWithSilent = 'info',
   destination?: DestinationStream,
-) => pino({ level, serializers: { err: describeError } }, destination);
+) =>
+  pino(
+    {
+      level,
+      serializers: { err: describeError },
+      hooks: {
+        // Given a bare error, pino would make its message the line's.
+        logMethod(given, write) {
+          const [err]: unknown[] = given;
+          if (err instanceof Error) write.call(this, { err }, 'error');
+          else write.apply(this, given);
+        },
+      },
+    },
+    destination,
+  );

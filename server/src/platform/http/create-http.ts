@@ -33,7 +33,11 @@ function sendError(
   reply: FastifyReply,
 ) {
   const refusal = toRefusal(err);
-  if (refusal.status >= 500) request.log.error({ err }, 'request failed');
+  const clientLeft =
+    reply.raw.destroyed && err.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (refusal.status >= 500 && !clientLeft) {
+    request.log.error({ err }, 'request failed');
+  }
   reply.code(refusal.status).type('application/json').send(refusal.reply);
 }
 
