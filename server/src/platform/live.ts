@@ -19,7 +19,6 @@ type Admit = (token: string) => Promise<string[] | null>;
 /** Passes the bus's messages on to this process's sockets. */
 export function serveSockets(http: HttpServer, bus: Bus, admit: Admit) {
   const io = new Server(http, {
-    transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 10_000,
     pingInterval: 15_000,

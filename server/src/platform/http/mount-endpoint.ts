@@ -1,5 +1,6 @@
 import { check, successStatus, type Endpoint } from '@anteroom/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { GenericSchema } from 'valibot';
 import { invalidInput, valid } from './refusal';
 
 export interface Exchange {
@@ -31,6 +32,25 @@ function refuseCrowded(body: unknown) {
   }
 }
 
+/** Many clients send a value that they leave out as null, or as a blank in the query. */
+function readPart(schema: GenericSchema, given: unknown, nothing: null | '') {
+  const checked = check(schema, given);
+  const { problems } = checked;
+  if (
+    !problems ||
+    !given ||
+    typeof given !== 'object' ||
+    Array.isArray(given)
+  ) {
+    return valid(checked);
+  }
+  const faulty = Object.keys(problems).map(path => path.split('.')[0]);
+  const kept = Object.entries(given).filter(
+    ([key, value]) => value !== nothing || !faulty.includes(key),
+  );
+  return valid(check(schema, Object.fromEntries(kept)));
+}
+
 /** Serves an endpoint as the contract declares it: guarded first, then checked, then handled. */
 export function mountEndpoint<Caller>(
   http: FastifyInstance,
@@ -49,7 +69,9 @@ export function mountEndpoint<Caller>(
       const input: Record<string, unknown> = {};
       for (const part of PARTS) {
         const schema = endpoint[part];
-        if (schema) input[part] = valid(check(schema, request[part] ?? {}));
+        if (!schema) continue;
+        const nothing = part === 'body' ? null : '';
+        input[part] = readPart(schema, request[part] ?? {}, nothing);
       }
       reply.code(successStatus(endpoint));
       const caller = request.getDecorator<Caller>('caller');
