@@ -7,12 +7,11 @@ import {
   request,
   requestNotifications,
 } from 'react-native-permissions';
-import type { Permissions } from '../permissions';
+import type { PermissionName, Permissions } from '../permissions';
 
 const CAMERA =
   Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
 
-// Android tells that a permission is blocked only in answer to a request.
 const STATUS_OF = {
   granted: 'granted',
   limited: 'granted',
@@ -35,8 +34,19 @@ const byName = {
   },
 } as const;
 
+// Android tells of a block only in answer to a request, and its next check says "denied" again.
+const blocked = new Set<PermissionName>();
+
 export const permissions: Permissions = {
-  status: async name => STATUS_OF[await byName[name].status()],
-  request: async name => STATUS_OF[await byName[name].request()],
+  async status(name) {
+    const status = STATUS_OF[await byName[name].status()];
+    if (status !== 'askable') blocked.delete(name);
+    return blocked.has(name) ? 'blocked' : status;
+  },
+  async request(name) {
+    const status = STATUS_OF[await byName[name].request()];
+    if (status === 'blocked') blocked.add(name);
+    return status;
+  },
   openSettings: name => openSettings(byName[name].settingsPage),
 };

@@ -8,12 +8,13 @@ import {
 import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { getGenericPassword } from 'react-native-keychain';
+import { check, request } from 'react-native-permissions';
 import ShareSheet from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import { createPhoneDevice, LabelEasel } from '../../../src/device/phone';
 
 jest.useFakeTimers();
-const { cache, share, print } = createPhoneDevice();
+const { cache, permissions, share, print } = createPhoneDevice();
 beforeEach(() => jest.clearAllMocks());
 
 const download = {
@@ -79,4 +80,16 @@ test('a label is captured once it has settled, and shared as a PNG', async () =>
     'base64',
   );
   expect(easel.toJSON()).toBeNull();
+});
+
+test('a camera that Android has blocked stays so until its settings allow it', async () => {
+  jest.mocked(check).mockResolvedValue('denied');
+  jest.mocked(request).mockResolvedValue('blocked');
+  expect(await permissions.status('camera')).toBe('askable');
+  await permissions.request('camera');
+  expect(await permissions.status('camera')).toBe('blocked');
+
+  jest.mocked(check).mockResolvedValueOnce('granted');
+  expect(await permissions.status('camera')).toBe('granted');
+  expect(await permissions.status('camera')).toBe('askable');
 });
