@@ -19,6 +19,7 @@ import type { Store } from './store';
 import type { TextRecognition } from './text-recognition';
 import type { Traits } from './traits';
 import type { Updates } from './updates';
+import type { WindowOverlay } from './window-overlay';
 
 /** All that the app asks of what it runs on. Each entry point hands one in. */
 export interface Device {
@@ -45,6 +46,8 @@ export interface Device {
   barcodeCamera: BarcodeCamera;
   filePicker: FilePicker;
   pickers: Pickers;
+  /** iOS only, where a modal that closes under another stays up unseen and takes every touch. */
+  WindowOverlay?: WindowOverlay;
   /** Absent where an app store delivers releases. */
   updates?: Updates;
   /** Browsers only. */

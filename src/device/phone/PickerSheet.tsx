@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Button, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Button, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, type Palette } from '../../themes';
+import { WindowOverlay } from './WindowOverlay';
 
 interface Choice {
   label: string;
@@ -24,7 +25,7 @@ export function PickerSheet({
 }: PickerSheetProps) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent animationType="fade" onRequestClose={cancel.onPress}>
+    <WindowOverlay>
       <Pressable
         accessible={false}
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
@@ -48,7 +49,7 @@ export function PickerSheet({
         </View>
         {children}
       </View>
-    </Modal>
+    </WindowOverlay>
   );
 }
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { version } from '../../../package.json';
 import type { Device } from '../device';
@@ -17,6 +18,7 @@ import { secrets } from './secrets';
 import { share } from './share';
 import { removeSharedFiles } from './shared-files';
 import { textRecognition } from './text-recognition';
+import { WindowOverlay } from './WindowOverlay';
 
 export function createPhoneDevice(): Device {
   // An app that was killed in mid-task leaves these behind.
@@ -42,6 +44,7 @@ export function createPhoneDevice(): Device {
     barcodeCamera: { Viewfinder: QrViewfinder },
     filePicker,
     pickers: { DateTimePicker },
+    WindowOverlay: Platform.select({ ios: WindowOverlay }),
     traits: { canChangeServer: true, isShared: false, appVersion: version },
   };
 }
