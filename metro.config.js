@@ -5,7 +5,9 @@ const { getDefaultConfig } = require('@react-native/metro-config');
 
 function settingsIn(name) {
   const file = join(__dirname, name);
-  return existsSync(file) ? Object.keys(parseEnv(readFileSync(file, 'utf8'))) : [];
+  return existsSync(file)
+    ? Object.keys(parseEnv(readFileSync(file, 'utf8')))
+    : [];
 }
 
 // react-native-config builds all of .env into the app, where anyone can read

@@ -53,13 +53,11 @@ test('an old visit stays readable after its fields are renamed and removed', asy
   const old = await walkIn({ answers: answersTo(fields) });
 
   const reworded = await save(
-    fields
-      .slice(0, 2)
-      .map(field => ({
-        ...field,
-        label: `New ${field.label}`,
-        text: 'Other terms.',
-      })),
+    fields.slice(0, 2).map(field => ({
+      ...field,
+      label: `New ${field.label}`,
+      text: 'Other terms.',
+    })),
   );
   const fresh = await walkIn({ answers: answersTo(reworded) });
 
