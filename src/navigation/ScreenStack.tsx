@@ -26,7 +26,12 @@ export function ScreenStack() {
   return (
     <Stack.Navigator
       initialRouteName={map.first}
-      screenOptions={{ headerShown: false, presentation: scenePresentation }}
+      screenOptions={{
+        headerShown: false,
+        presentation: scenePresentation,
+        // From iOS 26 a swipe to the right anywhere goes back, and the confirming slider is one.
+        fullScreenGestureEnabled: false,
+      }}
       layout={hasTabs ? renderShell : undefined}
       screenLayout={renderScene}
       UNSTABLE_router={reachingTabs(map)}

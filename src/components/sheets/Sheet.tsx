@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/layout';
 import { OnSheetContext, useColors, useSheetSurface } from '../../hooks/theme';
@@ -10,6 +10,7 @@ import { IconButton } from '../buttons';
 import { Scroller } from '../layout';
 import { Text } from '../text';
 import { Rise } from './Rise';
+import { SheetWindow } from './SheetWindow';
 
 interface SheetProps {
   visible: boolean;
@@ -45,15 +46,7 @@ export function Sheet({
     return null;
   }
   return (
-    // No system animation: iOS drops a modal that opens while another closes.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} onClose={onClose}>
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         onStartShouldSetResponder={() => true}
@@ -109,7 +102,7 @@ export function Sheet({
           </OnSheetContext>
         </Rise>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,8 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { WindowOverlay } from '../../../src/device/phone/WindowOverlay';
 import { routes } from '../../../src/navigation/areas';
 import type { RouteEntry } from '../../../src/types/routes';
 import { aUser, headOffice } from '../../fake-api';
 import { answerWithExamples } from '../support/example-replies';
+import { createMemoryDevice } from '../support/memory-device';
 import { openApp } from '../support/open-app';
 import { start } from '../support/start';
 
@@ -46,4 +49,24 @@ test.each(routes)('a link opens $name on a phone', async route => {
 
   expect([screen.toJSON()].flat().flatMap(textOutsideText)).toEqual([]);
   expect(logError).not.toHaveBeenCalled();
+});
+
+test('on iOS a question over a sheet is no second modal, and closes with it', async () => {
+  const { api, services } = await start(aUser({ role: 'admin' }), {
+    ...createMemoryDevice(),
+    WindowOverlay,
+  });
+  answerWithExamples(api);
+  await openApp(services, 'form-builder');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Add field' }));
+  fireEvent.changeText(await screen.findByLabelText('Label'), 'Vehicle');
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  const discard = await screen.findByRole('button', { name: 'Discard' });
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+
+  fireEvent.press(discard);
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0),
+  );
 });
