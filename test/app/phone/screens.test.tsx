@@ -15,10 +15,10 @@ interface HostView {
 }
 
 /** A browser draws these, and a phone does not. */
-const textOutsideText = ({ type, children }: HostView): string[] =>
-  (children ?? []).flatMap(child => {
+const textOutsideText = (view: HostView | null): string[] =>
+  (view?.children ?? []).flatMap(child => {
     if (typeof child !== 'string') return textOutsideText(child);
-    return type === 'Text' ? [] : child;
+    return view?.type === 'Text' ? [] : child;
   });
 
 function userFor({ roles }: RouteEntry) {
@@ -42,7 +42,7 @@ test.each(routes)('a link opens $name on a phone', async route => {
     route.path.replace(/\/:\w+\?/, '').replace(':id', headOffice.id),
   );
   await waitFor(() => {
-    screen.UNSAFE_getByType(Screen);
+    screen.UNSAFE_getByType(Screen as React.ComponentType);
     expect(services.queries.client.isFetching()).toBe(0);
     expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
   });
