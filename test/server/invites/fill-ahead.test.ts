@@ -130,3 +130,21 @@ test('a text that changed while the guest read it is shown before they are held 
   );
   expect((await read(id)).answers).toEqual({});
 });
+
+test('a guest stays ready when the form gains an optional field, but not a required one', async () => {
+  const { id, url } = await invite();
+  const send = await openForm(url);
+  await send(ANSWERS);
+  const params = { id: office.location.id };
+  const { items } = await admin.call('getForm', { params });
+  const pass = { label: 'Safety pass', type: 'text' } as const;
+
+  for (const required of [false, true]) {
+    await admin.call('saveForm', {
+      params,
+      body: { items: [...items, { ...pass, required }] },
+    });
+    expect((await read(id)).invite?.filled_ahead).toBe(!required);
+  }
+  expect(await pageAt(url)).toContain('Fill in your details ahead');
+});

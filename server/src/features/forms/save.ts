@@ -27,6 +27,24 @@ async function requireOwnIds(
   if (own.length < ids.length) throw notFound();
 }
 
+/** Guests who filled in the form before it gained a required field are no longer ready. */
+const askGuestsAgain = (trx: Db, orgId: string, locationId: string) =>
+  trx
+    .updateTable('invites')
+    .set({ filled_ahead: false })
+    .where('filled_ahead', '=', true)
+    .where(
+      'id',
+      'in',
+      trx
+        .selectFrom('visits')
+        .select('invite_id')
+        .where('org_id', '=', orgId)
+        .where('status', '=', 'invited')
+        .where('location_id', '=', locationId),
+    )
+    .execute();
+
 export const saveForm: Handler<'saveForm'> = (ctx, { caller, params, body }) =>
   ctx.db.transaction().execute(async trx => {
     const { id, org_id, name } = await lockLocation(
@@ -59,6 +77,12 @@ export const saveForm: Handler<'saveForm'> = (ctx, { caller, params, body }) =>
       await write.execute();
     }
 
+    const asksForMore = body.items.some(
+      item =>
+        item.required &&
+        !before.some(field => field.id === item.id && field.required),
+    );
+    if (asksForMore) await askGuestsAgain(trx, org_id, id);
     await recordAudit(ctx, trx, caller, 'form_changed', { id, name });
     await announceSetup(trx, org_id);
     return { items: await currentFields(trx, id) };
