@@ -1,3 +1,4 @@
+/// <reference lib="es2023.array" />
 import {
   endpoints,
   type Endpoint,
