@@ -84,3 +84,12 @@ test('1,000 guests are read, and one more is refused', async () => {
     values: { limit: 1_000 },
   });
 });
+
+test('two guests who share an address are both kept', async () => {
+  expect(
+    await paste('Ann Lee\toffice@example.org\nBo Lee\toffice@example.org'),
+  ).toMatchObject([
+    { full_name: 'Ann Lee', usable: true },
+    { full_name: 'Bo Lee', usable: true },
+  ]);
+});

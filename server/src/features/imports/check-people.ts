@@ -35,9 +35,12 @@ export function nameOf(listed: Listed) {
 const addressIn = (cell = '') =>
   (/<([^<>]+)>$/.exec(cell)?.[1] ?? cell).replace(/^mailto:/i, '');
 
+/** Whether two rows with one address mean one person, by the words of their names. */
+export type IsSamePerson = (name: string[], other: string[]) => boolean;
+
 /** Makes the check for one list's rows, which remembers the addresses that it has met. */
-export function createPersonCheck() {
-  const firstLines = new Map<string, number>();
+export function createPersonCheck(isSamePerson: IsSamePerson = () => true) {
+  const met = new Map<string, { line: number; words: string[] }[]>();
 
   return function checkPerson(listed: Listed): GuestRow {
     const problems: RowProblem[] = [];
@@ -58,7 +61,9 @@ export function createPersonCheck() {
     const email =
       read('email', emailSchema, addressIn(listed.email)) ??
       excerpt(listed.email);
-    const firstLine = firstLines.get(email);
+    const words = wordsOf(full_name);
+    const earlier = met.get(email) ?? [];
+    const firstLine = earlier.find(row => isSamePerson(row.words, words))?.line;
     if (firstLine) {
       problems.push({
         field: 'email',
@@ -67,7 +72,7 @@ export function createPersonCheck() {
       });
     }
     const usable = problems.length === 0;
-    if (usable) firstLines.set(email, listed.line);
+    if (usable) met.set(email, [...earlier, { line: listed.line, words }]);
 
     return {
       line: listed.line,

@@ -1,5 +1,5 @@
 import { GUEST_COLUMNS, LIST_LIMITS } from '@anteroom/contract';
-import { createPersonCheck, nameOf } from './check-people';
+import { createPersonCheck, nameOf, type IsSamePerson } from './check-people';
 import { looksLikeAddress } from './headings';
 import { listPeople, type Listed } from './list-people';
 import type { Match } from './match-columns';
@@ -16,11 +16,19 @@ function withName(guest: Listed): Listed {
   return { ...guest, full_name };
 }
 
+/** Guests may share `office@…`, but "Ann" beside "Lee, Ann" is one person. */
+const isSameGuest: IsSamePerson = (name, other) =>
+  name.every(word => other.includes(word)) ||
+  other.every(word => name.includes(word));
+
 export function listGuests(sheet: Sheet, chosen?: Match) {
   const { columns, people } = listPeople(sheet, {
     keys: GUEST_COLUMNS,
     mostPeople: LIST_LIMITS.guests,
     chosen,
   });
-  return { columns, rows: people.map(withName).map(createPersonCheck()) };
+  return {
+    columns,
+    rows: people.map(withName).map(createPersonCheck(isSameGuest)),
+  };
 }
