@@ -49,5 +49,5 @@ export const deskArea: Area = {
       load: loadDetails,
     },
   ],
-  overlays: [async () => (await import('./decisions/DeskWatch')).DeskWatch],
+  overlays: [async () => (await import('./watch/DeskWatch')).DeskWatch],
 };

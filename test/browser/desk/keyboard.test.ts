@@ -64,6 +64,21 @@ test('the desk serves a queue by keyboard alone, and keeps its place', async () 
     );
 });
 
+test('a hand scanner on Desk Home checks its guest in, and presses nothing', async () => {
+  const office = await createOffice(stage.server);
+  const { id } = await office.onSite();
+  const { code } = await invitesOf(stage.server, office).invite();
+  const desk = await stage.open(office.receptionist, { viewport: WIDE });
+  await button(desk, 'Check out Amara Okafor').focus();
+
+  await desk.keyboard.type(`${code}\n`);
+
+  await desk.getByText('Here to see Lena Fischer').waitFor();
+  expect(desk.url()).toMatch(/\/app\/scan$/);
+  const other = await office.admin.call('getVisit', { params: { id } });
+  expect(other.status).toBe('checked_in');
+});
+
 test('the six code boxes are one Tab stop', async () => {
   const page = await stage.open(undefined, { path: 'accept-invitation' });
   await field(page, 'E-mail').press('Tab');

@@ -58,7 +58,7 @@ export function Scanner({ header, location }: ScannerProps) {
 }
 
 const styles = StyleSheet.create({
-  panes: { flexGrow: 1, marginBottom: -space.xl, gap: space.md },
+  panes: { flexGrow: 1, gap: space.md },
   sideBySide: { flexDirection: 'row-reverse' },
   half: { flex: 1, justifyContent: 'center' },
   rest: { flexGrow: 1 },

@@ -1,7 +1,8 @@
 import type { Visit } from '@anteroom/contract';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAction } from '../../../hooks/api';
+import { caughtCode } from '../../../hooks/desk';
 import type { ApiError } from '../../../services/api';
 import { createSightings } from './sightings';
 
@@ -42,6 +43,14 @@ export function useScanning(location_id: string) {
     clear();
     checkIn.mutate({ body: { code, location_id } });
   }
+
+  useEffect(() => {
+    const code = caughtCode.get();
+    if (code) {
+      caughtCode.set(null);
+      submit(code);
+    }
+  });
 
   return {
     outcome,

@@ -1,0 +1,65 @@
+import { findFocusedRoute, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useConnection } from '../../../hooks/connection';
+import { caughtCode } from '../../../hooks/desk';
+import { useDevice } from '../../../hooks/services';
+
+const SCREENS = ['Desk', 'Waiting', 'CheckOut'];
+/** No scanner pauses this long, so what came before was a slip of the hand. */
+const PAUSE_MS = 2_000;
+
+/** Takes a hand scanner's typing to Scan QR. Its Enter would otherwise press whichever button has the focus. */
+export function ScanCatcher() {
+  const navigation = useNavigation();
+  const { barcodeCamera } = useDevice();
+  const isOffline = useConnection() === 'offline';
+  const input = useRef<TextInput>(null);
+  const lastKeyAt = useRef(0);
+
+  useEffect(
+    () =>
+      barcodeCamera.onStrayTyping?.(() => {
+        const stack = navigation.getState();
+        const screen = stack && findFocusedRoute(stack);
+        if (screen && SCREENS.includes(screen.name)) {
+          input.current?.focus();
+        }
+      }),
+    [barcodeCamera, navigation],
+  );
+
+  function dropSlip() {
+    if (Date.now() - lastKeyAt.current > PAUSE_MS) {
+      input.current?.clear();
+    }
+    lastKeyAt.current = Date.now();
+  }
+
+  function handOver(code: string) {
+    input.current?.clear();
+    // Offline it would be sent later, unseen.
+    caughtCode.set(isOffline ? null : code);
+    navigation.navigate('ScanQr');
+  }
+
+  return (
+    !!barcodeCamera.onStrayTyping && (
+      <TextInput
+        ref={input}
+        aria-hidden
+        tabIndex={-1}
+        inputMode="none"
+        autoCapitalize="none"
+        autoComplete="off"
+        onKeyPress={dropSlip}
+        onSubmitEditing={({ nativeEvent }) => handOver(nativeEvent.text.trim())}
+        style={styles.unseen}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});
