@@ -1,4 +1,5 @@
 import type { Visit } from '@anteroom/contract';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Touchable } from '../../../components/buttons';
 import { StatusTag } from '../../../components/cards';
@@ -16,17 +17,21 @@ export interface LogRowProps {
 }
 
 export function LogRow({ visit, selected, onPress }: LogRowProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const words = useVisitWords();
   const now = useNow();
   const { came, left, withZone } = useStayTimes(visit, now);
   const tag = words.tag(visit, now);
+  const isDue = !visit.checked_in_at && !!visit.scheduled_start;
+  const muted = visit.checked_in_at ? ['company'] : ['company', 'in'];
+  const when = withZone(came);
   const cells = {
     visitor: words.name(visit),
     company: visit.visitor?.company,
     host: visit.host.full_name,
     status: tag.label,
-    in: came && withZone(came),
+    in: isDue ? t('ledger.log.due', { when }) : when,
     out: left,
   };
 
@@ -47,7 +52,7 @@ export function LogRow({ visit, selected, onPress }: LogRowProps) {
           ) : (
             <Text
               weight={column === 'visitor' ? 'medium' : undefined}
-              color={column === 'company' ? 'muted' : 'text'}
+              color={muted.includes(column) ? 'muted' : 'text'}
               numberOfLines={2}
             >
               {cells[column]}

@@ -1,7 +1,7 @@
 import { localDate, type Visit } from '@anteroom/contract';
 import { useDates, useZoneMark } from '../../../hooks/dates';
 
-/** When a visitor came and left. The second has a date only if it differs from the first's. */
+/** When a visitor came or was due, and when they left. The second has a date only if it differs from the first's. */
 export function useStayTimes(visit: Visit, now: Date) {
   const dates = useDates();
   const mark = useZoneMark();
@@ -10,11 +10,10 @@ export function useStayTimes(visit: Visit, now: Date) {
   const start = checked_in_at ?? visit.scheduled_start ?? visit.created_at;
   const withZone = (time: string) => mark(time, start, timezone);
 
-  if (!checked_in_at) return { withZone };
-  const came = dates.when(checked_in_at, timezone, now);
+  const came = dates.when(start, timezone, now);
   if (!checked_out_at) return { withZone, came };
   const isSameDay =
-    localDate(checked_in_at, timezone) === localDate(checked_out_at, timezone);
+    localDate(start, timezone) === localDate(checked_out_at, timezone);
   return {
     withZone,
     came,
