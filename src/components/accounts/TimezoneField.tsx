@@ -14,9 +14,14 @@ interface TimezoneFieldProps {
   value: string;
   onChange: (timezone: string) => void;
   error?: string;
+  help?: string;
 }
 
-export function TimezoneField({ value, onChange, error }: TimezoneFieldProps) {
+export function TimezoneField({
+  value,
+  onChange,
+  ...remarks
+}: TimezoneFieldProps) {
   const { t } = useTranslation();
   const { locale } = useDevice();
   const toast = useToast();
@@ -36,7 +41,7 @@ export function TimezoneField({ value, onChange, error }: TimezoneFieldProps) {
       <PickerField
         label={label}
         icon={Globe}
-        error={error}
+        {...remarks}
         value={value ? `${cityOf(value)} (${offsetOf(value)})` : undefined}
         onPress={open}
       />

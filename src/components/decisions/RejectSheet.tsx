@@ -1,4 +1,5 @@
 import { endpoints } from '@anteroom/contract';
+import Circle from 'lucide-react-native/icons/circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { useSchemaForm } from '../../hooks/forms';
 import { ChoiceRow } from '../choices';
 import { TextField } from '../inputs';
 import { FormSheet } from '../sheets';
+import { Icon } from '../text';
 
 const REASONS = ['notExpected', 'notIn', 'other'] as const;
 
@@ -44,6 +46,7 @@ export function RejectSheet({ name, onReject, onClose }: RejectSheetProps) {
             key={reason}
             label={t(`host.reject.reasons.${reason}`)}
             selected={reason === chosen}
+            right={reason !== chosen && <Icon icon={Circle} color="outline" />}
             onPress={() => setChosen(reason)}
           />
         ))}

@@ -14,6 +14,10 @@ interface Entry extends ToastOptions {
   reader: string | undefined;
 }
 
+/** A plain confirmation gives way to the next toast. */
+const outlastsNext = ({ action, tone = 'success' }: Entry) =>
+  !!action || tone !== 'success';
+
 interface ToastProviderProps {
   /** Who is signed in. Toasts name visitors, so they leave with their reader. */
   reader?: string;
@@ -33,7 +37,9 @@ export function ToastProvider({ reader, children }: ToastProviderProps) {
     (message: string, options?: ToastOptions) => {
       dismiss(message);
       setEntries(all =>
-        [...all, { ...options, message, reader }].slice(-MOST_AT_ONCE),
+        [...all.filter(outlastsNext), { ...options, message, reader }].slice(
+          -MOST_AT_ONCE,
+        ),
       );
     },
     [dismiss, reader],

@@ -8,11 +8,13 @@ import { Notice } from '../../components/feedback';
 import { TextField } from '../../components/inputs';
 import { useAction } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
+import { useIsWide } from '../../hooks/layout';
 import { useServices } from '../../hooks/services';
 import { AuthPage } from './AuthPage';
 
 export function CreateOrganisationScreen() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { device, session } = useServices();
   const create = useAction('createOrganisation', {
     onSuccess: ({ user }) => session.updateProfile(user),
@@ -37,6 +39,7 @@ export function CreateOrganisationScreen() {
     >
       <TextField
         {...form.field('name', t('auth.organisation.name'), 'location.name')}
+        autoFocus={isWide}
         kind="name"
         icon={Building}
         autoComplete="organization"

@@ -8,6 +8,7 @@ import { TextField } from '../../components/inputs';
 import { useSignInAction } from '../../hooks/accounts';
 import { useEndpoint } from '../../hooks/api';
 import { useSchemaForm } from '../../hooks/forms';
+import { useIsWide } from '../../hooks/layout';
 import { useDevice } from '../../hooks/services';
 import type { ScreenProps } from '../../types/routes';
 import { AuthPage } from './AuthPage';
@@ -17,6 +18,7 @@ import { KeepSignedInBox } from './KeepSignedInBox';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { traits } = useDevice();
   const options = useEndpoint('getSignInOptions', {}, { persist: false });
   const signIn = useSignInAction('signIn');
@@ -39,6 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     >
       <EmailField
         {...form.field('email', t('auth.fields.email'), 'password')}
+        autoFocus={isWide}
         hideLabel
       />
       <TextField

@@ -31,7 +31,8 @@ export function AlertBanners() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const mostUnasked = useIsLargeText() ? 1 : 2;
+  // On a phone a second banner would cover the list below the header.
+  const mostUnasked = useIsLargeText() || !isWide ? 1 : 2;
   const colors = useColors();
   const surface = useSheetSurface();
   const all = useWatched(useServices().alerts.banners.shown);
@@ -81,7 +82,7 @@ export function AlertBanners() {
         styles.stage,
         { top: insets.top, right: insets.right },
         // Several share one ground, so that the screen does not show between them.
-        shown.length > 1 && [
+        all.length > 1 && [
           surface,
           styles.tray,
           { backgroundColor: colors.bar },

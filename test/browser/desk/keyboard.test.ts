@@ -70,6 +70,7 @@ test('a hand scanner on Desk Home checks its guest in, and presses nothing', asy
   const { code } = await invitesOf(stage.server, office).invite();
   const desk = await stage.open(office.receptionist, { viewport: WIDE });
   await button(desk, 'Check out Amara Okafor').focus();
+  await desk.locator('input[aria-hidden]').waitFor();
 
   await desk.keyboard.type(`${code}\n`);
 

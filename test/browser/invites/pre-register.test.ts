@@ -87,3 +87,31 @@ test('a failed mail says why, and a corrected address gets the invitation', asyn
   await host.getByText(/^Sent · /).waitFor();
   expect(stage.server.inbox.to(right.email)).toHaveLength(1);
 });
+
+test('an edit after a lost reply invites no one twice, and stays in the form', async () => {
+  const { host: inviter } = await createOffice(stage.server);
+  const page = await stage.open(inviter, {
+    path: 'pre-register',
+    serviceWorkers: 'block',
+  });
+  await page.route('**/invites', async route => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch();
+    await route.fulfill({ status: 504 });
+  });
+  await field(page, 'Full name').fill('Mei Tanaka');
+  await field(page, 'E-mail').fill('mei@kestrel.example');
+  await button(page, 'Send invitation').click();
+  await page.getByText('took too long').waitFor();
+  await page.unroute('**/invites');
+
+  await field(page, 'Company').fill('Kestrel Labs');
+  await button(page, 'Send invitation').click();
+  await page.getByText('Check this invitation').waitFor();
+  await button(page, 'Resend').waitFor();
+  await button(page, 'Back').click();
+
+  expect(await field(page, 'Company').inputValue()).toBe('Kestrel Labs');
+  const { items } = await inviter.call('listVisits', { query: {} });
+  expect(items).toHaveLength(1);
+});

@@ -34,9 +34,12 @@ test("the mail's own image, held to the camera, puts the guest on site with one 
   await button(desk, 'Scan QR').first().click();
   await desk.getByText('Here to see Lena Fischer').waitFor();
   // The code stays in view for a second more.
-  await desk.waitForFunction(
-    `document.querySelector('video').currentTime > ${await desk.evaluate(`document.querySelector('video').currentTime`)} + 1`,
-  );
+  const played = () =>
+    desk
+      .locator('video')
+      .evaluate((video: HTMLVideoElement) => video.currentTime);
+  const shownAt = await played();
+  await expect.poll(played).toBeGreaterThan(shownAt + 1);
   expect(scans).toHaveLength(1);
   expect(await desk.getByText('Checked in', { exact: true }).isVisible()).toBe(
     true,

@@ -48,9 +48,7 @@ export async function addSample(server: TestServer) {
     body: { id: randomUUID(), sent_at: now, started_at: now, ended_at: now },
   });
 
-  const listed = await admin.call('addToWatchlist', {
-    body: { full_name: 'Victor Crane', reason: 'Trespass notice' },
-  });
+  const watchlist = await admin.call('listWatchlist', { query: {} });
 
   const examples: Record<string, string | null> = {
     'desk/waiting': (await visit('pending')).id,
@@ -62,7 +60,7 @@ export async function addSample(server: TestServer) {
     staff: onSite.host_id,
     locations: location_id,
     'roll-calls': rollCall.id,
-    'security/watchlist': listed.id,
+    'security/watchlist': watchlist.items[0]!.id,
   };
 
   const addressFor = ({ path }: Route) =>

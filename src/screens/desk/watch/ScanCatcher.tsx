@@ -23,6 +23,8 @@ export function ScanCatcher() {
         const stack = navigation.getState();
         const screen = stack && findFocusedRoute(stack);
         if (screen && SCREENS.includes(screen.name)) {
+          lastKeyAt.current = Date.now();
+          input.current?.clear();
           input.current?.focus();
         }
       }),

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/buttons';
 import { TextField } from '../../../components/inputs';
 import type { SchemaForm } from '../../../hooks/forms';
+import { useIsWide } from '../../../hooks/layout';
 import type { GuestValues } from './invite-values';
 
 type Detail = keyof GuestValues;
@@ -16,6 +17,7 @@ interface GuestFieldsProps {
 
 export function GuestFields({ form }: GuestFieldsProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const field = (detail: Detail, next?: Detail) => ({
     ...form.field(
       `visitor.${detail}`,
@@ -30,6 +32,7 @@ export function GuestFields({ form }: GuestFieldsProps) {
         required
         kind="name"
         icon={User}
+        autoFocus={isWide}
         {...field('full_name', 'email')}
       />
       <TextField

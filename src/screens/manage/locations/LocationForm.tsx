@@ -52,6 +52,11 @@ export function LocationForm({
       <TimezoneField
         value={form.values.timezone}
         error={form.errorAt('timezone')}
+        help={
+          location && location.timezone !== form.values.timezone
+            ? t('manage.locations.timezoneHelp')
+            : undefined
+        }
         onChange={timezone => form.setValue('timezone', timezone)}
       />
       <TextField

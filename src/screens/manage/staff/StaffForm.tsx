@@ -21,8 +21,9 @@ interface StaffFormProps {
   submitLabel: string;
   initialValues: {
     full_name: string;
-    /** Once given it can't be changed: it is who they sign in as. */
     email: string;
+    /** From then on they sign in with the address, so it can't be changed. */
+    joined?: boolean;
     phone: string;
     role: Role;
     location_ids: string[];
@@ -39,6 +40,7 @@ export function StaffForm({
   const { t } = useTranslation();
   const form = useEditForm(endpoints.inviteStaff.body, initialValues, onSubmit);
   const { role, location_ids, fire_warden } = form.values;
+  const { joined } = initialValues;
   const isNew = !initialValues.email;
 
   return (
@@ -47,7 +49,7 @@ export function StaffForm({
         {...form.field(
           'full_name',
           t('manage.member.name'),
-          isNew ? 'email' : 'phone',
+          joined ? 'phone' : 'email',
         )}
         required
         kind="name"
@@ -57,8 +59,8 @@ export function StaffForm({
       />
       <TextField
         {...form.field('email', t('manage.member.email'), 'phone')}
-        required={isNew}
-        readOnly={!isNew}
+        required={!joined}
+        readOnly={joined}
         kind="email"
         icon={Mail}
         autoComplete="off"
