@@ -1,5 +1,8 @@
-import { findFocusedRoute, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useVisitWords } from '../../../components/visits';
@@ -17,6 +20,7 @@ interface DecisionProps {
 export function Decision({ id, onDone }: DecisionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   const dispatch = useDispatch();
   const toast = useToast();
   const user = useUser();
@@ -31,8 +35,7 @@ export function Decision({ id, onDone }: DecisionProps) {
     announced.current = true;
     onDone(id);
 
-    const stack = navigation.getState();
-    const screen = stack && findFocusedRoute(stack);
+    const screen = container?.getCurrentRoute();
     const { id: openId }: { id?: string } = screen?.params ?? {};
     const isAtDesk =
       user.role === 'receptionist' ||

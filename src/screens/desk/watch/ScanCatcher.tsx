@@ -1,5 +1,8 @@
-import { findFocusedRoute, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import {
+  NavigationContainerRefContext,
+  useNavigation,
+} from '@react-navigation/native';
+import { use, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useConnection } from '../../../hooks/connection';
 import { caughtCode } from '../../../hooks/desk';
@@ -12,6 +15,7 @@ const PAUSE_MS = 2_000;
 /** Takes a hand scanner's typing to Scan QR. Its Enter would otherwise press whichever button has the focus. */
 export function ScanCatcher() {
   const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   const { barcodeCamera } = useDevice();
   const isOffline = useConnection() === 'offline';
   const input = useRef<TextInput>(null);
@@ -20,15 +24,14 @@ export function ScanCatcher() {
   useEffect(
     () =>
       barcodeCamera.onStrayTyping?.(() => {
-        const stack = navigation.getState();
-        const screen = stack && findFocusedRoute(stack);
+        const screen = container?.getCurrentRoute();
         if (screen && SCREENS.includes(screen.name)) {
           lastKeyAt.current = Date.now();
           input.current?.clear();
           input.current?.focus();
         }
       }),
-    [barcodeCamera, navigation],
+    [barcodeCamera, container],
   );
 
   function dropSlip() {
