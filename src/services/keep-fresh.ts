@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../utils/signal';
 import type { Services } from './services';
 
 const HEALING_INTERVAL_MS = 60_000;
+const UNSEEN_CATCH_UP_WITHIN_MS = 30_000;
 
 /** Keeps what the screens show up to date, and heals after a lost event, until stopped. */
 export function keepFresh({
@@ -23,6 +24,18 @@ export function keepFresh({
   function resume() {
     live.retryNow();
     void catchUp();
+  }
+
+  // After a server's restart every device returns at once, so those that no one is looking at let the desks go first.
+  let unseenCatchUp: ReturnType<typeof setTimeout> | undefined;
+  function followConnection(connected: boolean) {
+    clearTimeout(unseenCatchUp);
+    if (!connected) return;
+    if (AppState.currentState === 'background') {
+      unseenCatchUp = setTimeout(catchUp, Math.random() * UNSEEN_CATCH_UP_WITHIN_MS);
+    } else {
+      void catchUp();
+    }
   }
 
   function followEvent({ name }: { name: string }) {
@@ -47,10 +60,11 @@ export function keepFresh({
 
   const stops = [
     () => clearInterval(healing),
+    () => clearTimeout(unseenCatchUp),
     () => appState.remove(),
     session.onChangeElsewhere(followOtherTab),
     live.onEvent(followEvent),
-    live.connected.subscribe(connected => connected && catchUp()),
+    live.connected.subscribe(followConnection),
     connection.onReachableChange(reachable => reachable && resume()),
     connection.watch(),
     live.hold(),
