@@ -11,6 +11,8 @@ import { StartupError, exitOnStartupError } from './platform/startup-error';
 
 /** Inside the 30 seconds after which many supervisors kill. Jobs that are cut short run again. */
 const STOP_WITHIN_MS = 25_000;
+/** Every device returns at once after a restart, and Node's own 511 would turn some away. */
+const WAITING_CONNECTIONS = 4_096;
 
 async function serve() {
   const settings = readSettings(settingsSchema, process.env);
@@ -38,12 +40,14 @@ async function serve() {
     },
   });
   const { HOST: host, PORT: port } = settings;
-  await http.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    if (!error.syscall) throw error;
-    throw new StartupError(
-      `Can't listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`,
-    );
-  });
+  await http
+    .listen({ host, port, backlog: WAITING_CONNECTIONS })
+    .catch((error: NodeJS.ErrnoException) => {
+      if (!error.syscall) throw error;
+      throw new StartupError(
+        `Can't listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`,
+      );
+    });
 
   // The listeners stay, as npm passes on a signal that the terminal has sent already.
   const signal = await new Promise(resolve => {
