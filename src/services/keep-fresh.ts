@@ -32,7 +32,10 @@ export function keepFresh({
     clearTimeout(unseenCatchUp);
     if (!connected) return;
     if (AppState.currentState === 'background') {
-      unseenCatchUp = setTimeout(catchUp, Math.random() * UNSEEN_CATCH_UP_WITHIN_MS);
+      unseenCatchUp = setTimeout(
+        catchUp,
+        Math.random() * UNSEEN_CATCH_UP_WITHIN_MS,
+      );
     } else {
       void catchUp();
     }
