@@ -6,7 +6,7 @@ export const hi: Words = {
   server: 'सर्वर',
   count: 'कुल',
   days: 'दिन',
-  headings: ['किसने', 'ईमेल', 'कार्रवाई', 'विवरण', 'संदर्भ'],
+  headings: ['किसने', 'ई-मेल', 'कार्रवाई', 'विवरण', 'संदर्भ'],
   actions: {
     signed_in: 'साइन इन किया',
     sign_in_failed: 'साइन इन विफल रहा',
@@ -41,7 +41,7 @@ export const hi: Words = {
   properties: {
     name: 'नाम',
     full_name: 'पूरा नाम',
-    email: 'ईमेल',
+    email: 'ई-मेल',
     phone: 'फ़ोन',
     role: 'भूमिका',
     location_ids: 'स्थान',
