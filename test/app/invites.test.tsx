@@ -35,7 +35,7 @@ test('a code seen thirty times is sent once, and another is read while it stays 
   await screen.findByText('This invitation is for Depot');
   api.on('checkInByCode', () => ({
     ...anInvitation(host),
-    status: 'checked_in',
+    status: 'checked_in' as const,
   }));
   await see('vms:right');
   await screen.findByText('Here to see Lena Fischer');
