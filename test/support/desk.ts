@@ -14,7 +14,9 @@ export const onSiteCard = (page: Page, name: string) =>
 
 export async function chooseHost(page: Page, name: string) {
   await page.getByRole('searchbox', { name: 'Host' }).fill(name.slice(0, 3));
-  await button(page, new RegExp(`^${name}`)).click();
+  // Until the search narrows the list, the row may still move from under the pointer.
+  const firstResult = page.getByRole('button').filter({ hasText: '@' }).first();
+  await firstResult.and(button(page, new RegExp(`^${name}`))).click();
 }
 
 /** From Desk Home to a filled form that has not been sent. */
