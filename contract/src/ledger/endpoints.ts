@@ -20,12 +20,13 @@ export const ledgerEndpoints = {
   listVisits: {
     method: 'GET',
     path: '/visits',
-    summary: 'Visits, newest first, or by their scheduled start',
+    summary:
+      'Visits, the newest record first, or by their day with the soonest or latest first',
     access: ROLES,
     query: v.object({
       ...visitFiltersSchema.entries,
       ...pageQuery,
-      order: v.optional(v.picklist(['newest', 'soonest']), 'newest'),
+      order: v.optional(v.picklist(['newest', 'soonest', 'latest']), 'newest'),
     }),
     reply: listOf(visitSchema),
   },

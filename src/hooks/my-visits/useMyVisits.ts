@@ -20,7 +20,11 @@ export function useMyVisits() {
     { whole: true },
   );
   const ended = usePagedEndpoint('listVisits', {
-    query: { host_id, status: 'checked_out,rejected,cancelled,expired' },
+    query: {
+      host_id,
+      status: 'checked_out,rejected,cancelled,expired',
+      order: 'latest',
+    },
   });
 
   // Longest wait first, so that a new arrival never slides under a thumb.

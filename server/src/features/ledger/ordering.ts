@@ -9,8 +9,14 @@ import { selectVisits } from '../visits/read';
 
 // Neither `created_at` nor `seq` ever changes, so a cursor of the log skips and repeats nothing.
 const ORDERS = {
-  newest: { by: 'visits.created_at', direction: 'desc', later: '<' },
-  soonest: { by: 'visits.day_at', direction: 'asc', later: '>' },
+  newest: { by: sql`visits.created_at`, direction: 'desc', later: '<' },
+  soonest: { by: sql`visits.day_at`, direction: 'asc', later: '>' },
+  latest: {
+    // The cancelled dates of a series would else lead the list for up to a year.
+    by: sql`case visits.status when 'cancelled' then visits.created_at else visits.day_at end`,
+    direction: 'desc',
+    later: '<',
+  },
 } as const;
 export type Order = keyof typeof ORDERS;
 
@@ -32,12 +38,13 @@ export const ORDER_KEYS = [
   'visits.seq',
   'visits.created_at',
   'visits.day_at',
+  'visits.status',
 ] as const;
 
 export function isPast({ order, after }: Stretch) {
   const { by, later } = ORDERS[order];
   return after
-    ? sql<SqlBool>`(${sql.ref(by)}, visits.seq) ${sql.raw(later)} (${after[0]}::timestamptz, ${after[1]}::bigint)`
+    ? sql<SqlBool>`(${by}, visits.seq) ${sql.raw(later)} (${after[0]}::timestamptz, ${after[1]}::bigint)`
     : sql<SqlBool>`true`;
 }
 
@@ -48,7 +55,7 @@ export function firstOf<From, Table extends keyof From, Row>(
 ) {
   const { by, direction } = ORDERS[order];
   return query
-    .orderBy(sql.ref(by), direction)
+    .orderBy(by, direction)
     .orderBy(sql.ref('visits.seq'), direction)
     .limit(size);
 }
@@ -56,7 +63,7 @@ export function firstOf<From, Table extends keyof From, Row>(
 /** The whole rows of the visits picked. Picking them first keeps the joins to one page. */
 export function readPicked(db: Db, picked: Picked, stretch: Stretch) {
   const { by } = ORDERS[stretch.order];
-  const position = sql<Position>`json_build_array(${sql.ref(by)}, visits.seq)`;
+  const position = sql<Position>`json_build_array(${by}, visits.seq)`;
   return firstOf(
     selectVisits(db)
       .select(position.as('position'))
