@@ -10,7 +10,7 @@ import {
   textSchema,
 } from '../core';
 
-export const MOST_ALIASES = 20;
+const MOST_ALIASES = 20;
 
 // Matching ignores punctuation, so an entry of nothing else would never hold anyone.
 const isMatchable = v.check<string, string>(

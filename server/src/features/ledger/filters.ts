@@ -24,7 +24,7 @@ export const allOf = (...conditions: (Condition | undefined)[]) =>
   visitsWhere.and(conditions.filter(condition => condition !== undefined));
 
 /** The contract's `waitsOn`, as a condition. */
-export function waitingOn(member: Member) {
+function waitingOn(member: Member) {
   const unattended =
     member.role === 'admin'
       ? sql`visits.escalated or not (select active from users where users.id = visits.host_id)`
