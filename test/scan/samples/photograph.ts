@@ -60,11 +60,6 @@ export async function photograph(
   return page.screenshot({ type: 'jpeg', quality: 70 });
 }
 
-/** A head and shoulders, where an ID has its portrait. */
-const PORTRAIT = `<div style="position:absolute;left:40px;top:200px;width:230px;height:290px;z-index:-1;background:
-  radial-gradient(9px 5px at 38% 36%, #222 90%, #0000), radial-gradient(9px 5px at 62% 36%, #222 90%, #0000),
-  radial-gradient(28% 30% at 50% 40%, #c99a7a 70%, #3a2a20 95%, #0000), radial-gradient(50% 30% at 50% 100%, #234 95%, #0000), #bcd"></div>`;
-
 export const CONDITIONS: Record<string, Conditions> = {
   'dark on light': { degrees: 2 },
   'light on dark': { paper: '#16233f', ink: '#e9e2c8', degrees: -4 },
