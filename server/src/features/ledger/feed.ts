@@ -16,14 +16,12 @@ export async function readFeed(
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('visit_events')
         // One action on a series or a group writes hundreds of events at one instant.
-        .distinctOn(['at', 'type', 'actor_id'])
+        .distinctOn('at')
         .select(['visit_events.id', 'seq', 'visit_id', 'type', 'channel', 'at'])
         .whereRef('location_id', '=', 'locations.id')
         .where('type', 'in', FEED_EVENT_TYPES)
         .$narrowType<Pick<FeedEntry, 'type'>>()
         .orderBy('at', 'desc')
-        .orderBy('type')
-        .orderBy('actor_id')
         .orderBy('seq', 'desc')
         .limit(FEED_LENGTH)
         .as('events'),
