@@ -4,6 +4,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
   type Event,
+  type IOSNotificationCategory,
 } from '@notifee/react-native';
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
@@ -37,12 +38,22 @@ const createChannel = ({ urgent, name }: SystemNotification['channel']) =>
       : { id: 'notices', name, importance: AndroidImportance.LOW },
   );
 
+// notifee reads a button back with `input: false`, and would set that as a reply box.
+const withPlainButtons = (category: IOSNotificationCategory) => ({
+  id: category.id,
+  actions: (category.actions ?? []).map(({ id, title, destructive }) => ({
+    id,
+    title,
+    destructive,
+  })),
+});
+
 /** iOS takes a notification's buttons from its category, and all categories are set at once. */
 async function createCategory(actions: SystemNotification['actions']) {
   const id = ['alert', ...actions.map(action => action.id)].join('.');
   const known = await notifee.getNotificationCategories();
   await notifee.setNotificationCategories([
-    ...known.filter(category => category.id !== id),
+    ...known.filter(category => category.id !== id).map(withPlainButtons),
     {
       id,
       actions: actions.map(action => ({
