@@ -13,6 +13,12 @@ import { PickerSheet } from './PickerSheet';
 const noonOn = (date: string) => moment(`${date}T12:00`).toDate();
 const atTime = (time: string) => moment(`2020-01-15T${time}`).toDate();
 
+// iOS shows the nearest date on offer, and reports no change for it.
+function nearestOffered(date: Date, first = date, last = date) {
+  if (date < first) return first;
+  return date > last ? last : date;
+}
+
 const MODES = {
   date: { read: noonOn, format: 'YYYY-MM-DD', display: 'inline' },
   time: { read: atTime, format: 'HH:mm', display: 'spinner' },
@@ -58,7 +64,7 @@ export function DateTimePicker({
     onFocus?.();
     const current = value ? read(value) : new Date();
     if (Platform.OS === 'ios') {
-      setDraft(current);
+      setDraft(nearestOffered(current, limits.minimumDate, limits.maximumDate));
       return;
     }
     DateTimePickerAndroid.open({
