@@ -11,7 +11,7 @@ create table visitors (
 create table visits (
   id uuid primary key,
   -- The order of the log. It never changes, so a cursor skips and repeats nothing.
-  seq bigint not null generated always as identity,
+  seq bigint not null unique generated always as identity,
   org_id uuid not null,
   location_id uuid not null,
   -- Null once purged.
@@ -19,8 +19,8 @@ create table visits (
   host_id uuid not null,
   invite_id uuid,
   group_id uuid,
-  -- Purpose, answers, the reason for a rejection and the note of a cancellation, as one ciphertext. Null once purged.
-  notes_encrypted bytea,
+  -- A copy of the visitor's details, the purpose, the answers and any reason or note, as one ciphertext. Null once purged.
+  record_encrypted bytea,
   -- The form_fields rows under which the answers were given.
   field_revisions integer[] not null default '{}',
   -- Keyed hashes of fragments of the visitor's name and company.
@@ -68,6 +68,8 @@ create table visit_events (
   type text not null,
   channel text,
   at timestamptz not null,
+  -- Whether the dashboard shows it.
+  in_feed boolean not null default false,
   foreign key (org_id, visit_id) references visits (org_id, id) on delete cascade,
   foreign key (org_id, actor_id) references users (org_id, id)
 );

@@ -1,5 +1,5 @@
 import { HOUR, TILES, WEEKDAYS, localDate } from '@anteroom/contract';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { invitesOf } from '../../support/invites';
 import { named, readLog } from '../../support/log';
 import { createOffice } from '../../support/office';
@@ -92,4 +92,17 @@ test('a series takes one line of the feed', async () => {
 
   const { feed } = await office.admin.call('getDashboard');
   expect(feed.map(entry => entry.visitor_name)).toEqual(['Mei Tanaka', 'Owen']);
+});
+
+test('events of one instant each have a line of the feed', async () => {
+  const { admin, walkIn } = await createOffice(server);
+  const now = server.clock.now();
+  const instant = vi.spyOn(server.clock, 'now').mockReturnValue(now);
+  await walkIn(named('Mei'));
+  await walkIn(named('Owen'));
+  instant.mockRestore();
+
+  const { feed } = await admin.call('getDashboard');
+  expect(feed.map(entry => entry.visitor_name)).toEqual(['Owen', 'Mei']);
+  expect(feed[0].at).toBe(feed[1].at);
 });

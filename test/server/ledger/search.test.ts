@@ -1,4 +1,4 @@
-import { fold, seesVisit, type Visit } from '@anteroom/contract';
+import { DAY, fold, seesVisit, type Visit } from '@anteroom/contract';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addBareVisits, named, namesInLog, readLog } from '../../support/log';
@@ -104,8 +104,9 @@ test('encrypted search gives exactly what a plain search gives', async () => {
   });
   const visits: Visit[] = [];
   for (const [at, [name, company, host_id]] of people.entries()) {
-    // Half lie too deep to be found without the index.
-    if (at === 30) await addBareVisits(server, office, 5_000);
+    server.clock.advance(11 * DAY);
+    // Most lie too deep to be found without the index, some of them in recent months and some before.
+    if (at === 52) await addBareVisits(server, office, 5_000);
     visits.unshift(await office.walkIn({ ...named(name, company), host_id }));
   }
 

@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { arrayBuffer } from 'node:stream/consumers';
+import { arrayBuffer, text } from 'node:stream/consumers';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { writeCsv } from '../../../server/src/platform/sheets/csv';
 import { writeXlsx } from '../../../server/src/platform/sheets/xlsx';
-import { readXlsx } from '../../support/sheets';
+import { readCsv, readXlsx } from '../../support/sheets';
 
 const top = { title: 'Sheet', headings: ['Text'] };
 
@@ -50,4 +51,25 @@ test('XLSX keeps cells in their columns past Z', async () => {
     headings,
     row,
   ]);
+});
+
+test('CSV gives any text back to an independent reader, and none as a formula', async () => {
+  const unit = fc.constantFrom(...'a0"\',; \t\r\n=+-@＝李');
+  const row = fc.array(fc.string({ unit }), { minLength: 3, maxLength: 3 });
+  const headings = ['A', 'B', 'C'];
+  await fc.assert(
+    fc.asyncProperty(fc.array(row, { minLength: 1 }), async rows => {
+      const file = writeCsv({ ...top, headings, batches: [rows] });
+      const read = readCsv(await text(file)).slice(1);
+      expect(read).toEqual(
+        rows.map(cells =>
+          cells.map(cell => expect.toBeOneOf([cell, `'${cell}`])),
+        ),
+      );
+      expect(read.flat().filter(cell => /^[=+\-@\t\r＝]/.test(cell))).toEqual(
+        [],
+      );
+    }),
+    { seed: 20270108, numRuns: 200 },
+  );
 });

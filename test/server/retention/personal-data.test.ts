@@ -1,6 +1,6 @@
 import { afterAll, expect, test } from 'vitest';
 import { invitesOf } from '../../support/invites';
-import { named, namesInLog } from '../../support/log';
+import { addBareVisits, named, namesInLog } from '../../support/log';
 import { createOffice } from '../../support/office';
 import { startServer } from '../../support/server';
 import { readCsv } from '../../support/sheets';
@@ -24,28 +24,32 @@ async function setUp() {
     visitor: { full_name: 'Ann Lee', phone: '+15550900123' },
   });
   const body = { visit_ids: [future.id, present.id] };
-  return { admin: office.admin, body, future, refusedScan };
+  return { office, admin: office.admin, body, future, refusedScan };
 }
 
-test('a person is found by name, e-mail or phone, and never by a company or a host', async () => {
-  const { admin, body } = await setUp();
-  async function find(q: string) {
-    const { items } = await admin.call('findPersonalData', { query: { q } });
-    return items.map(visit => visit.id);
-  }
-  for (const q of [
-    'fischer',
-    'fisch zoe',
-    'ZOE@kestrel.example',
-    '+44 7700 900123',
-    '07700-900123',
-  ]) {
-    expect([q, await find(q)]).toEqual([q, body.visit_ids]);
-  }
-  for (const q of ['', 'lena', 'freight', 'zoe@other.example']) {
-    expect([q, await find(q)]).toEqual([q, []]);
-  }
-});
+test.each([0, 5_000])(
+  'a person is found by name, e-mail or phone behind %i later visits, and never by a company or a host',
+  async later => {
+    const { office, admin, body } = await setUp();
+    await addBareVisits(server, office, later);
+    async function find(q: string) {
+      const { items } = await admin.call('findPersonalData', { query: { q } });
+      return items.map(visit => visit.id);
+    }
+    for (const q of [
+      'fischer',
+      'fisch zoe',
+      'ZOE@kestrel.example',
+      '+44 7700 900123',
+      '07700-900123',
+    ]) {
+      expect([q, await find(q)]).toEqual([q, body.visit_ids]);
+    }
+    for (const q of ['', 'lena', 'freight', 'zoe@other.example']) {
+      expect([q, await find(q)]).toEqual([q, []]);
+    }
+  },
+);
 
 test('just the ticked visits are exported', async () => {
   const { admin, body } = await setUp();

@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database';
-import type { Selection } from './filters';
+import { allOf, visitsWhere, type Selection } from './filters';
 import {
   ORDER_KEYS,
   firstOf,
@@ -10,11 +10,13 @@ import {
   type Stretch,
 } from './ordering';
 import { candidatesOf, type Search } from './search';
+import { periodsUpTo } from './search-index';
 
 const NEARBY_ROWS = 5_000;
 /** With this many candidates nearby, reading on costs less than fetching all that the index knows of. */
 const WORTH_READING_ON = 17;
 const LARGEST_STRETCH = 1_000;
+const RECENT_PERIODS = 6;
 
 const ahead = (db: Db, selection: Selection, stretch: Stretch) =>
   db.selectFrom('visits').where(selection.span).where(isPast(stretch));
@@ -58,7 +60,16 @@ function pickByIndex(
     .where(search.indexed)
     .where(sql<SqlBool>`(${search.byVisitor}) is true`)
     .offset(0);
-  const byHost = firstOf(rest.where(search.byHost), stretch);
+  // Host by host, as their index gives no order across several.
+  const byHost = db
+    .selectFrom(sql`unnest(${search.hostIds}::uuid[])`.as('sought_host'))
+    .crossJoinLateral(
+      firstOf(
+        rest.where('visits.host_id', '=', sql.ref<string>('sought_host')),
+        stretch,
+      ).as('visits'),
+    )
+    .selectAll('visits');
   const either = db
     .selectFrom(
       firstOf(db.selectFrom(byVisitor.as('visits')).selectAll(), stretch).as(
@@ -66,7 +77,7 @@ function pickByIndex(
       ),
     )
     .selectAll()
-    .union(db.selectFrom(byHost.as('visits')).selectAll());
+    .union(byHost);
   return firstOf(
     db.selectFrom(either.as('visits')).select('visits.id'),
     stretch,
@@ -79,7 +90,7 @@ const goesBeyondNearby = (db: Db, selection: Selection, stretch: Stretch) =>
     .offset(NEARBY_ROWS)
     .executeTakeFirst();
 
-/** Every row that may match, in order, fetched only as far as the caller reads. */
+/** Every row that may match, in order, fetched only as far as the caller reads. Each way of picking looks further than the last. */
 export async function* readCandidates(
   db: Db,
   selection: Selection,
@@ -87,21 +98,37 @@ export async function* readCandidates(
   first: Stretch,
 ) {
   const stretch = { ...first };
-  let pick = pickNearby;
-  for (;;) {
-    const picked = pick(db, selection, search, stretch);
-    const rows = await readPicked(db, picked, stretch);
-    yield* rows;
-    if (rows.length === stretch.size) {
+
+  /** Reads on until a stretch falls short, and returns that one. */
+  async function* readBy(pick: typeof pickNearby, among = selection) {
+    for (;;) {
+      const picked = pick(db, among, search, stretch);
+      const rows = await readPicked(db, picked, stretch);
+      yield* rows;
+      stretch.after = rows.at(-1)?.position ?? stretch.after;
+      if (rows.length < stretch.size) return rows;
       stretch.size = Math.min(2 * stretch.size, LARGEST_STRETCH);
-    } else if (
-      pick === pickByIndex ||
-      !(await goesBeyondNearby(db, selection, stretch))
-    ) {
-      return;
-    } else if (rows.length < WORTH_READING_ON) {
-      pick = pickByIndex;
     }
-    stretch.after = rows.at(-1)?.position ?? stretch.after;
   }
+
+  let nearby;
+  do {
+    nearby = yield* readBy(pickNearby);
+    if (!(await goesBeyondNearby(db, selection, stretch))) return;
+  } while (nearby.length >= WORTH_READING_ON);
+
+  // A name that turned up nearby has thousands of visits in a large archive, and a page of them in its last months.
+  const last = nearby.at(-1);
+  if (last && stretch.order === 'newest') {
+    const { start, indexed } = periodsUpTo(last.created_at, RECENT_PERIODS);
+    yield* readBy(pickByIndex, {
+      ...selection,
+      where: allOf(
+        selection.where,
+        visitsWhere('visits.created_at', '>=', start),
+      ),
+      indexed: allOf(selection.indexed, indexed),
+    });
+  }
+  yield* readBy(pickByIndex);
 }

@@ -1,7 +1,7 @@
-import { FEED_EVENT_TYPES, type FeedEntry } from '@anteroom/contract';
+import type { FeedEntry } from '@anteroom/contract';
 import { anyOf } from '../../platform/database';
 import type { Context } from '../context';
-import { detailsOf } from './visitor-details';
+import { openRecord } from '../visits/record';
 
 const FEED_LENGTH = 15;
 
@@ -15,11 +15,9 @@ export async function readFeed(
     .selectFrom('locations')
     .crossJoinLateral(({ selectFrom }) =>
       selectFrom('visit_events')
-        // One action on a series or a group writes hundreds of events at one instant.
-        .distinctOn('at')
         .select(['visit_events.id', 'seq', 'visit_id', 'type', 'channel', 'at'])
         .whereRef('location_id', '=', 'locations.id')
-        .where('type', 'in', FEED_EVENT_TYPES)
+        .where(({ ref }) => ref('in_feed'))
         .$narrowType<Pick<FeedEntry, 'type'>>()
         .orderBy('at', 'desc')
         .orderBy('seq', 'desc')
@@ -36,13 +34,11 @@ export async function readFeed(
     .selectFrom(latest.as('latest'))
     .innerJoin('visits', 'visits.id', 'latest.visit_id')
     .innerJoin('users as host', 'host.id', 'visits.host_id')
-    .leftJoin('visitors', 'visitors.id', 'visits.visitor_id')
     .selectAll('latest')
     .select([
       'visits.source',
       'visits.location_id',
-      'visits.visitor_id',
-      'visitors.details_encrypted',
+      'visits.record_encrypted',
       'host.full_name as host_name',
     ])
     .orderBy('latest.at', 'desc')
@@ -57,7 +53,9 @@ export async function readFeed(
     channel: row.channel,
     at: row.at.toISOString(),
     source: row.source,
-    visitor_name: detailsOf(cipher, row)?.full_name ?? null,
+    visitor_name:
+      openRecord(cipher, { ...row, id: row.visit_id }).visitor?.full_name ??
+      null,
     host_name: row.host_name,
     location: { id: row.location_id, name: row.name, timezone: row.timezone },
   }));

@@ -15,22 +15,24 @@ export interface Search {
   byVisitor: Condition;
   /** The same candidates or a few more, as the search index can find them. */
   indexed: Condition;
-  /** Visits whose host matches every word. */
-  byHost: Condition;
+  /** The hosts who match every word, and so all of whose visits do. */
+  hostIds: string[];
   matches(...texts: (string | null | undefined)[]): boolean;
 }
 
 export const candidatesOf = (search: Search) =>
-  visitsWhere.or([search.byHost, search.byVisitor]);
+  visitsWhere.or([hostedBy(search.hostIds), search.byVisitor]);
 
 interface Host {
   id: string;
   words: string[];
 }
 
-const hostedBy = (hosts: Host[]) =>
-  hosts.length > 0
-    ? visitsWhere('visits.host_id', '=', anyOf(hosts.map(host => host.id)))
+const idsOf = (hosts: Host[]) => hosts.map(host => host.id);
+
+const hostedBy = (ids: string[]) =>
+  ids.length > 0
+    ? visitsWhere('visits.host_id', '=', anyOf(ids))
     : visitsWhere.lit(false);
 
 /** One look-up for each way in which a host and a visitor may share the words between them. */
@@ -44,7 +46,7 @@ function byEachSharing(cipher: Cipher, sought: string[], hosts: Host[]) {
   }
   const shared =
     hostsByRest.size > MOST_SHARINGS
-      ? [hasLocationOrHost(hosts.map(host => host.id))]
+      ? [hasLocationOrHost(idsOf(hosts))]
       : [...hostsByRest].map(([rest, ids]) =>
           allOf(hasLocationOrHost(ids), holding(rest.split(' '))),
         );
@@ -60,11 +62,11 @@ export function searchFor(
     sought.every(word => matchesWord(word, words));
   const partly = hosts.filter(host => !matchesAll(host.words));
   return {
-    byHost: hostedBy(hosts.filter(host => matchesAll(host.words))),
+    hostIds: idsOf(hosts.filter(host => matchesAll(host.words))),
     byVisitor: allOf(
       ...sought.map(word =>
         visitsWhere.or([
-          hostedBy(partly.filter(host => matchesWord(word, host.words))),
+          hostedBy(idsOf(partly.filter(host => matchesWord(word, host.words)))),
           holdsTerms(termsToFind(cipher, word)),
         ]),
       ),

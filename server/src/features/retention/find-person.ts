@@ -5,7 +5,6 @@ import {
   searchWords,
   type VisitorDetails,
 } from '@anteroom/contract';
-import { sql, type SqlBool } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
 import { readCursor, toPage } from '../cursor';
 import type { Handler } from '../feature';
@@ -13,9 +12,10 @@ import { readCandidates } from '../ledger/candidates';
 import { selectionOf } from '../ledger/filters';
 import type { Position } from '../ledger/ordering';
 import { searchFor, type Search } from '../ledger/search';
+import { holdsTerms } from '../ledger/search-index';
 import { termsOfContact } from '../ledger/search-terms';
-import { detailsOf } from '../ledger/visitor-details';
 import { openVisit } from '../visits/read';
+import { openRecord } from '../visits/record';
 
 const LIST = 'personal-data';
 
@@ -42,10 +42,11 @@ function searchForPerson(cipher: Cipher, text: string): PersonSearch {
       isSought: ({ full_name }) => byName.matches(full_name),
     };
   }
-  const terms = termsOfContact(cipher, { email, phone });
+  const byContact = holdsTerms(termsOfContact(cipher, { email, phone }));
   return {
     ...byName,
-    byVisitor: sql<SqlBool>`visits.search_terms @> ${terms}`,
+    byVisitor: byContact,
+    indexed: byContact,
     isSought: visitor =>
       phone && visitor.phone
         ? isSameNumber(phone, visitor.phone)
@@ -69,7 +70,7 @@ export const findPersonalData: Handler<'findPersonalData'> = async (
   );
   const rows = [];
   for await (const row of candidates) {
-    const visitor = detailsOf(cipher, row);
+    const { visitor } = openRecord(cipher, row);
     if (visitor && search.isSought(visitor)) rows.push(row);
     if (rows.length > limit) break;
   }

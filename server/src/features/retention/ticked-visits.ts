@@ -5,7 +5,10 @@ import { sheetDownload } from '../../platform/sheets';
 import { recordAudit } from '../audit/record';
 import type { Handler } from '../feature';
 import { deleteVisits } from '../ledger/delete';
+import { pickVisits } from '../ledger/export/pick';
 import { visitSheet } from '../ledger/export/visit-sheet';
+import { allOf, visitsWhere } from '../ledger/filters';
+import { seenBy } from '../visits/scope';
 import { eraseRollCallNotes } from './strip';
 
 const selectTicked = (db: Db, orgId: string, ids: string[]) =>
@@ -48,10 +51,14 @@ export const exportPersonalData: Handler<'exportPersonalData'> = async (
     .where('user_id', '=', caller.id)
     .where('id', '=', params.id)
     .executeTakeFirstOrThrow(notFound);
-  const ticked = selectTicked(ctx.db, caller.org_id, visit_ids);
-  const ids = await idsOf(ticked.orderBy('day_at'));
-  const sheet = await visitSheet(ctx, caller, { ids });
-  const count = ids.length;
+  const picked = await pickVisits(
+    ctx.db,
+    caller.org_id,
+    allOf(seenBy(caller), visitsWhere('visits.id', '=', anyOf(visit_ids))),
+  );
+  const count = picked.seqs.length;
+  if (count === 0) throw notFound();
+  const sheet = await visitSheet(ctx, caller, picked);
   await recordAudit(ctx, ctx.db, caller, 'visits_exported', { count });
   return sheetDownload(reply, { name: 'personal-data', format }, sheet);
 };

@@ -10,7 +10,8 @@ import type { Updateable } from 'kysely';
 import { anyOf, type Db, type Tables } from '../../platform/database';
 import { Refusal } from '../../platform/http';
 import type { Context, Member } from '../context';
-import { findVisit, showVisit, type Notes } from './read';
+import { findVisit, showVisit } from './read';
+import { openRecord, sealRecord, type VisitRecord } from './record';
 import { REF_COLUMNS, recordHappenings } from './timeline';
 
 // The one road: every change to a stored visit ends in `moveVisits`, and a person's begins in `claimVisit`.
@@ -83,22 +84,12 @@ export async function claimVisit(
 }
 
 export type Claim = Awaited<ReturnType<typeof claimVisit>>;
-export type Change = Move & { notes?: Partial<Notes> };
+export type Change = Move & { record?: Partial<VisitRecord> };
 
-export function resealNotes(
-  { cipher, visit }: Pick<Claim, 'cipher' | 'visit'>,
-  notes: Partial<Notes>,
-) {
-  const { purpose, answers, rejected_reason, cancel_note } = visit;
-  const all: Notes = {
-    purpose,
-    answers,
-    rejected_reason,
-    cancel_note,
-    ...notes,
-  };
-  return { notes_encrypted: cipher.seal(visit.id, all) };
-}
+export const resealRecord = (
+  { cipher, row }: Claim,
+  changes: Partial<VisitRecord>,
+) => sealRecord(cipher, row.id, { ...openRecord(cipher, row), ...changes });
 
 /** One action by one member, in one transaction. `plan` says what it changes, or throws to refuse. */
 export function changeVisit(
@@ -110,8 +101,8 @@ export function changeVisit(
 ): Promise<Visit> {
   return ctx.db.transaction().execute(async trx => {
     const claim = await claimVisit(ctx, trx, member, id, action);
-    const { notes, ...move } = await plan(claim);
-    if (notes) move.set = { ...move.set, ...resealNotes(claim, notes) };
+    const { record, ...move } = await plan(claim);
+    if (record) move.set = { ...move.set, ...resealRecord(claim, record) };
     await moveVisits(
       ctx,
       trx,

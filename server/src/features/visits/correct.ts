@@ -12,7 +12,7 @@ import type { Handler } from '../feature';
 import { fieldsAsAsked, fieldsForAnswers } from '../forms/fields';
 import { searchTermsOf } from '../ledger/search-terms';
 import { screenAgain } from '../watchlist/screening';
-import { claimVisit, moveVisits, resealNotes, type Claim } from './change';
+import { claimVisit, moveVisits, resealRecord, type Claim } from './change';
 import { revisionsOf } from './create';
 import { showVisit } from './read';
 import {
@@ -20,6 +20,7 @@ import {
   isSameVisitor,
   removeUnusedVisitors,
   sealVisitor,
+  storedDetails,
 } from './visitors';
 
 type Correction = CheckedInput<'correctVisit'>['body'];
@@ -117,7 +118,11 @@ export async function amendVisit(
   await moveVisits(ctx, trx, which, {
     ...step,
     set: {
-      ...resealNotes(claim, { purpose, answers }),
+      ...resealRecord(claim, {
+        visitor: storedDetails(visitor),
+        purpose,
+        answers,
+      }),
       ...(!isSame && (await storeApart(claim, visitor))),
       field_revisions: revisions,
       details_missing: visit.details_missing && !isComplete,

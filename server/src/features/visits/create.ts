@@ -6,9 +6,9 @@ import type { Context, Happening, Member, VisitRef } from '../context';
 import type { FieldRevision } from '../forms/fields';
 import { searchTermsOf } from '../ledger/search-terms';
 import { screenVisitors } from '../watchlist/screening';
-import type { Notes } from './read';
+import { sealRecord } from './record';
 import { REF_COLUMNS, recordHappenings } from './timeline';
-import { sealVisitor } from './visitors';
+import { sealVisitor, storedDetails } from './visitors';
 
 type Columns = Pick<
   Insertable<Tables['visits']>,
@@ -57,7 +57,11 @@ export async function createVisits(
     const { visitor, purpose, form = { answers: {}, fields: [] } } = arrival;
     const sealed = sealVisitor(cipher, org_id, visitor);
     if (!arrival.visitorId) visitors.push(sealed);
-    const notes: Notes = { purpose, answers: form.answers };
+    const record = {
+      visitor: storedDetails(visitor),
+      purpose,
+      answers: form.answers,
+    };
     const search_terms = searchTermsOf(cipher, visitor);
     return arrival.visits.map((columns): Insertable<Tables['visits']> => {
       const id = randomUUID();
@@ -67,7 +71,7 @@ export async function createVisits(
         id,
         org_id,
         visitor_id: arrival.visitorId ?? sealed.id,
-        notes_encrypted: cipher.seal(id, notes),
+        ...sealRecord(cipher, id, record),
         field_revisions: revisionsOf(form.fields, form.answers),
         search_terms,
         status: isWalkIn ? 'pending' : 'invited',

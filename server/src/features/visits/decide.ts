@@ -20,6 +20,6 @@ export const decide = (
           event: 'rejected',
           channel,
           set: { status: 'rejected' },
-          notes: { rejected_reason: reason },
+          record: { rejected_reason: reason },
         },
   );

@@ -1,26 +1,11 @@
-import {
-  runsDesk,
-  type Actor,
-  type Answers,
-  type Visit,
-} from '@anteroom/contract';
+import { runsDesk, type Actor, type Visit } from '@anteroom/contract';
 import type { InferResult } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
 import type { Db } from '../../platform/database';
 import { notFound } from '../../platform/http';
 import type { Context, Member } from '../context';
+import { openRecord } from './record';
 import { seenBy } from './scope';
-import type { StoredDetails } from './visitors';
-
-/** What `notes_encrypted` holds. */
-export interface Notes {
-  purpose: string;
-  answers: Answers;
-  rejected_reason?: string | null;
-  cancel_note?: string | null;
-}
-
-const PURGED: Notes = { purpose: '', answers: {} };
 
 /** Everything that `openVisit` needs. Callers add the scope. */
 export const selectVisits = (db: Db) =>
@@ -28,7 +13,6 @@ export const selectVisits = (db: Db) =>
     .selectFrom('visits')
     .innerJoin('users as host', 'host.id', 'visits.host_id')
     .innerJoin('locations', 'locations.id', 'visits.location_id')
-    .leftJoin('visitors', 'visitors.id', 'visits.visitor_id')
     .leftJoin('invites', 'invites.id', 'visits.invite_id')
     .select([
       'visits.id',
@@ -39,7 +23,7 @@ export const selectVisits = (db: Db) =>
       'visits.host_id',
       'visits.invite_id',
       'visits.group_id',
-      'visits.notes_encrypted',
+      'visits.record_encrypted',
       'visits.field_revisions',
       'visits.status',
       'visits.source',
@@ -57,7 +41,6 @@ export const selectVisits = (db: Db) =>
       'visits.checkout_recorded_at',
       'visits.created_by',
       'visits.created_at',
-      'visitors.details_encrypted',
       'host.full_name as host_name',
       'host.email as host_email',
       'host.phone as host_phone',
@@ -94,9 +77,7 @@ const inviteOf = (row: VisitRow): Visit['invite'] =>
 
 /** A row decrypted, as an administrator would see it. For anyone else, pass it through `shownTo`. */
 export function openVisit(cipher: Cipher, row: VisitRow): Visit {
-  const notes = row.notes_encrypted
-    ? cipher.open<Notes>(row.id, row.notes_encrypted)
-    : PURGED;
+  const record = openRecord(cipher, row);
   return {
     id: row.id,
     org_id: row.org_id,
@@ -104,10 +85,10 @@ export function openVisit(cipher: Cipher, row: VisitRow): Visit {
     visitor_id: row.visitor_id,
     host_id: row.host_id,
     group_id: row.group_id,
-    purpose: notes.purpose,
-    answers: notes.answers,
-    rejected_reason: notes.rejected_reason ?? null,
-    cancel_note: notes.cancel_note ?? null,
+    purpose: record.purpose,
+    answers: record.answers,
+    rejected_reason: record.rejected_reason ?? null,
+    cancel_note: record.cancel_note ?? null,
     status: row.status,
     source: row.source,
     held: row.held,
@@ -125,14 +106,8 @@ export function openVisit(cipher: Cipher, row: VisitRow): Visit {
     created_by: row.created_by,
     created_at: row.created_at.toISOString(),
     visitor:
-      row.visitor_id && row.details_encrypted
-        ? {
-            id: row.visitor_id,
-            ...cipher.open<StoredDetails>(
-              row.visitor_id,
-              row.details_encrypted,
-            ),
-          }
+      row.visitor_id && record.visitor
+        ? { id: row.visitor_id, ...record.visitor }
         : null,
     host: {
       id: row.host_id,

@@ -23,7 +23,7 @@ declare module '../../platform/database/tables' {
       host_id: string;
       invite_id: string | null;
       group_id: string | null;
-      notes_encrypted: Buffer | null;
+      record_encrypted: Buffer | null;
       field_revisions: Generated<number[]>;
       search_terms: Generated<number[]>;
       status: VisitStatus;
@@ -56,6 +56,7 @@ declare module '../../platform/database/tables' {
       type: VisitEventType;
       channel: EventChannel | null;
       at: Date;
+      in_feed: Generated<boolean>;
     };
   }
 }

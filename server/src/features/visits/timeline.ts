@@ -1,4 +1,5 @@
 import {
+  FEED_EVENT_TYPES,
   isHiddenFromHost,
   signalOf,
   type VisitSignal,
@@ -54,6 +55,20 @@ export const announceChange = (trx: Db, visits: VisitRef[]) =>
     visits.map(visit => signal('visit.changed', { visit })),
   );
 
+/** One step of a whole series takes one line of the dashboard's feed, and so does inviting or cancelling a group. */
+function feedLinesOf(happenings: Happening[]) {
+  const lines = new Map<string, Happening>();
+  for (const happening of happenings) {
+    const { type, visit } = happening;
+    if (!FEED_EVENT_TYPES.some(shown => shown === type)) continue;
+    const group =
+      type === 'created' || type === 'cancelled' ? visit.group_id : null;
+    const line = `${type} ${group ?? visit.invite_id ?? visit.id}`;
+    if (!lines.has(line)) lines.set(line, happening);
+  }
+  return new Set(lines.values());
+}
+
 /** Adds the events, queues what follows from them and tells the apps, all in the transaction given. */
 export async function recordHappenings(
   ctx: Context,
@@ -62,21 +77,19 @@ export async function recordHappenings(
   at = ctx.clock.now(),
 ) {
   if (happenings.length === 0) return;
-  for (const batch of inBatches(happenings)) {
-    await trx
-      .insertInto('visit_events')
-      .values(
-        batch.map(({ type, channel, actorId, visit }) => ({
-          org_id: visit.org_id,
-          location_id: visit.location_id,
-          visit_id: visit.id,
-          actor_id: actorId,
-          type,
-          channel: channel ?? null,
-          at,
-        })),
-      )
-      .execute();
+  const feedLines = feedLinesOf(happenings);
+  const events = happenings.map(happening => ({
+    org_id: happening.visit.org_id,
+    location_id: happening.visit.location_id,
+    visit_id: happening.visit.id,
+    actor_id: happening.actorId,
+    type: happening.type,
+    channel: happening.channel ?? null,
+    at,
+    in_feed: feedLines.has(happening),
+  }));
+  for (const batch of inBatches(events)) {
+    await trx.insertInto('visit_events').values(batch).execute();
   }
   await publish(
     trx,

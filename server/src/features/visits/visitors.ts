@@ -10,23 +10,25 @@ export type StoredDetails = Required<VisitorDetails>;
 export const maskIdNumber = (idNumber: string) =>
   idNumber.length > 4 ? `•••• ${[...idNumber].slice(-4).join('')}` : '••••';
 
+export const storedDetails = (visitor: VisitorDetails): StoredDetails => ({
+  full_name: visitor.full_name,
+  company: visitor.company ?? null,
+  email: visitor.email ?? null,
+  phone: visitor.phone ?? null,
+  id_number: visitor.id_number ? maskIdNumber(visitor.id_number) : null,
+});
+
 export function sealVisitor(
   cipher: Cipher,
   orgId: string,
-  { full_name, company, email, phone, id_number }: VisitorDetails,
+  visitor: VisitorDetails,
 ) {
   const id = randomUUID();
-  const details: StoredDetails = {
-    full_name,
-    company: company ?? null,
-    email: email ?? null,
-    phone: phone ?? null,
-    id_number: id_number ? maskIdNumber(id_number) : null,
-  };
+  const { id_number } = visitor;
   return {
     id,
     org_id: orgId,
-    details_encrypted: cipher.seal(id, details),
+    details_encrypted: cipher.seal(id, storedDetails(visitor)),
     id_number_encrypted: id_number ? cipher.seal(`${id}:id`, id_number) : null,
   };
 }

@@ -40,5 +40,5 @@ export const cancelVisit: Handler<'cancelVisit'> = (
   changeVisit(ctx, caller, params.id, 'cancel', () => ({
     event: 'cancelled',
     set: { status: 'cancelled' },
-    notes: { cancel_note: body.note },
+    record: { cancel_note: body.note },
   }));

@@ -1,34 +1,39 @@
 import { Readable } from 'node:stream';
-import { MINUTE } from '@anteroom/contract';
-import { stringify } from 'csv-stringify/sync';
-import type { Cell, Sheet } from './sheet';
+import { DAY, MINUTE } from '@anteroom/contract';
+import { MINUTES_A_DAY, type Cell, type Sheet } from './sheet';
 
-// A spreadsheet would drop the leading zero of such a number, or round it.
-const FRAGILE_NUMBER = /^(0\d+|\d{12,})$/;
+const BYTE_ORDER_MARK = '\ufeff';
 
-function textOf(cell: Cell) {
-  if (cell === null) return '';
-  if (typeof cell === 'string') {
-    return FRAGILE_NUMBER.test(cell) ? `'${cell}` : cell;
-  }
-  const iso = new Date(cell.minutes * MINUTE).toISOString();
-  return `${iso.slice(0, 10)} ${iso.slice(11, 16)}`;
+// A spreadsheet would run a formula, also behind a full-width sign, and drop a number's leading zero or round it.
+const MISREAD = /^(?:[=+\-@\t\r＝＋－＠]|0\d+$|\d{12,}$)/;
+const NEEDS_QUOTES = /[",\r\n]/;
+
+function textField(text: string) {
+  const guarded = MISREAD.test(text) ? `'${text}` : text;
+  return NEEDS_QUOTES.test(text)
+    ? `"${guarded.replaceAll('"', '""')}"`
+    : guarded;
 }
 
-const linesOf = (rows: Cell[][], bom = false) =>
-  stringify(
-    rows.map(row => row.map(textOf)),
-    {
-      bom,
-      record_delimiter: 'windows',
-      quote_record_delimiter: true,
-      escape_formulas: true,
-    },
-  );
+const iso = (epochMs: number) => new Date(epochMs).toISOString();
+const CLOCK = Array.from({ length: MINUTES_A_DAY }, (_, minute) =>
+  iso(minute * MINUTE).slice(11, 16),
+);
 
 async function* chunksOf({ headings, batches }: Sheet) {
-  yield linesOf([headings], true);
-  for await (const rows of batches) yield linesOf(rows);
+  // Wording every date anew would take longer than all the other cells.
+  const dates: Record<number, string> = {};
+  function fieldOf(cell: Cell) {
+    if (!cell) return '';
+    if (typeof cell === 'string') return textField(cell);
+    const day = Math.floor(cell.minutes / MINUTES_A_DAY);
+    const date = (dates[day] ??= iso(day * DAY).slice(0, 10));
+    return `${date} ${CLOCK[cell.minutes - day * MINUTES_A_DAY]}`;
+  }
+  const lineOf = (row: Cell[]) => `${row.map(fieldOf).join()}\r\n`;
+
+  yield BYTE_ORDER_MARK + lineOf(headings);
+  for await (const rows of batches) yield rows.map(lineOf).join('');
 }
 
 export const writeCsv = (sheet: Sheet) =>

@@ -1,6 +1,8 @@
 import { MINUTE } from '@anteroom/contract';
 import moment from 'moment-timezone';
 
+export const MINUTES_A_DAY = 24 * 60;
+
 /** What a clock on the wall showed, in minutes since 1970: a spreadsheet knows no timezones. */
 export interface WallTime {
   minutes: number;

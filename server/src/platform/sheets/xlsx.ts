@@ -1,10 +1,9 @@
 import { PassThrough, Readable } from 'node:stream';
 import escapeXml from 'escape-html';
 import { ZipFile } from 'yazl';
-import type { Cell, Sheet } from './sheet';
+import { MINUTES_A_DAY, type Cell, type Sheet } from './sheet';
 import { MAIN, SHEET_PATH, STYLE, XML, workbookParts } from './xlsx-parts';
 
-const MINUTES_A_DAY = 24 * 60;
 /** The number that Excel gives 1 January 1970. */
 const EPOCH_DAY = 25_569;
 const COLUMN_WIDTH = 22;

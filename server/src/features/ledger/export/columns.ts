@@ -1,55 +1,28 @@
-import { sql, type SqlBool } from 'kysely';
-import type { Db } from '../../../platform/database';
-import type { ChosenVisits } from './pick';
+import { anyOf, type Db } from '../../../platform/database';
+import type { PickedVisits } from './pick';
 import type { Words } from './words';
 
-export interface Columns {
+interface Columns {
   headings: string[];
-  hasIdNumber: boolean;
   /** For each wording of a field that was answered, the field's id and its column. */
   answers: Map<number, { fieldId: string; column: number }>;
-}
-
-async function findAnswered(
-  db: Db,
-  orgId: string,
-  { ids, where }: ChosenVisits,
-) {
-  const visits = db
-    .selectFrom('visits')
-    .where(where ?? sql<SqlBool>`visits.id in (select unnest(${ids}::uuid[]))`);
-  const [fields, withIdNumber] = await Promise.all([
-    db
-      .selectFrom('form_fields')
-      .select(['revision', 'id', 'location_id', 'label'])
-      .where('org_id', '=', orgId)
-      .where(
-        'revision',
-        'in',
-        visits.select(sql<number>`unnest(field_revisions)`.as('revision')),
-      )
-      .orderBy('position')
-      .orderBy('revision')
-      .execute(),
-    visits
-      .innerJoin('visitors', 'visitors.id', 'visits.visitor_id')
-      .select('visits.id')
-      .where('visitors.org_id', '=', orgId)
-      .where('visitors.id_number_encrypted', 'is not', null)
-      .limit(1)
-      .executeTakeFirst(),
-  ]);
-  return { fields, hasIdNumber: withIdNumber !== undefined };
 }
 
 /** The ten fixed columns, then one for each label under which these visits hold an answer. */
 export async function findColumns(
   db: Db,
   orgId: string,
-  chosen: ChosenVisits,
+  { revisions, hasIdNumber }: PickedVisits,
   words: Words,
 ): Promise<Columns> {
-  const { fields, hasIdNumber } = await findAnswered(db, orgId, chosen);
+  const fields = await db
+    .selectFrom('form_fields')
+    .select(['revision', 'id', 'location_id', 'label'])
+    .where('org_id', '=', orgId)
+    .where('revision', '=', anyOf(revisions))
+    .orderBy('position')
+    .orderBy('revision')
+    .execute();
   const fixed = [...words.headings, ...(hasIdNumber ? [words.idNumber] : [])];
   const headings = [...fixed];
   const answers: Columns['answers'] = new Map();
@@ -66,5 +39,5 @@ export async function findColumns(
     if (!headings.includes(heading)) headings.push(heading);
     answers.set(revision, { fieldId: id, column: headings.indexOf(heading) });
   }
-  return { headings, hasIdNumber, answers };
+  return { headings, answers };
 }

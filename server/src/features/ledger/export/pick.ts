@@ -1,21 +1,18 @@
-import type { VisitFilters } from '@anteroom/contract';
+import { EXPORT_ROW_LIMIT } from '@anteroom/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../../platform/database';
 import { refuseOverRowLimit } from '../../../platform/sheets';
-import type { Context, Member } from '../../context';
-import { allOf, selectionOf, type Condition } from '../filters';
-import { candidatesOf, prepareSearch } from '../search';
-import { detailsOf } from '../visitor-details';
-import { readInBatches } from './read';
+import type { Condition } from '../filters';
 
-export interface ChosenVisits {
+export interface PickedVisits {
   /** Earliest first. */
-  ids: string[];
-  /** The same visits as a condition, if there is one: PostgreSQL follows it far faster than a list. */
-  where?: Condition;
+  seqs: number[];
+  /** The wordings of fields that they answer. */
+  revisions: number[];
+  hasIdNumber: boolean;
 }
 
-async function countWhere(db: Db, where: Condition) {
+export async function countWhere(db: Db, where: Condition) {
   const { count } = await db
     .selectFrom('visits')
     .select(({ fn }) => fn.countAll<number>().as('count'))
@@ -24,54 +21,22 @@ async function countWhere(db: Db, where: Condition) {
   return count;
 }
 
-async function idsWhere(db: Db, where: Condition) {
-  const { ids } = await db
-    .selectFrom('visits')
-    .select(sql<string[] | null>`json_agg(id order by day_at, seq)`.as('ids'))
-    .where(where)
-    .executeTakeFirstOrThrow();
-  return ids ?? [];
-}
-
-/** The filters as a condition; and with search text, which only decryption can settle, the ids that match. */
-async function narrow(ctx: Context, member: Member, filters: VisitFilters) {
-  const { db } = ctx;
-  const cipher = await ctx.keys.of(db, member.org_id);
-  const { where } = await selectionOf(ctx, member, filters);
-  const search = await prepareSearch(db, cipher, member.org_id, filters.q);
-  if (!search) return { where };
-
-  const candidates = await idsWhere(db, allOf(where, candidatesOf(search)));
-  const found: string[] = [];
-  for await (const rows of readInBatches(db, candidates)) {
-    for (const row of rows) {
-      const visitor = detailsOf(cipher, row);
-      if (search.matches(visitor?.full_name, visitor?.company, row.host_name)) {
-        found.push(row.id);
-      }
-    }
+/** What a file's rows and columns will be. Refuses more visits than one holds. */
+export async function pickVisits(db: Db, orgId: string, where: Condition) {
+  const { rows } = await sql<PickedVisits>`
+    with picked as (
+      select seq, day_at, field_revisions, visitor_id from visits where ${where} limit ${EXPORT_ROW_LIMIT + 1})
+    select to_json(array(select seq from picked order by day_at, seq)) as seqs,
+      array(select distinct unnest(field_revisions) from picked) as revisions,
+      exists (select from picked join visitors on visitors.id = visitor_id
+        where org_id = ${orgId} and id_number_encrypted is not null) as "hasIdNumber"`.execute(
+    db,
+  );
+  const picked = rows[0]!;
+  if (picked.seqs.length > EXPORT_ROW_LIMIT) {
+    refuseOverRowLimit(
+      Math.max(picked.seqs.length, await countWhere(db, where)),
+    );
   }
-  return { where, found };
-}
-
-export async function countVisits(
-  ctx: Context,
-  member: Member,
-  filters: VisitFilters,
-) {
-  const { where, found } = await narrow(ctx, member, filters);
-  return found?.length ?? countWhere(ctx.db, where);
-}
-
-export async function pickVisits(
-  ctx: Context,
-  member: Member,
-  filters: VisitFilters,
-): Promise<ChosenVisits> {
-  const { where, found } = await narrow(ctx, member, filters);
-  // Counting first refuses a million rows without fetching their ids.
-  if (!found) refuseOverRowLimit(await countWhere(ctx.db, where));
-  const ids = found ?? (await idsWhere(ctx.db, where));
-  refuseOverRowLimit(ids.length);
-  return found ? { ids } : { ids, where };
+  return picked;
 }

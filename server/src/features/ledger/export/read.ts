@@ -1,56 +1,79 @@
 import { setImmediate } from 'node:timers/promises';
+import type { VisitStatus } from '@anteroom/contract';
 import { sql } from 'kysely';
-import { anyOf, inBatches, type Db } from '../../../platform/database';
+import { pMapIterable } from 'p-map';
+import type { Cipher } from '../../../platform/crypto';
+import { inBatches, type Db } from '../../../platform/database';
+import { openRecord } from '../../visits/record';
 
-const BATCH_ROWS = 250;
-const ROWS_A_TURN = 50;
+const BATCH_ROWS = 500;
+const BATCHES_AHEAD = 2;
+const ROWS_A_TURN = 125;
 
-const epochMs = (column: string) =>
-  sql<number | null>`1000 * date_part('epoch', ${sql.ref(column)})`;
-
-const readBatch = (db: Db, ids: string[]) =>
-  db
-    .selectFrom('visits')
-    .innerJoin('users as host', 'host.id', 'visits.host_id')
-    .innerJoin('locations', 'locations.id', 'visits.location_id')
-    .leftJoin('visitors', 'visitors.id', 'visits.visitor_id')
-    .select([
-      'visits.id',
-      'visits.visitor_id',
-      'visits.status',
-      'visits.notes_encrypted',
-      'visitors.details_encrypted',
-      'host.full_name as host_name',
-      'locations.name as location_name',
-      'locations.timezone',
-      'visits.field_revisions',
-      epochMs('visits.checked_in_at').as('checked_in_ms'),
-      epochMs('visits.checked_out_at').as('checked_out_ms'),
-    ])
-    .where('visits.id', '=', anyOf(ids))
-    .orderBy('visits.day_at')
-    .orderBy('visits.seq')
-    .execute();
-
-export type ExportRow = Awaited<ReturnType<typeof readBatch>>[number];
-
-/** A few rows in each turn of the event loop, so that decrypting them keeps no other request waiting. */
-async function* inTurns(rows: ExportRow[]) {
-  for (const few of inBatches(rows, ROWS_A_TURN)) {
-    await setImmediate();
-    yield few;
-  }
+/** A batch comes column by column, which `pg` reads in a third of the time that its rows would take. */
+interface Batch {
+  seqs: number[];
+  ids: string[];
+  /** In hex, with commas between. */
+  records: string;
+  statuses: VisitStatus[];
+  revisions: number[][];
+  hosts: string[];
+  locations: string[];
+  arrivals: (number | null)[];
+  departures: (number | null)[];
 }
 
-/** These visits, a batch at a time. No connection is held in between, so a slow download cannot starve the pool. */
-export async function* readInBatches(db: Db, ids: string[]) {
-  let ready: ExportRow[] = [];
-  for (const batch of inBatches(ids, BATCH_ROWS)) {
-    // The database reads this batch while the caller decrypts the one before, and may never ask for it.
-    const reading = readBatch(db, batch);
-    reading.catch(() => {});
-    yield* inTurns(ready);
-    ready = await reading;
+const inSeconds = (column: string) =>
+  sql`floor(date_part('epoch', ${sql.ref(column)}))::bigint`;
+
+/** Undefined if all of these visits have been deleted. */
+async function readBatch(db: Db, seqs: number[]) {
+  const { rows } = await sql<Batch>`
+    select json_agg(seq) as seqs, json_agg(id) as ids,
+      string_agg(coalesce(encode(record_encrypted, 'hex'), ''), ',') as records,
+      json_agg(status) as statuses, json_agg(field_revisions) as revisions,
+      json_agg(host_name) as hosts, json_agg(location_id) as locations,
+      json_agg(${inSeconds('checked_in_at')}) as arrivals, json_agg(${inSeconds('checked_out_at')}) as departures
+    from (select visits.*, host.full_name as host_name
+      from visits join users host on host.id = host_id
+      where seq = any(${seqs}) order by day_at, seq) batch
+    having count(*) > 0`.execute(db);
+  return rows[0];
+}
+
+const openRow = (cipher: Cipher, batch: Batch, at: number, hex: string) => ({
+  seq: batch.seqs[at]!,
+  record: openRecord(cipher, {
+    id: batch.ids[at]!,
+    record_encrypted: hex ? Buffer.from(hex, 'hex') : null,
+  }),
+  status: batch.statuses[at]!,
+  fieldRevisions: batch.revisions[at]!,
+  hostName: batch.hosts[at]!,
+  locationId: batch.locations[at]!,
+  checkedInSeconds: batch.arrivals[at] ?? null,
+  checkedOutSeconds: batch.departures[at] ?? null,
+});
+
+export type ExportRow = ReturnType<typeof openRow>;
+
+/**
+ * These visits, decrypted a few in each turn of the event loop so that no other request waits. No connection is held
+ * between batches, so a slow download cannot starve the pool.
+ */
+export async function* readInBatches(db: Db, cipher: Cipher, seqs: number[]) {
+  const batches = pMapIterable(
+    inBatches(seqs, BATCH_ROWS),
+    some => readBatch(db, some),
+    { concurrency: BATCHES_AHEAD },
+  );
+  for await (const batch of batches) {
+    if (!batch) continue;
+    const records = [...batch.records.split(',').entries()];
+    for (const few of inBatches(records, ROWS_A_TURN)) {
+      await setImmediate();
+      yield few.map(([at, hex]) => openRow(cipher, batch, at, hex));
+    }
   }
-  yield* inTurns(ready);
 }

@@ -1,0 +1,63 @@
+import type { Answers } from '@anteroom/contract';
+import type { Cipher } from '../../platform/crypto';
+import type { StoredDetails } from './visitors';
+
+/** All that is personal in a visit. It is one ciphertext, as setting up a decryption costs more than its bytes. */
+export interface VisitRecord {
+  /** A copy of the visitor's row, which never changes: a correction makes a new one. */
+  visitor: StoredDetails | null;
+  purpose: string;
+  answers: Answers;
+  rejected_reason?: string | null;
+  cancel_note?: string | null;
+}
+
+/** The stored form. Keys would double its size; a new value goes at the end. */
+export type PackedRecord = ReturnType<typeof pack>;
+
+const pack = ({ visitor, ...record }: VisitRecord) =>
+  [
+    visitor &&
+      ([
+        visitor.full_name,
+        visitor.company,
+        visitor.email,
+        visitor.phone,
+        visitor.id_number,
+      ] as const),
+    record.purpose,
+    record.answers,
+    record.rejected_reason ?? null,
+    record.cancel_note ?? null,
+  ] as const;
+
+const PURGED = pack({ visitor: null, purpose: '', answers: {} });
+
+export function unpackRecord(
+  packed: PackedRecord | null,
+): Required<VisitRecord> {
+  const [details, purpose, answers, rejected_reason, cancel_note] =
+    packed ?? PURGED;
+  const visitor = details && {
+    full_name: details[0],
+    company: details[1],
+    email: details[2],
+    phone: details[3],
+    id_number: details[4],
+  };
+  return { visitor, purpose, answers, rejected_reason, cancel_note };
+}
+
+export const sealRecord = (
+  cipher: Cipher,
+  visitId: string,
+  record: VisitRecord,
+) => ({ record_encrypted: cipher.seal(visitId, pack(record)) });
+
+export const openRecord = (
+  cipher: Cipher,
+  { id, record_encrypted }: { id: string; record_encrypted: Buffer | null },
+) =>
+  unpackRecord(
+    record_encrypted && cipher.open<PackedRecord>(id, record_encrypted),
+  );
