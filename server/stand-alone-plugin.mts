@@ -11,13 +11,13 @@ const writeJson = (file: string, value: object) =>
 
 // The server stays a workspace, so every package keeps its place in the lock file, and with it its version.
 function writeManifests(release: string) {
-  const { name, version, engines } = readJson('package.json');
+  const { name, version, engines, scripts } = readJson('package.json');
   writeJson(join(release, 'package.json'), {
     name,
     version,
     private: true,
     workspaces: ['server'],
-    scripts: { serve: 'node server/main.js' },
+    scripts: { serve: scripts.serve.replace('dist/', '') },
     engines,
   });
   const server = readJson('server/package.json');

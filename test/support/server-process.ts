@@ -4,12 +4,16 @@ import { mkdirSync } from 'node:fs';
 import { isAbsolute, join, relative } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { build, type Rolldown } from 'vite';
+import { scripts } from '../../package.json';
 import { createClient } from './client';
 import { freePort } from './server';
 
 export type Settings = Record<string, string>;
 
 const MOST_OUTPUT = 200_000;
+const NODE_FLAGS = scripts.serve
+  .split(' ')
+  .filter(word => word.startsWith('--'));
 
 /** Builds the server as `npm run build` does, into the folder `release`, and lists the files that went into it. */
 export async function buildServer(release: string) {
@@ -44,7 +48,7 @@ export function runScript(
 ) {
   const child = spawn(
     process.execPath,
-    [join(release, 'server', script), ...words],
+    [...NODE_FLAGS, join(release, 'server', script), ...words],
     {
       env: { ...process.env, ...settings },
     },
