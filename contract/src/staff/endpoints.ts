@@ -78,6 +78,8 @@ export const staffEndpoints = {
     query: v.object({
       location_id: v.optional(idSchema),
       q: v.optional(lineSchema(), ''),
+      /** For filtering the log, which keeps the visits of people who have left. */
+      include: v.optional(v.literal('deactivated')),
       ...pageQuery,
     }),
     reply: listOf(hostSchema),

@@ -18,7 +18,7 @@ export function HostSheet({ onChoose, ...sheet }: HostSheetProps) {
   const q = useDebounced(text.trim());
   const search = useEndpoint(
     'findHosts',
-    { query: { q } },
+    { query: { q, include: 'deactivated' } },
     { keepPrevious: true, live: false },
   );
   const hosts = search.data?.items;

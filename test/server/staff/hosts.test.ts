@@ -72,3 +72,17 @@ test('a long list goes on by its cursor', async () => {
   } while (cursor);
   expect(seen).toEqual(['Alex Kovac', 'Lena Fischer', 'Rosa Ortiz']);
 });
+
+test('someone who has left is found only on request, after the others', async () => {
+  const { id } = await office.addPerson('host', 'Lena Abara');
+  await office.admin.call('updateStaff', {
+    params: { id },
+    body: { active: false },
+  });
+
+  expect(await names({ q: 'lena' })).toEqual(['Lena Fischer']);
+  expect(await names({ q: 'lena', include: 'deactivated' })).toEqual([
+    'Lena Fischer',
+    'Lena Abara',
+  ]);
+});

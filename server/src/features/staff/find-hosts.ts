@@ -37,8 +37,9 @@ export const findHosts: Handler<'findHosts'> = async (
         .as('cover_name'),
     )
     .where('users.org_id', '=', caller.org_id)
-    .where('users.active', '=', true)
+    .$if(!query.include, all => all.where('users.active', '=', true))
     .where(matchesPerson(query.q))
+    .orderBy('users.active', 'desc')
     .orderBy(
       sql`${locationId ?? null}::uuid = any(users.location_ids) is true`,
       'desc',
