@@ -54,6 +54,7 @@ export function ImportPreview({ staffImport, plan }: ImportPreviewProps) {
 
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={shown?.people}
       keyExtractor={person =>
         'line' in person ? String(person.line) : person.email

@@ -72,6 +72,7 @@ export function StaffScreen({ navigation }: ScreenProps<'Staff'>) {
         <StaffList selectedId={isWide ? selectedId : undefined} onOpen={open} />
         {isWide && (
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             style={styles.pane}
             contentContainerStyle={[styles.paneContent, listStyles.content]}
           >
