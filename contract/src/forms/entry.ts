@@ -41,6 +41,10 @@ export type Answers = Record<string, Answer>;
 /** Answers as a request carries them; `checkEntry` holds them against the form. */
 export const answersInputSchema = v.record(idSchema, v.nullable(answerSchema));
 
+/** The wording that each signature was given under, by field. One that is left out signs the present wording. */
+export const signedTextsSchema = v.record(idSchema, v.nullable(v.string()));
+export type SignedTexts = v.InferOutput<typeof signedTextsSchema>;
+
 /** What someone entered into a location's form. */
 export interface Entry {
   visitor: VisitorDetails;

@@ -11,7 +11,11 @@ import {
   type EndpointTable,
   type ErrorTable,
 } from '../core';
-import { answersInputSchema, visitorInputSchema } from '../forms';
+import {
+  answersInputSchema,
+  signedTextsSchema,
+  visitorInputSchema,
+} from '../forms';
 import { visitDetailSchema, visitSchema } from './visit';
 
 export const purposeSchema = textSchema(LIMITS.answer);
@@ -37,6 +41,7 @@ export const visitEndpoints = {
       purpose: v.optional(purposeSchema, ''),
       visitor: visitorInputSchema,
       answers: v.optional(answersInputSchema, {}),
+      signed_texts: v.optional(signedTextsSchema, {}),
       /** An earlier visit, which the desk picked as this same person's. */
       returning_visit_id: v.optional(idSchema),
     }),
@@ -62,6 +67,7 @@ export const visitEndpoints = {
       purpose: v.optional(purposeSchema),
       visitor: v.optional(v.partial(visitorInputSchema), {}),
       answers: v.optional(answersInputSchema, {}),
+      signed_texts: v.optional(signedTextsSchema, {}),
     }),
   },
   decideVisit: {

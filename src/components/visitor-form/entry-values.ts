@@ -2,6 +2,7 @@ import type {
   Answer,
   Answers,
   FormField,
+  SignedTexts,
   VisitorKey,
 } from '@anteroom/contract';
 import { i18n } from '../../i18n';
@@ -10,8 +11,7 @@ import { i18n } from '../../i18n';
 export interface EntryValues {
   visitor: Record<VisitorKey, string>;
   answers: Answers;
-  /** The wording that each signature was given under. */
-  signedTexts: Record<string, string | null>;
+  signedTexts: SignedTexts;
 }
 
 export const blankEntry: EntryValues = {
@@ -40,14 +40,18 @@ export function valueOf(field: FormField, values: EntryValues): Answer {
 export function entryFor(fields: FormField[], values: EntryValues) {
   const details: Partial<EntryValues['visitor']> = {};
   const answers: Answers = {};
+  const signed_texts: SignedTexts = {};
   for (const field of fields) {
+    if (field.type === 'signature-acknowledge' && valueOf(field, values)) {
+      signed_texts[field.id] = field.text;
+    }
     if (field.ocr_key === 'none') {
       answers[field.id] = valueOf(field, values);
     } else {
       details[field.ocr_key] = values.visitor[field.ocr_key];
     }
   }
-  return { visitor: details, answers };
+  return { visitor: details, answers, signed_texts };
 }
 
 const stockLabel = (key: VisitorKey, lng?: string) =>

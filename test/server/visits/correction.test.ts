@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
+import { invitesOf } from '../../support/invites';
 import { createOffice } from '../../support/office';
 import { startServer } from '../../support/server';
 
@@ -94,4 +95,48 @@ test('details that are sent back as they were read keep the whole ID number', as
       body: { password: admin.password },
     }),
   ).toEqual({ id_number: 'K7734821' });
+});
+
+test("an invited guest's address is not corrected apart from their code", async () => {
+  const visit = await invitesOf(server, office).invite();
+  const refused = await desk.refusal('correctVisit', {
+    params: { id: visit.id },
+    body: { visitor: { email: 'other@kestrel.example' } },
+  });
+  expect(refused.status).toBe(409);
+
+  await correct(visit, { visitor: { ...visit.visitor, company: 'Arcus' } });
+  expect((await read(visit)).visitor).toMatchObject({
+    email: visit.visitor.email,
+    company: 'Arcus',
+  });
+});
+
+test('a signature is kept under the wording that was read, which may not be the latest', async () => {
+  const { admin, location, walkIn, walkInBody } = await createOffice(server);
+  async function word(text, id?) {
+    const { items } = await admin.call('saveForm', {
+      params: { id: location.id },
+      body: {
+        items: [{ id, label: 'Rules', type: 'signature-acknowledge', text }],
+      },
+    });
+    return items[0].id;
+  }
+  const rules = await word('No photos');
+  await word('No phones', rules);
+  const signing = text => ({
+    answers: { [rules]: 'Ann Lee' },
+    signed_texts: { [rules]: text },
+  });
+  const params = { id: (await walkIn(signing('No photos'))).id };
+  const signed = async () =>
+    (await admin.call('getVisit', { params })).fields.map(field => field.text);
+  expect(await signed()).toEqual(['No photos']);
+
+  await admin.call('correctVisit', { params, body: signing('No phones') });
+  expect(await signed()).toEqual(['No phones']);
+
+  const body = walkInBody(signing('Never shown'));
+  expect((await admin.refusal('registerWalkIn', { body })).status).toBe(400);
 });

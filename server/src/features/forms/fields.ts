@@ -1,5 +1,6 @@
-import type { FormField } from '@anteroom/contract';
+import type { FormField, SignedTexts } from '@anteroom/contract';
 import { anyOf, type Db } from '../../platform/database';
+import { invalidInput } from '../../platform/http';
 
 /** A field in one of its wordings. */
 export type FieldRevision = FormField & { revision: number };
@@ -29,7 +30,7 @@ export const currentFields = (db: Db, locationId: string) =>
     .execute();
 
 /** The form, and with it any of the answered fields that were removed while someone was typing. */
-export async function fieldsForAnswers(
+async function withRemoved(
   db: Db,
   locationId: string,
   answers: object,
@@ -46,6 +47,31 @@ export async function fieldsForAnswers(
     .orderBy('revision', 'desc')
     .execute();
   return [...current, ...removed.map(field => ({ ...field, required: false }))];
+}
+
+async function asSigned(db: Db, field: FieldRevision, text?: string | null) {
+  if (text === undefined || text === field.text) return field;
+  const wordings = await selectFields(db, field.location_id)
+    .where('id', '=', field.id)
+    .where('type', '=', field.type)
+    .orderBy('revision', 'desc')
+    .execute();
+  const signed = wordings.find(wording => wording.text === text);
+  if (!signed) throw invalidInput({ [`signed_texts.${field.id}`]: 'invalid' });
+  return { ...signed, required: field.required };
+}
+
+/** The fields to check and store an entry under. A text that was reworded after it was signed is in its old wording. */
+export async function fieldsForEntry(
+  db: Db,
+  locationId: string,
+  { answers, signed_texts }: { answers: object; signed_texts: SignedTexts },
+) {
+  const fields: FieldRevision[] = [];
+  for (const field of await withRemoved(db, locationId, answers)) {
+    fields.push(await asSigned(db, field, signed_texts[field.id]));
+  }
+  return fields;
 }
 
 export const fieldsAsAsked = async (

@@ -68,7 +68,7 @@ export const readdressInvite: Handler<'readdressInvite'> = (ctx, call) =>
         await amendVisit(
           ctx,
           date,
-          { visitor: call.body, answers: {} },
+          { visitor: call.body, answers: {}, signed_texts: {} },
           { event: 'corrected', actorId: call.caller.id },
         );
       }

@@ -6,10 +6,10 @@ import {
   type CheckedInput,
   type VisitorDetails,
 } from '@anteroom/contract';
-import { invalidInput, valid } from '../../platform/http';
+import { Refusal, invalidInput, valid } from '../../platform/http';
 import type { Context } from '../context';
 import type { Handler } from '../feature';
-import { fieldsAsAsked, fieldsForAnswers } from '../forms/fields';
+import { fieldsAsAsked, fieldsForEntry } from '../forms/fields';
 import { searchTermsOf } from '../ledger/search-terms';
 import { screenAgain } from '../watchlist/screening';
 import { claimVisit, moveVisits, resealRecord, type Claim } from './change';
@@ -31,9 +31,23 @@ async function mergeEntry(
   known: VisitorDetails,
   correction: Correction,
 ) {
+  const asked = await fieldsAsAsked(
+    trx,
+    visit.location_id,
+    row.field_revisions,
+  );
+  const { signed_texts } = correction;
+  const isSignedAnew = (id: string) =>
+    asked.some(
+      field =>
+        field.id === id &&
+        id in signed_texts &&
+        signed_texts[id] !== field.text,
+    );
   const changed = Object.fromEntries(
     Object.entries(correction.answers).filter(
-      ([id, answer]) => !isDeepStrictEqual(answer, visit.answers[id]),
+      ([id, answer]) =>
+        isSignedAnew(id) || !isDeepStrictEqual(answer, visit.answers[id]),
     ),
   );
   const kept = Object.fromEntries(
@@ -43,7 +57,10 @@ async function mergeEntry(
   // Details that were read and sent back carry the mask, not the number.
   if (visitor.id_number === visit.visitor?.id_number)
     visitor.id_number = known.id_number;
-  const fields = await fieldsForAnswers(trx, visit.location_id, changed);
+  const fields = await fieldsForEntry(trx, visit.location_id, {
+    answers: changed,
+    signed_texts,
+  });
   const given = valid(
     checkEntry(
       fields.map(field => ({ ...field, required: false })),
@@ -67,11 +84,6 @@ async function mergeEntry(
     );
   }
 
-  const asked = await fieldsAsAsked(
-    trx,
-    visit.location_id,
-    row.field_revisions,
-  );
   return {
     ...entry,
     isComplete: missing.length === 0,
@@ -133,12 +145,25 @@ export async function amendVisit(
   await screenAgain(ctx, trx, visit);
 }
 
+/** An invitation's address changes only together with its code. */
+function refuseReaddressing(
+  { visit }: Claim,
+  { visitor: { email } }: Correction,
+) {
+  if (visit.status !== 'invited') return;
+  if (email === undefined || email === visit.visitor?.email) return;
+  throw new Refusal('wrong_status', {
+    message: "An invited guest's e-mail address is changed on their invitation",
+  });
+}
+
 export const correctVisit: Handler<'correctVisit'> = (
   ctx,
   { caller, params, body },
 ) =>
   ctx.db.transaction().execute(async trx => {
     const claim = await claimVisit(ctx, trx, caller, params.id, 'correct');
+    refuseReaddressing(claim, body);
     await amendVisit(ctx, claim, body, {
       event: 'corrected',
       actorId: caller.id,

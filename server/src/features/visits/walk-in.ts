@@ -3,7 +3,7 @@ import type { Db } from '../../platform/database';
 import { Refusal, valid } from '../../platform/http';
 import type { Context, Member } from '../context';
 import type { Handler } from '../feature';
-import { fieldsForAnswers } from '../forms/fields';
+import { fieldsForEntry } from '../forms/fields';
 import { holdOpenLocation } from '../locations/find';
 import { holdActiveHost } from '../staff/active-host';
 import { createVisits } from './create';
@@ -42,7 +42,7 @@ export const registerWalkIn: Handler<'registerWalkIn'> = (
     await holdOpenLocation(trx, caller.org_id, location_id);
     if (!runsDesk(caller, location_id)) throw new Refusal('forbidden');
     await holdActiveHost(trx, caller.org_id, host_id);
-    const fields = await fieldsForAnswers(trx, location_id, body.answers);
+    const fields = await fieldsForEntry(trx, location_id, body);
     const { visitor, answers } = valid(checkEntry(fields, body));
     const visitorId =
       returning_visit_id &&

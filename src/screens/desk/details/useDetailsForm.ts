@@ -41,9 +41,13 @@ function fieldsToAsk({ visit, fields, onlyMissing }: DetailsOptions) {
   if (onlyMissing) {
     return missing;
   }
+  // An invited guest's address is changed on the invitation, which then gets a new code.
+  const correctable = fields.filter(
+    field => visit.status !== 'invited' || field.ocr_key !== 'email',
+  );
   // A correction must not be held up by what the visit never had, or by an
   // option that the form has since withdrawn.
-  return fields.map(field => {
+  return correctable.map(field => {
     const given = valueOf(field, valuesOf(visit));
     return {
       ...field,

@@ -4,6 +4,7 @@ import {
   type Answer,
   type DraftEntry,
   type Problems,
+  type SignedTexts,
 } from '@anteroom/contract';
 import type { Db } from '../../../platform/database';
 import type { Context } from '../../context';
@@ -46,13 +47,16 @@ function answerTo(field: FieldRevision, posted: Posted): Answer {
 function entryOf(questions: FieldRevision[], posted: Posted) {
   const visitor: DraftEntry['visitor'] = {};
   const answers: Record<string, Answer> = {};
+  const signed_texts: SignedTexts = {};
   for (const field of questions) {
     const answer = answerTo(field, posted);
     if (answer === '') continue;
+    if (field.type === 'signature-acknowledge')
+      signed_texts[field.id] = field.text;
     if (field.ocr_key === 'none') answers[field.id] = answer;
     else if (typeof answer === 'string') visitor[field.ocr_key] = answer;
   }
-  return { visitor, answers };
+  return { visitor, answers, signed_texts };
 }
 
 /** Puts a guest's answers on every date that they have to come, or gives the problems with them. */
@@ -70,8 +74,7 @@ export async function fillAhead(
   };
   // No one is held to a text that changed while they were reading it.
   for (const field of questions) {
-    const isSigned =
-      field.type === 'signature-acknowledge' && field.id in entry.answers;
+    const isSigned = field.id in entry.signed_texts;
     if (isSigned && posted[wordingName(field)] !== String(field.revision)) {
       problems[pathOfField(field)] = 'reworded';
     }

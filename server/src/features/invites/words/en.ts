@@ -56,7 +56,8 @@ export const en = {
     lead: 'Answer now, and one scan checks you in. Your pass never shows your answers.',
     everyDate:
       'What you answer and sign holds for every date of this invitation.',
-    replaces: 'Your earlier answers are not shown. New ones replace them.',
+    replaces:
+      'Your earlier answers are not shown. Each stays unless you give a new one.',
     check: 'Nothing is saved yet. Check the marked fields.',
     choose: 'Choose…',
     draw: 'Draw your signature',

@@ -57,7 +57,7 @@ export const es: Words = {
     everyDate:
       'Lo que responda y firme vale para todas las fechas de esta invitación.',
     replaces:
-      'Sus respuestas anteriores no se muestran. Las nuevas las sustituyen.',
+      'Sus respuestas anteriores no se muestran. Cada una se conserva si no da otra.',
     check: 'Aún no se ha guardado nada. Revise los campos marcados.',
     choose: 'Elegir…',
     draw: 'Dibuje su firma',
