@@ -9,7 +9,6 @@ const floors = [
   'device',
   'i18n',
   'themes',
-  'constants',
   'types',
   'utils',
 ];

@@ -8,11 +8,12 @@ const DRAFT_LIFE = 12 * HOUR;
 
 interface Stored<Values> {
   values: Values;
+  subject: string;
   savedAt: number;
 }
 
-/** Keeps half-typed values in the encrypted cache, which sign-out empties. */
-export function useDraft<Values>(key: string) {
+/** Keeps half-typed values in the encrypted cache, which sign-out empties. A key holds its latest subject's. */
+export function useDraft<Values>(key: string, subject: string) {
   const { cache } = useDevice();
   const [found, setFound] = useState<{ values?: Values }>();
 
@@ -20,12 +21,15 @@ export function useDraft<Values>(key: string) {
   const keep = useCallback(
     (values?: Values) => {
       const writing = values
-        ? cache.setItem(key, JSON.stringify({ values, savedAt: Date.now() }))
+        ? cache.setItem(
+            key,
+            JSON.stringify({ values, subject, savedAt: Date.now() }),
+          )
         : cache.removeItem(key);
       // The form still holds the text, and must work on without storage.
       writing.catch(ignore);
     },
-    [cache, key],
+    [cache, key, subject],
   );
 
   useEffect(() => {
@@ -33,10 +37,14 @@ export function useDraft<Values>(key: string) {
       const stored: Stored<Values> | null = JSON.parse(
         (await cache.getItem(key)) ?? 'null',
       );
-      return stored && Date.now() - stored.savedAt < DRAFT_LIFE ? stored : {};
+      if (stored && Date.now() - stored.savedAt >= DRAFT_LIFE) {
+        await cache.removeItem(key);
+        return {};
+      }
+      return stored?.subject === subject ? stored : {};
     }
     read().then(setFound, () => setFound({}));
-  }, [cache, key]);
+  }, [cache, key, subject]);
 
   return { isRead: !!found, saved: found?.values, keep };
 }

@@ -119,6 +119,36 @@ test('a reply that is lost, a reload and a second try make one visit', async () 
   expect(await field(desk, 'Full name').inputValue()).toBe('');
 });
 
+test('the next visitor, typed over a resumed form, gets a visit of their own', async () => {
+  const desk = await sendAndLoseReply();
+
+  await desk.reload();
+  await field(desk, 'Full name').fill('Ben Carter');
+  await button(desk, 'Alert host').click();
+
+  await button(desk, 'Next visitor').waitFor();
+  expect((await visits()).map(visit => visit.visitor.full_name)).toEqual([
+    'Ben Carter',
+    'Amara Okafor',
+  ]);
+});
+
+test('an edit after a lost reply never renames someone who was accepted', async () => {
+  const desk = await sendAndLoseReply();
+  await office.host.call('decideVisit', {
+    params: { id: (await visits())[0]!.id },
+    body: { decision: 'accept' },
+  });
+
+  await field(desk, 'Full name').fill('Ben Carter');
+  await button(desk, 'Alert host').click();
+
+  await desk.getByText('Your edits are kept').waitFor();
+  expect(await visits()).toMatchObject([
+    { status: 'checked_in', visitor: { full_name: 'Amara Okafor' } },
+  ]);
+});
+
 test('offline, a walk-in is blocked and kept', async () => {
   const desk = await stage.open(office.receptionist);
   await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');

@@ -21,7 +21,10 @@ export function WalkInLoader({
 }: WalkInLoaderProps) {
   const { t } = useTranslation();
   const fields = useLocationForm(locationId);
-  const draft = useDraft<WalkInValues>(`walk-in:${fromVisitId}`);
+  const draft = useDraft<WalkInValues>(
+    fromVisitId ? 'walk-in:again' : 'walk-in',
+    fromVisitId,
+  );
   const earlier = useEndpoint(
     'getVisit',
     { params: { id: fromVisitId } },

@@ -36,30 +36,47 @@ export function useWalkInForm({
   const correct = useAction('correctVisit');
   const changeHost = useAction('changeHost');
   const sendOnce = useSendOnce(attempt => {
-    form.setValue('attempt', { ...attempt, locationId });
+    const name = form.values.visitor.full_name;
+    form.setValue('attempt', { ...attempt, locationId, name });
   });
   const isOver = useRef(false);
 
   function bodyOf(values: WalkInValues) {
-    const { visitor, answers } = entryFor(fields, values);
+    const { visitor, ...entry } = entryFor(fields, values);
     return {
+      ...entry,
       location_id: locationId,
       host_id: values.host?.id ?? '',
       purpose: values.purpose,
       visitor: { ...visitor, full_name: values.visitor.full_name },
-      answers,
       returning_visit_id: values.earlier?.id,
     };
   }
 
   type Body = ReturnType<typeof bodyOf>;
 
+  /** The tries that this one repeats. A resumed form with another name typed over it is the next visitor's. */
+  function earlierTries({ attempt, visitor }: WalkInValues) {
+    if (attempt?.locationId !== locationId) return null;
+    const isResumed = attempt.key === draft?.attempt?.key;
+    return isResumed && attempt.name !== visitor.full_name ? null : attempt;
+  }
+
   /** Brings a visit that an earlier try made up to date. False if it can't be changed any more. */
   async function applyEdits(visit: Visit, body: Body, rivals: Body[]) {
+    const wasAskedOtherwise = rivals.some(
+      ({ visitor, host_id }) =>
+        visitor.full_name !== body.visitor.full_name ||
+        host_id !== body.host_id,
+    );
+    // A decision holds only for the person, and by the host, that it was asked of.
+    if (wasAskedOtherwise && visit.status !== 'pending') return false;
+
     const params = { id: visit.id };
-    const entryOf = ({ visitor, answers, purpose }: Body) => ({
+    const entryOf = ({ visitor, answers, signed_texts, purpose }: Body) => ({
       visitor,
       answers,
+      signed_texts,
       purpose,
     });
     const entry = JSON.stringify(entryOf(body));
@@ -95,7 +112,7 @@ export function useWalkInForm({
     async onSubmit(values): Promise<void> {
       const body = bodyOf(values);
       const { reply: visit, rivals } = await sendOnce(
-        values.attempt?.locationId === locationId ? values.attempt : null,
+        earlierTries(values),
         body,
         register.mutateAsync,
       );

@@ -11,7 +11,7 @@ export interface WalkInValues extends EntryValues {
   /** The earlier visit that the desk picked as this person's. */
   earlier: { id: string; name: string } | null;
   /** Kept with the draft, so that a try after a reload makes no second visit. */
-  attempt: (Attempt & { locationId: string }) | null;
+  attempt: (Attempt & { locationId: string; name: string }) | null;
 }
 
 export const blankWalkIn: WalkInValues = {
