@@ -30,8 +30,8 @@ export function LeftButton({ visit }: LeftButtonProps) {
       <Button
         compact
         variant="accent"
-        label={t('host.left.button')}
-        accessibilityLabel={`${t('host.left.button')}: ${name}`}
+        label={t('host.actions.left')}
+        accessibilityLabel={`${t('host.actions.left')}: ${name}`}
         onPress={() => setAskedId(visit.id)}
       />
       {askedId === visit.id && (

@@ -12,7 +12,7 @@ The link in an e-mail needs no sign-in and works for two hours, so don't forward
 
 ## A visitor who was never checked out
 
-After midnight you are asked about them. If they have gone, choose **$t(host.left.button)**.`,
+After midnight you are asked about them. If they have gone, choose **$t(host.actions.left)**.`,
 
   alerts: `# Get alerts with the app closed
 

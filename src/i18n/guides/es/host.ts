@@ -12,7 +12,7 @@ El enlace del correo no pide iniciar sesión y vale dos horas, así que no lo re
 
 ## Si nadie registró su salida
 
-Pasada la medianoche se te pregunta por ese visitante. Si ya no está, elige **$t(host.left.button)**.`,
+Pasada la medianoche se te pregunta por ese visitante. Si ya no está, elige **$t(host.actions.left)**.`,
 
   alerts: `# Recibe avisos con la aplicación cerrada
 
