@@ -25,11 +25,18 @@ interface Leaving extends v.InferInput<typeof earlierSchema> {
 
 interface LeftAtSheetProps {
   visit: Visit;
+  /** In place of the question about this one visitor. */
+  title?: string;
   onSubmit: (leftAt?: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function LeftAtSheet({ visit, onSubmit, onClose }: LeftAtSheetProps) {
+export function LeftAtSheet({
+  visit,
+  title,
+  onSubmit,
+  onClose,
+}: LeftAtSheetProps) {
   const { t } = useTranslation();
   const dates = useDates();
   const name = useVisitWords().name(visit);
@@ -76,7 +83,7 @@ export function LeftAtSheet({ visit, onSubmit, onClose }: LeftAtSheetProps) {
 
   return (
     <FormSheet
-      title={t('desk.checkout.whenLeft', { name })}
+      title={title ?? t('desk.checkout.whenLeft', { name })}
       submitLabel={t('desk.checkout.title')}
       form={form}
       onClose={onClose}
