@@ -80,7 +80,7 @@ export async function rescheduleVisits(
   await renewExpiry(trx, inviteIds);
 }
 
-/** Each date that an invitation still has to come, locked and ready for `amendVisit`. */
+/** Each date that an invitation still has to come, locked and ready for `amendVisits`. */
 export async function claimDates(ctx: Context, trx: Db, inviteId: string) {
   const locked = await lockInvited(trx)
     .where('invite_id', '=', inviteId)

@@ -3,7 +3,7 @@ import { Refusal, notFound } from '../../platform/http';
 import type { Context, Member } from '../context';
 import type { Handler } from '../feature';
 import { claimVisit, type Claim } from '../visits/change';
-import { amendVisit } from '../visits/correct';
+import { amendVisits } from '../visits/correct';
 import { findVisit, showVisit } from '../visits/read';
 import { seenBy } from '../visits/scope';
 import { announceChange } from '../visits/timeline';
@@ -64,14 +64,12 @@ export const rescheduleInvite: Handler<'rescheduleInvite'> = (ctx, call) =>
 export const readdressInvite: Handler<'readdressInvite'> = (ctx, call) =>
   editInvite(ctx, call, async ({ trx, cipher, visit, inviteId }) => {
     if (call.body.email !== visit.visitor?.email) {
-      for (const date of await claimDates(ctx, trx, inviteId)) {
-        await amendVisit(
-          ctx,
-          date,
-          { visitor: call.body, answers: {}, signed_texts: {} },
-          { event: 'corrected', actorId: call.caller.id },
-        );
-      }
+      await amendVisits(
+        ctx,
+        await claimDates(ctx, trx, inviteId),
+        { visitor: call.body, answers: {}, signed_texts: {} },
+        { event: 'corrected', actorId: call.caller.id },
+      );
       // Whoever reads the old address must not keep a code that works.
       await trx
         .updateTable('invites')

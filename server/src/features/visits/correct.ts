@@ -1,97 +1,40 @@
-import { isDeepStrictEqual } from 'node:util';
-import {
-  checkEntry,
-  missingFields,
-  pathOfField,
-  type CheckedInput,
-  type VisitorDetails,
-} from '@anteroom/contract';
-import { Refusal, invalidInput, valid } from '../../platform/http';
+import type { VisitorDetails } from '@anteroom/contract';
+import { sql } from 'kysely';
+import { Refusal } from '../../platform/http';
 import type { Context } from '../context';
 import type { Handler } from '../feature';
-import { fieldsAsAsked, fieldsForEntry } from '../forms/fields';
 import { searchTermsOf } from '../ledger/search-terms';
 import { screenAgain } from '../watchlist/screening';
 import { claimVisit, moveVisits, resealRecord, type Claim } from './change';
-import { revisionsOf } from './create';
+import { mergeEntry, type Correction } from './merge-entry';
 import { showVisit } from './read';
 import {
-  readVisitor,
   isSameVisitor,
+  readVisitor,
   removeUnusedVisitors,
   sealVisitor,
   storedDetails,
 } from './visitors';
 
-type Correction = CheckedInput<'correctVisit'>['body'];
+type Alike = [Claim, ...Claim[]];
 
-/** Lays a correction over a visit's entry. Untouched answers keep their old wording and are not checked again. */
-async function mergeEntry(
-  { trx, row, visit }: Claim,
-  known: VisitorDetails,
-  correction: Correction,
-) {
-  const asked = await fieldsAsAsked(
-    trx,
-    visit.location_id,
-    row.field_revisions,
-  );
-  const { signed_texts } = correction;
-  const isSignedAnew = (id: string) =>
-    asked.some(
-      field =>
-        field.id === id &&
-        id in signed_texts &&
-        signed_texts[id] !== field.text,
-    );
-  const changed = Object.fromEntries(
-    Object.entries(correction.answers).filter(
-      ([id, answer]) =>
-        isSignedAnew(id) || !isDeepStrictEqual(answer, visit.answers[id]),
-    ),
-  );
-  const kept = Object.fromEntries(
-    Object.entries(visit.answers).filter(([id]) => !(id in changed)),
-  );
-  const visitor = { ...known, ...correction.visitor };
-  // Details that were read and sent back carry the mask, not the number.
-  if (visitor.id_number === visit.visitor?.id_number)
-    visitor.id_number = known.id_number;
-  const fields = await fieldsForEntry(trx, visit.location_id, {
-    answers: changed,
-    signed_texts,
-  });
-  const given = valid(
-    checkEntry(
-      fields.map(field => ({ ...field, required: false })),
-      { visitor, answers: changed },
-    ),
-  );
-  const entry = { ...given, answers: { ...kept, ...given.answers } };
-
-  // A required answer may still be owed, but one that was given can't be taken away.
-  const owed = missingFields(fields, {
-    visitor: known,
-    answers: visit.answers,
-  });
-  const missing = missingFields(fields, entry);
-  const emptied = missing.filter(field => !owed.includes(field));
-  if (emptied.length > 0) {
-    throw invalidInput(
-      Object.fromEntries(
-        emptied.map(field => [pathOfField(field), 'required']),
-      ),
-    );
+/** The dates of a series mostly have one visitor and one set of answers, and can be amended together. */
+function groupAlike(claims: Claim[]) {
+  const groups = new Map<string, Alike>();
+  for (const claim of claims) {
+    const { row, visit } = claim;
+    const key = JSON.stringify([
+      row.visitor_id,
+      row.status,
+      row.details_missing,
+      row.field_revisions,
+      visit.answers,
+    ]);
+    const group = groups.get(key);
+    if (group) group.push(claim);
+    else groups.set(key, [claim]);
   }
-
-  return {
-    ...entry,
-    isComplete: missing.length === 0,
-    revisions: [
-      ...revisionsOf(asked, kept),
-      ...revisionsOf(fields, given.answers),
-    ],
-  };
+  return groups.values();
 }
 
 /** Changed details get a visitor row of their own, so that no other visit is rewritten. */
@@ -107,42 +50,65 @@ async function storeApart(
   };
 }
 
-/** Applies details and answers to a locked, open visit: the desk's correction, or the guest's own form. */
-export async function amendVisit(
+interface Step {
+  event: 'corrected' | 'filled_ahead';
+  actorId: string | null;
+}
+
+async function amendAlike(
   ctx: Context,
-  claim: Claim,
+  claims: Alike,
   correction: Correction,
-  step: { event: 'corrected' | 'filled_ahead'; actorId: string | null },
+  step: Step,
 ) {
-  const { trx, cipher, visit } = claim;
+  const [first] = claims;
+  const { trx, cipher, visit } = first;
   // Only finished visits are purged, so an open one has its visitor.
   const visitorId = visit.visitor_id!;
   const known = await readVisitor(trx, cipher, visitorId);
   const { visitor, answers, isComplete, revisions } = await mergeEntry(
-    claim,
+    first,
     known,
     correction,
   );
   const isSame = isSameVisitor(known, visitor);
-  const purpose = correction.purpose ?? visit.purpose;
 
-  const which = { ids: [visit.id], from: [visit.status] };
+  const ids = claims.map(claim => claim.visit.id);
+  const records = claims.map(
+    claim =>
+      resealRecord(claim, {
+        visitor: storedDetails(visitor),
+        purpose: correction.purpose ?? claim.visit.purpose,
+        answers,
+      }).record_encrypted,
+  );
+  await sql`update visits set record_encrypted = record
+    from unnest(${ids}::uuid[], ${records}::bytea[]) sealed (id, record)
+    where visits.id = sealed.id`.execute(trx);
+  const which = { ids, from: [visit.status] };
   await moveVisits(ctx, trx, which, {
     ...step,
     set: {
-      ...resealRecord(claim, {
-        visitor: storedDetails(visitor),
-        purpose,
-        answers,
-      }),
-      ...(!isSame && (await storeApart(claim, visitor))),
+      ...(!isSame && (await storeApart(first, visitor))),
       field_revisions: revisions,
       details_missing: visit.details_missing && !isComplete,
     },
   });
   if (isSame) return;
   await removeUnusedVisitors(trx, [visitorId]);
-  await screenAgain(ctx, trx, visit);
+  await screenAgain(ctx, trx, visit.org_id, ids);
+}
+
+/** Applies details and answers to locked, open visits: the desk's correction, or the guest's own form. */
+export async function amendVisits(
+  ctx: Context,
+  claims: Claim[],
+  correction: Correction,
+  step: Step,
+) {
+  for (const alike of groupAlike(claims)) {
+    await amendAlike(ctx, alike, correction, step);
+  }
 }
 
 /** An invitation's address changes only together with its code. */
@@ -164,7 +130,7 @@ export const correctVisit: Handler<'correctVisit'> = (
   ctx.db.transaction().execute(async trx => {
     const claim = await claimVisit(ctx, trx, caller, params.id, 'correct');
     refuseReaddressing(claim, body);
-    await amendVisit(ctx, claim, body, {
+    await amendVisits(ctx, [claim], body, {
       event: 'corrected',
       actorId: caller.id,
     });

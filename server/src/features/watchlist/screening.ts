@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { OPEN_STATUSES, type VisitorDetails } from '@anteroom/contract';
 import type { InferResult } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
-import { inBatches, type Db } from '../../platform/database';
-import type { Context, Happening, VisitRef } from '../context';
+import { anyOf, inBatches, type Db } from '../../platform/database';
+import type { Context, Happening } from '../context';
 import { moveVisits } from '../visits/change';
 import { openVisitor } from '../visits/visitors';
 import { DECRYPTED_AT_ONCE, readWatchlist, type Entry } from './cache';
@@ -84,16 +84,21 @@ export async function screenVisitors(
   return visitors.map(visitor => matcher.find(visitor).length > 0);
 }
 
-/** For a stored visit whose details have changed, or that is open again. */
+/** For stored visits whose details have changed, or that are open again. */
 export async function screenAgain(
   ctx: Context,
   trx: Db,
-  { id, org_id }: Pick<VisitRef, 'id' | 'org_id'>,
+  orgId: string,
+  ids: string[],
 ) {
-  const list = await steadyWatchlist(ctx, trx, org_id);
+  const list = await steadyWatchlist(ctx, trx, orgId);
   if (list.entries.size === 0) return;
-  const visit = selectOpenVisits(trx, org_id).where('visits.id', '=', id);
-  await holdMatching(ctx, trx, list, visit);
+  const visits = selectOpenVisits(trx, orgId).where(
+    'visits.id',
+    '=',
+    anyOf(ids),
+  );
+  await holdMatching(ctx, trx, list, visits);
 }
 
 /** Undoing a checkout is a way in too: the visitor may have been listed since they left. */
@@ -103,6 +108,7 @@ export async function screenReturns(
   happenings: Happening[],
 ) {
   for (const { type, visit } of happenings) {
-    if (type === 'checkout_undone') await screenAgain(ctx, trx, visit);
+    if (type !== 'checkout_undone') continue;
+    await screenAgain(ctx, trx, visit.org_id, [visit.id]);
   }
 }

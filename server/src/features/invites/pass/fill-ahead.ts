@@ -9,7 +9,7 @@ import {
 import type { Db } from '../../../platform/database';
 import type { Context } from '../../context';
 import { currentFields, type FieldRevision } from '../../forms/fields';
-import { amendVisit } from '../../visits/correct';
+import { amendVisits } from '../../visits/correct';
 import { claimDates } from '../change';
 import type { Invitation } from '../invitation';
 import type { Pass } from './pass';
@@ -83,9 +83,7 @@ export async function fillAhead(
 
   await ctx.db.transaction().execute(async trx => {
     const step = { event: 'filled_ahead', actorId: null } as const;
-    for (const date of await claimDates(ctx, trx, id)) {
-      await amendVisit(ctx, date, entry, step);
-    }
+    await amendVisits(ctx, await claimDates(ctx, trx, id), entry, step);
     await trx
       .updateTable('invites')
       .set({ filled_ahead: true })
