@@ -212,3 +212,21 @@ test('a profile change takes name, phone and language, and nothing else', async 
     language: 'hi',
   });
 });
+
+test('a password has at most 256 characters, and is stored as Argon2id', async () => {
+  const person = await office.addPerson('host', 'Ines Duarte');
+  const changeTo = length => ({
+    body: { password: person.password, new_password: 'x'.repeat(length) },
+  });
+  expect(
+    (await person.refusal('changePassword', changeTo(257))).fields,
+  ).toEqual({ new_password: 'too_long:256' });
+  await person.call('changePassword', changeTo(256));
+
+  const { password_hash } = await server.ctx.db
+    .selectFrom('users')
+    .select('password_hash')
+    .where('id', '=', person.id)
+    .executeTakeFirstOrThrow();
+  expect(password_hash).toMatch(/^\$argon2id\$/);
+});

@@ -53,7 +53,12 @@ test('only an administrator invites for someone else', async () => {
 
 test("the desk sees a colleague's invitation, but neither changes it nor gets its pass", async () => {
   const params = { id: (await invite()).id };
-  for (const name of ['getPass', 'resendInvite', 'cancelSeries'] as const) {
+  for (const name of [
+    'getPass',
+    'resendInvite',
+    'cancelVisit',
+    'cancelSeries',
+  ] as const) {
     expect((await receptionist.refusal(name, { params })).status).toBe(403);
   }
 });

@@ -1,8 +1,10 @@
 import { HOUR, badgeCode } from '@anteroom/contract';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { alertsOf } from '../../support/alerts';
 import { invitesOf } from '../../support/invites';
 import { createOffice } from '../../support/office';
 import { startServer } from '../../support/server';
+import { listen } from '../../support/socket';
 
 const server = await startServer();
 afterAll(server.stop);
@@ -113,6 +115,7 @@ test("a deactivated host's guest is not checked in", async () => {
 
 test('of many desks that scan one code at once, one checks the guest in', async () => {
   const { id, code } = await invite();
+  const { socket, heard } = await listen(server.url, await host.token());
   const body = { code, location_id: office.location.id };
   const responses = await Promise.all(
     Array.from({ length: 12 }, (_, at) =>
@@ -124,6 +127,13 @@ test('of many desks that scan one code at once, one checks the guest in', async 
     ...Array(11).fill(409),
   ]);
   expect(await stepsOf(id, 'checked_in')).toHaveLength(1);
+  expect(
+    (await alertsOf(host)).filter(alert => alert.visit.id === id),
+  ).toMatchObject([{ kind: 'arrived', round: 1 }]);
+  await expect
+    .poll(() => heard.filter(({ event }) => event === 'visit.checked_in'))
+    .toMatchObject([{ visit_id: id, status: 'checked_in' }]);
+  socket.close();
 });
 
 test('an evening in Los Angeles is still its own day after midnight in UTC', async () => {

@@ -88,6 +88,9 @@ test('a location with visits can only be archived, once no one is expected', asy
     body: office.walkInBody(),
   });
   expect(refusal.code).toBe('location_archived');
+  expect((await admin.call('listVisits')).items).toMatchObject([{ id }]);
+  const file = await admin.send('exportVisits', { query: { format: 'csv' } });
+  expect(await file.text()).toMatch(/Mei Tanaka.*,HQ,/);
 
   await admin.call('updateLocation', { params, body: { archived: false } });
   expect((await office.walkIn()).status).toBe('pending');

@@ -70,6 +70,21 @@ test('a new role holds at once, closes the socket and is recorded', async () => 
   ]);
 });
 
+test('a new location list alone closes the socket, and holds at once', async () => {
+  const { admin, receptionist, addLocation, walkIn } =
+    await createOffice(server);
+  await walkIn();
+  const { socket } = await listen(server.url, await receptionist.token());
+
+  await admin.call('updateStaff', {
+    params: { id: receptionist.id },
+    body: { location_ids: [(await addLocation('Depot')).id] },
+  });
+
+  await expect.poll(() => socket.connected).toBe(false);
+  expect((await receptionist.call('listVisits')).items).toEqual([]);
+});
+
 test('the last administrator stays one, even while another is invited', async () => {
   const { admin } = await createOffice(server);
   await admin.call('inviteStaff', {
