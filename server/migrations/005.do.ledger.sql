@@ -4,6 +4,9 @@ create index visits_by_location on visits (location_id, created_at, seq, day_at,
 create index visits_by_host on visits (host_id, created_at, seq, day_at, location_id, status);
 create index visits_by_status on visits (org_id, status, created_at, seq, day_at, location_id, host_id)
   where status <> 'checked_out';
+-- A host's past visits, in the order `latest`.
+create index visits_past on visits (host_id, (case status when 'cancelled' then created_at else day_at end), seq)
+  where status in ('checked_out', 'rejected', 'cancelled', 'expired');
 -- Its two ends turn a range of days into a range of created_at.
 create index visits_by_notice on visits (org_id, (day_at - created_at));
 
