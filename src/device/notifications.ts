@@ -1,6 +1,7 @@
 import type { AlertKind } from '@anteroom/contract';
 
-export type NotificationAction = 'accept' | 'accept_anyway' | 'reject';
+export type NotificationAction =
+  'accept' | 'accept_anyway' | 'reject' | 'left' | 'all_left';
 
 /** Kept by the system, so that it is there for an app that was killed meanwhile. */
 export type NotificationData = {

@@ -4,4 +4,6 @@ export interface Page {
   describe(look: { language: string; colorScheme: 'light' | 'dark' }): void;
   /** Has the browser ask before a reload or a close, until the result is called. */
   askBeforeLeaving(): () => void;
+  /** How much larger than usual the browser's font size is set. */
+  textScale(): number;
 }

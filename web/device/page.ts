@@ -1,5 +1,7 @@
 import type { Page } from '../../src/device/page';
 
+const USUAL_FONT_SIZE = 16;
+
 export const page: Page = {
   describe({ language, colorScheme }) {
     document.documentElement.lang = language;
@@ -10,4 +12,7 @@ export const page: Page = {
     window.addEventListener('beforeunload', ask);
     return () => window.removeEventListener('beforeunload', ask);
   },
+  textScale: () =>
+    parseFloat(getComputedStyle(document.documentElement).fontSize) /
+    USUAL_FONT_SIZE,
 };
