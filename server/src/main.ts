@@ -48,6 +48,12 @@ async function serve() {
         `Can't listen on ${host}:${port} (${error.code}). Set another HOST or PORT.`,
       );
     });
+  // A failed job logs only a code. This names no recipient, so its reason can be logged whole.
+  mailer.check().then(
+    () => log.info('mail server ready'),
+    ({ message }: Error) =>
+      log.warn({ reason: message }, 'mail server unusable'),
+  );
 
   // The listeners stay, as npm passes on a signal that the terminal has sent already.
   const signal = await new Promise(resolve => {

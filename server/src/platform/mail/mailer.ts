@@ -20,13 +20,18 @@ export function isPermanentFailure(error: unknown) {
   return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
 }
 
-export function createSmtpMailer(
-  url: string,
-  from: string,
-): Mailer & { close(): void } {
+interface SmtpMailer extends Mailer {
+  /** Connects and signs in, and sends nothing. */
+  check(): Promise<unknown>;
+  close(): void;
+}
+
+export function createSmtpMailer(url: string, from: string): SmtpMailer {
   const [sender] = parseAddresses(from, { flatten: true });
   const transport = createTransport({
     url,
+    // Or the password would go in the clear to a server that offers no STARTTLS.
+    requireTLS: new URL(url).password !== '',
     pool: true,
     // The job queues set the limit and do the retrying, so that no alert waits in here.
     maxConnections: Infinity,
@@ -50,6 +55,7 @@ export function createSmtpMailer(
         },
       });
     },
+    check: () => transport.verify(),
     close: () => transport.close(),
   };
 }
