@@ -1,8 +1,8 @@
-import { fileURLToPath } from 'node:url';
 import type { FastifyPluginAsync } from 'fastify';
 import { features } from './features';
 import { roomsOfToken } from './features/accounts/authenticate';
 import type { Context } from './features/context';
+import { MIGRATIONS } from './migrations-folder';
 import { Bus } from './platform/bus';
 import type { Clock } from './platform/clock';
 import { Keyring } from './platform/crypto';
@@ -20,8 +20,6 @@ import type { Mailer } from './platform/mail';
 import type { PushSender } from './platform/push';
 import { repeat } from './platform/repeat';
 import { mountRoutes } from './routes';
-
-const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 
 export interface Parts {
   database: Database;

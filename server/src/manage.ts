@@ -1,9 +1,15 @@
 import * as v from 'valibot';
 import { changeSecret } from './commands/change-secret';
 import { recoverAdmin } from './commands/recover-admin';
+import { MIGRATIONS } from './migrations-folder';
 import { systemClock } from './platform/clock';
 import { Keyring } from './platform/crypto';
-import { connectDatabase, type Db } from './platform/database';
+import {
+  connectDatabase,
+  requireMigrated,
+  withStartupLock,
+  type Db,
+} from './platform/database';
 import { createLogger } from './platform/logger';
 import { databaseSettings, readSettings } from './platform/settings';
 import { StartupError, exitOnStartupError } from './platform/startup-error';
@@ -29,10 +35,11 @@ function commandOf([name, email]: string[]): Command {
 async function manage() {
   const command = commandOf(process.argv.slice(2));
   const settings = readSettings(v.object(databaseSettings), process.env);
-  const { db, close } = await connectDatabase(
+  const { db, pool, close } = await connectDatabase(
     settings.DATABASE_URL,
     createLogger('silent'),
   );
+  await withStartupLock(pool, client => requireMigrated(client, MIGRATIONS));
   const keys = new Keyring(settings.SECRET_KEY);
   await keys.claim(db);
   console.log(await command(db, keys));

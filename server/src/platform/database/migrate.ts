@@ -23,21 +23,49 @@ export async function withStartupLock<Result>(
   }
 }
 
-/** Applies every migration that is due, all or none. */
-export async function migrate(client: pg.PoolClient, folder: string) {
+/** The database's tables are not the ones that this release knows. */
+export class SchemaMismatch extends StartupError {}
+
+async function readMigrations(client: pg.PoolClient, folder: string) {
   const migrations = new Postgrator({
     driver: 'pg',
     migrationPattern: `${folder.replaceAll('\\', '/')}/*.sql`,
     newline: 'LF',
     execQuery: query => client.query(query),
   });
-  await client.query('begin');
   const stored = await migrations.getDatabaseVersion();
-  if (stored > (await migrations.getMaxVersion())) {
-    throw new StartupError(
-      'The database at DATABASE_URL was written by a newer release of Anteroom.',
+  const latest = await migrations.getMaxVersion();
+  if (stored > latest) {
+    throw new SchemaMismatch(
+      'The database was written by a newer release of Anteroom.',
     );
   }
-  await migrations.migrate();
+  return { migrations, isCurrent: stored === latest };
+}
+
+// Postgrator's error has no code.
+const CHANGED_MIGRATION = /^MD5 checksum failed for migration \[(\d+)\]/;
+
+/** Applies every migration that is due, all or none. */
+export async function migrate(client: pg.PoolClient, folder: string) {
+  await client.query('begin');
+  const { migrations } = await readMigrations(client, folder);
+  await migrations.migrate().catch((error: Error) => {
+    const [, version] = CHANGED_MIGRATION.exec(error.message) ?? [];
+    if (!version) throw error;
+    throw new SchemaMismatch(
+      `Migration ${version.padStart(3, '0')} differs from the one that was applied to the database.`,
+    );
+  });
   await client.query('commit');
+}
+
+/** For a command, which must neither migrate under running servers nor miss a table that it doesn't know. */
+export async function requireMigrated(client: pg.PoolClient, folder: string) {
+  const { isCurrent } = await readMigrations(client, folder);
+  if (!isCurrent) {
+    throw new SchemaMismatch(
+      'This release has not run on the database yet. Check DATABASE_URL, or start the server first.',
+    );
+  }
 }
