@@ -23,7 +23,7 @@ export interface SharedDownload {
   name: string;
   mimeType: string;
   url: string;
-  accessToken: string;
+  headers: Record<string, string>;
   onProgress?: (progress: DownloadProgress) => void;
   /** Aborting ends the download as `dismissed`. */
   signal?: AbortSignal;

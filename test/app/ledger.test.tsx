@@ -29,6 +29,10 @@ test('an export shows its count, then its progress, and can be cancelled', async
   await waitFor(() => expect(download).toHaveBeenCalledTimes(1));
   const file = download.mock.lastCall?.[0];
   expect(file?.url).toMatch(/\/export\?period=last_month&format=xlsx$/);
+  expect(file?.headers).toEqual({
+    authorization: expect.stringMatching(/^Bearer ./),
+    'x-correlation-id': expect.stringMatching(/./),
+  });
   expect(file?.name).toMatch(/\.xlsx$/);
   act(() => file?.onProgress?.({ receivedBytes: 82_000, totalBytes: null }));
   await screen.findByText(/82 kB/);

@@ -41,7 +41,7 @@ async function handOver(file: File): Promise<ShareOutcome> {
 
 async function fetchFile(download: SharedDownload): Promise<File> {
   const response = await fetch(download.url, {
-    headers: { Authorization: `Bearer ${download.accessToken}` },
+    headers: download.headers,
     cache: 'no-store',
     signal: download.signal,
   });

@@ -4,7 +4,7 @@ import { DownloadRefused, type SharedDownload } from '../share';
 /** Resolves to false if it was aborted. */
 export function downloadTo(
   path: string,
-  { url, accessToken, onProgress, signal }: SharedDownload,
+  { url, headers, onProgress, signal }: SharedDownload,
 ): Promise<boolean> {
   if (signal?.aborted) {
     return Promise.resolve(false);
@@ -13,7 +13,7 @@ export function downloadTo(
     const { jobId, promise } = downloadFile({
       fromUrl: url,
       toFile: path,
-      headers: { Authorization: `Bearer ${accessToken}` },
+      headers,
       cacheable: false,
       readTimeout: 60_000,
       progressInterval: 200,

@@ -46,19 +46,19 @@ export function createApi(
     },
 
     /** Has the device fetch an endpoint's file and offer it for sharing. */
-    async download<Name extends EndpointName>(
+    download<Name extends EndpointName>(
       name: Name,
       input: Input<Name>,
-      file: Omit<SharedDownload, 'url' | 'accessToken'>,
+      file: Omit<SharedDownload, 'url' | 'headers'>,
     ) {
-      const url = await transport.urlOf(name, input);
-      return withToken(accessToken =>
-        share
-          .download({ ...file, url, accessToken })
+      return withToken(async accessToken => {
+        const request = await transport.describe(name, input, { accessToken });
+        return share
+          .download({ ...file, ...request })
           .catch((cause: unknown) => {
             throw errorFromDownload(cause);
-          }),
-      );
+          });
+      });
     },
   };
 }

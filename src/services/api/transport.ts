@@ -106,7 +106,14 @@ export function createTransport(device: Device, server: ServerAddress) {
 
   return {
     send,
-    urlOf: async <Name extends EndpointName>(name: Name, input: Input<Name>) =>
-      http.getUri(await requestFor(name, input, {})),
+    /** A request for the device to make itself, as axios can't stream to a file. */
+    async describe<Name extends EndpointName>(
+      name: Name,
+      input: Input<Name>,
+      options: SendOptions,
+    ) {
+      const request = await requestFor(name, input, options);
+      return { url: http.getUri(request), headers: request.headers };
+    },
   };
 }

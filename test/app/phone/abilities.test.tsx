@@ -21,7 +21,7 @@ const download = {
   name: 'visits.csv',
   mimeType: 'text/csv',
   url: 'https://visitors.example/export',
-  accessToken: 'token',
+  headers: { authorization: 'Bearer token' },
 };
 
 test('a locked keychain fails one read of the cache, and not the next', async () => {

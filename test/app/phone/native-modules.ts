@@ -39,16 +39,18 @@ jest.mock('react-native-keychain', () => {
   const entries = new Map<string, { password: string }>();
 
   return {
-    ACCESSIBLE: {},
-    STORAGE_TYPE: {},
+    ACCESSIBLE: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+        'AccessibleAfterFirstUnlockThisDeviceOnly',
+    },
+    STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
     getGenericPassword: jest.fn(
       async ({ service }: Options) => entries.get(service) ?? false,
     ),
-    setGenericPassword: async (
-      _name: string,
-      password: string,
-      { service }: Options,
-    ) => entries.set(service, { password }),
+    setGenericPassword: jest.fn(
+      async (_name: string, password: string, { service }: Options) =>
+        entries.set(service, { password }),
+    ),
     resetGenericPassword: async ({ service }: Options) =>
       entries.delete(service),
   };
