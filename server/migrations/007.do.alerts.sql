@@ -6,6 +6,7 @@ create table alerts (
   kind text not null,
   -- The visit, series, group or roll call.
   subject_id uuid not null,
+  -- No foreign key: an alert about several guests outlives the visit that raised it.
   visit_id uuid not null,
   round integer not null default 1,
   raised_at timestamptz not null,
@@ -18,8 +19,7 @@ create table alerts (
   reached boolean not null default false,
   closed boolean not null default false,
   unique (subject_id, kind, user_id),
-  foreign key (org_id, user_id) references users (org_id, id) on delete cascade,
-  foreign key (org_id, visit_id) references visits (org_id, id) on delete cascade
+  foreign key (org_id, user_id) references users (org_id, id) on delete cascade
 );
 create index alerts_by_user on alerts (user_id, raised_at);
 create index alerts_by_visit on alerts (visit_id);

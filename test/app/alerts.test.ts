@@ -204,3 +204,46 @@ test('signing out unregisters the channel and leaves no name in the drawer', asy
   await waitFor(() => expect(drawer.inDrawer()).toEqual([]));
   expect(channel.isRegistered()).toBe(false);
 });
+
+test.each([
+  [1, 'left', false],
+  [12, 'all_left', true],
+] as const)(
+  "with %i of a group overdue, the notification's button answers, and outlives a failed call",
+  async (overdue, action, whole_group) => {
+    const { api, drawer, visit, alert, push } = await closedApp();
+    const counts = { guests: 14, arrived: 12, overdue };
+    const id = randomUUID();
+    Object.assign(alert, {
+      kind: 'group_overdue',
+      subject_id: id,
+      group: counts,
+    });
+    api.on('getGroup', () => ({
+      id,
+      ...counts,
+      invited: 0,
+      queued: 0,
+      failed: 0,
+      last_overdue: visit,
+      visit,
+    }));
+    api.refuse('confirmLeft', 'unavailable');
+    await push();
+    await drawer.press(id, action);
+    expect(drawer.inDrawer()).toMatchObject([
+      {
+        body: expect.stringContaining("wasn't sent"),
+        actions: [{ id: action }],
+      },
+    ]);
+    expect(drawer.history[0]?.actions).toMatchObject([{ id: action }]);
+
+    api.on('confirmLeft', () => visit);
+    await drawer.press(id, action);
+    expect(api.callsTo('confirmLeft')[1]?.input).toMatchObject({
+      body: { whole_group },
+    });
+    expect(drawer.inDrawer()).toEqual([]);
+  },
+);

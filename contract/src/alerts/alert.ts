@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { idSchema, instantSchema } from '../core';
+import { groupSchema } from '../groups';
 import { visitSchema } from '../visits';
 
 const ALERT_KINDS = [
@@ -9,7 +10,9 @@ const ALERT_KINDS = [
   'group_arrived',
   'cancelled',
   'held',
+  'held_at_desk',
   'overdue',
+  'group_overdue',
   'roll_call',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
@@ -28,7 +31,7 @@ export const alertSchema = v.object({
   /** A device has confirmed showing this round. */
   shown: v.boolean(),
   visit: visitSchema,
-  group: v.nullable(v.object({ arrived: v.number(), guests: v.number() })),
+  group: v.nullable(v.pick(groupSchema, ['arrived', 'guests', 'overdue'])),
 });
 export type Alert = v.InferOutput<typeof alertSchema>;
 
@@ -36,5 +39,13 @@ export type Alert = v.InferOutput<typeof alertSchema>;
 export const asksForDecision = (kind: AlertKind) =>
   kind === 'waiting' || kind === 'escalated';
 
-/** A checkout becomes overdue at midnight, which is no time to ring. */
-export const canWait = (kind: AlertKind) => kind === 'overdue';
+/** Such an alert comes at midnight, which is no time to ring. */
+export const asksIfLeft = (kind: AlertKind) =>
+  kind === 'overdue' || kind === 'group_overdue';
+
+export const isAboutGroup = (kind: AlertKind) =>
+  kind === 'group_arrived' || kind === 'group_overdue';
+
+/** A group's one overdue guest is asked about by name. */
+export const wordedAs = ({ kind, group }: Pick<Alert, 'kind' | 'group'>) =>
+  kind === 'group_overdue' && group?.overdue === 1 ? 'overdue' : kind;

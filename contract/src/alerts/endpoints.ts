@@ -48,9 +48,13 @@ export const alertEndpoints = {
   confirmLeft: {
     ...onVisit,
     path: '/visits/{id}/left',
-    summary: 'Say, as the host, that an overdue visitor has left',
+    summary:
+      'Say, as the host, that an overdue visitor has left, or all who are overdue in their group',
     access: ROLES,
-    body: visitEndpoints.checkOut.body,
+    body: v.object({
+      ...visitEndpoints.checkOut.body.entries,
+      whole_group: v.optional(v.boolean(), false),
+    }),
   },
   registerPushDevice: {
     method: 'PUT',

@@ -11,7 +11,7 @@ import { guestSchema, occasionSchema, windowSchema } from '../invites';
 import { visitSchema } from '../visits';
 
 /** Its guests are listed by `GET /visits?group_id=`. */
-const groupSchema = v.object({
+export const groupSchema = v.object({
   id: idSchema,
   /** Everyone whose invitation was not cancelled. */
   guests: v.number(),
@@ -21,6 +21,9 @@ const groupSchema = v.object({
   /** Expected guests whose mail waits, and those whose mail failed. */
   queued: v.number(),
   failed: v.number(),
+  /** The caller's own guests about whose checkout they were asked, and the last of those to arrive. */
+  overdue: v.number(),
+  last_overdue: v.nullable(visitSchema),
   /** One of its visits, at the time that most of them share. */
   visit: visitSchema,
 });

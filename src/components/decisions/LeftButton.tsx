@@ -9,20 +9,31 @@ import { useVisitWords } from '../visits';
 
 interface LeftButtonProps {
   visit: Visit;
+  /** How many of the visit's group the answer is for. The visit is then the last of them to arrive. */
+  guests?: number;
 }
 
 /** Lets a host say that a visitor who was never checked out has left. */
-export function LeftButton({ visit }: LeftButtonProps) {
+export function LeftButton({ visit, guests = 1 }: LeftButtonProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const name = useVisitWords().name(visit);
   const [askedId, setAskedId] = useState<string>();
   const confirm = useAction('confirmLeft');
+  const whole_group = guests > 1;
+  const label = t(whole_group ? 'host.actions.all_left' : 'host.actions.left');
 
   async function sayLeft(left_at?: string) {
-    await confirm.mutateAsync({ params: { id: visit.id }, body: { left_at } });
+    await confirm.mutateAsync({
+      params: { id: visit.id },
+      body: { left_at, whole_group },
+    });
     setAskedId(undefined);
-    toast(t('host.left.done', { name }));
+    toast(
+      whole_group
+        ? t('host.left.allDone', { guests })
+        : t('host.left.done', { name }),
+    );
   }
 
   return (
@@ -30,13 +41,14 @@ export function LeftButton({ visit }: LeftButtonProps) {
       <Button
         compact
         variant="accent"
-        label={t('host.actions.left')}
-        accessibilityLabel={`${t('host.actions.left')}: ${name}`}
+        label={label}
+        accessibilityLabel={whole_group ? label : `${label}: ${name}`}
         onPress={() => setAskedId(visit.id)}
       />
       {askedId === visit.id && (
         <LeftAtSheet
           visit={visit}
+          title={whole_group ? t('host.left.whenAll', { guests }) : undefined}
           onSubmit={sayLeft}
           onClose={() => setAskedId(undefined)}
         />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/buttons';
 import { Card } from '../../components/cards';
+import { LeftButton } from '../../components/decisions';
 import { Notice } from '../../components/feedback';
 import {
   CancelButton,
@@ -28,7 +29,7 @@ export function GroupSummary({ group }: GroupSummaryProps) {
   const [isMoving, setMoving] = useState(false);
   const reschedule = useAction('rescheduleGroup');
   const cancel = useAction('cancelGroup');
-  const { visit, guests, arrived, invited, queued, failed } = group;
+  const { visit, guests, arrived, invited, queued, failed, overdue } = group;
   const params = { id: group.id };
   const mayChange =
     invited > 0 && (user.role === 'admin' || user.id === visit.host_id);
@@ -58,6 +59,15 @@ export function GroupSummary({ group }: GroupSummaryProps) {
           invited > 0 && queued + failed + arrived === 0 && t('groups.allSent')
         }
       />
+      {overdue > 1 && group.last_overdue && (
+        <>
+          <Notice
+            tone="warning"
+            message={t('groups.overdue', { guests: overdue })}
+          />
+          <LeftButton visit={group.last_overdue} guests={overdue} />
+        </>
+      )}
       {mayChange && (
         <ButtonRow>
           <Button

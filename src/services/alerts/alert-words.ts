@@ -1,9 +1,16 @@
-import { asksForDecision, canWait, type Alert } from '@anteroom/contract';
+import {
+  asksForDecision,
+  asksIfLeft,
+  wordedAs,
+  type Alert,
+} from '@anteroom/contract';
 import type { NotificationAction, SystemNotification } from '../../device';
 import { i18n } from '../../i18n';
 
 /** For the banner and the notification alike. A lock screen may show them, so they leave the purpose out. */
-export function wordAlert({ kind, visit, group }: Alert) {
+export function wordAlert(alert: Alert) {
+  const { visit, group } = alert;
+  const kind = wordedAs(alert);
   const replace = {
     ...group,
     visitor: visit.visitor?.full_name,
@@ -25,11 +32,17 @@ export const channelOf = (urgent: boolean) => ({
 export const buttonsOf = (...ids: NotificationAction[]) =>
   ids.map(id => ({ id, label: i18n.t(`host.actions.${id}`) }));
 
+function answersTo(alert: Alert): NotificationAction[] {
+  if (asksForDecision(alert.kind)) return ['accept', 'reject'];
+  if (!asksIfLeft(alert.kind)) return [];
+  return wordedAs(alert) === 'overdue' ? ['left'] : ['all_left'];
+}
+
 export const notificationOf = (alert: Alert): SystemNotification => ({
   id: alert.subject_id,
   kind: alert.kind,
   visitId: alert.visit.id,
   ...wordAlert(alert),
-  channel: channelOf(!canWait(alert.kind)),
-  actions: asksForDecision(alert.kind) ? buttonsOf('accept', 'reject') : [],
+  channel: channelOf(!asksIfLeft(alert.kind)),
+  actions: buttonsOf(...answersTo(alert)),
 });

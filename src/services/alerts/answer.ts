@@ -1,4 +1,4 @@
-import { mayHaveLeft } from '@anteroom/contract';
+import { asksIfLeft, mayHaveLeft } from '@anteroom/contract';
 import type { NotificationAction, NotificationData } from '../../device';
 import { i18n } from '../../i18n';
 import { errorText, failedWith } from '../api';
@@ -19,13 +19,14 @@ export async function answer(
   data: NotificationData,
 ) {
   const params = { id: data.visitId };
+  const isLeaving = asksIfLeft(data.kind);
 
-  const askAgain = (body: string, accept: NotificationAction) =>
+  const askAgain = (body: string, ...actions: NotificationAction[]) =>
     notifications.show({
       ...data,
       body,
-      channel: channelOf(true),
-      actions: buttonsOf(accept, 'reject'),
+      channel: channelOf(!isLeaving),
+      actions: buttonsOf(...actions),
     });
 
   async function closeWith(body: string) {
@@ -39,23 +40,46 @@ export async function answer(
     });
   }
 
-  try {
+  async function sayLeft() {
+    const whole_group = action === 'all_left';
+    // The visit that the notification was drawn for may have been deleted, or handed over.
+    const { id } = whole_group
+      ? (await api.call('getGroup', { params: { id: data.id } }, CALL)).visit
+      : params;
+    await api.call(
+      'confirmLeft',
+      { params: { id }, body: { whole_group } },
+      CALL,
+    );
+    await notifications.cancel(data.id);
+  }
+
+  async function decide() {
     if (action === 'accept') {
       const visit = await api.call('getVisit', { params }, CALL);
       if (mayHaveLeft(visit, new Date())) {
-        await askAgain(i18n.t('host.answer.mayHaveLeft'), 'accept_anyway');
+        await askAgain(
+          i18n.t('host.answer.mayHaveLeft'),
+          'accept_anyway',
+          'reject',
+        );
         return;
       }
     }
     const decision = action === 'reject' ? 'reject' : 'accept';
     await api.call('decideVisit', { params, body: { decision } }, CALL);
     await notifications.cancel(data.id);
+  }
+
+  try {
+    await (isLeaving ? sayLeft() : decide());
   } catch (error) {
-    if (failedWith(error, 'already_handled', 'not_found')) {
+    if (failedWith(error, 'already_handled', 'not_found', 'wrong_status')) {
       await closeWith(i18n.t('common.errors.already_handled'));
     } else {
       const why = errorText(error);
-      await askAgain(i18n.t('host.answer.failed', { why }), 'accept');
+      const actions = isLeaving ? [action] : (['accept', 'reject'] as const);
+      await askAgain(i18n.t('host.answer.failed', { why }), ...actions);
     }
   }
 }

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { ALERTS_SIGNAL, MINUTE } from '@anteroom/contract';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import moment from 'moment-timezone';
+import {
+  afterAll,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {
   raiseAlerts,
   withdrawAlerts,
@@ -205,4 +213,54 @@ test('a walk-in cleared after its host was deactivated goes to the administrator
   await watchlist.review(visit, 'clear');
 
   expect(await kindsOf(own.admin)).toEqual(['escalated']);
+});
+
+test("a mail gives the arrival time that the app shows, where a zone's rules have just changed", async () => {
+  const timezone = 'America/Vancouver';
+  const before = server.clock.now();
+  onTestFinished(() => server.clock.set(before));
+  server.clock.set('2028-01-08T18:00:00Z');
+  const own = await createOffice(server, { timezone });
+  const { created_at } = await own.walkIn();
+  await passTime(server, 3_000);
+  expect(server.inbox.to(own.host.email)[0]?.text).toContain(
+    moment.tz(created_at, timezone).format('D MMM YYYY, HH:mm'),
+  );
+});
+
+test('a held guest at the desk alerts the administrators again, once for many scans', async () => {
+  const { admin, host, receptionist } = office;
+  const { invite, refusedScan } = invitesOf(server, office);
+  const watchlist = watchlistOf(office);
+  await watchlist.list();
+  const visit = await invite({ visitor: someGuest(LISTED) });
+  const params = { id: visit.id };
+  await passTime(server, MINUTE);
+
+  const scans = Array.from({ length: 30 }, () => refusedScan(visit.code));
+  for (const { code } of await Promise.all(scans)) expect(code).toBe('held');
+  await passTime(server, 6 * MINUTE);
+  expect(subjectsTo(admin)).toEqual([
+    'A visit at HQ needs security review',
+    'A guest at the HQ desk needs security review',
+  ]);
+  const [alert] = await alertsOf(admin);
+  expect(alert).toMatchObject({ kind: 'held_at_desk', round: 1 });
+  await admin.call('dismissAlert', {
+    params: { id: alert?.id ?? '' },
+    body: { round: 1 },
+  });
+  expect(await kindsOf(admin)).toEqual([]);
+
+  await receptionist.refusal('checkInByHand', { params });
+  expect(await alertsOf(admin)).toMatchObject([{ round: 2 }]);
+  expect(await kindsOf(host)).toEqual([]);
+  expect((await host.call('getVisit', { params })).events).toHaveLength(1);
+
+  await watchlist.review(visit, 'refuse');
+  await passTime(server, 6 * MINUTE);
+  await refusedScan(visit.code);
+  const { events } = await admin.call('getVisit', { params });
+  expect(events.at(-1)?.type).toBe('refused');
+  expect(await kindsOf(admin)).toEqual([]);
 });

@@ -19,6 +19,11 @@ afterAll(() => server.stop());
 
 const hostMails = () => server.inbox.to(office.host.email);
 const visit = () => office.admin.call('getVisit', { params });
+const sayLeft = (left_at: string) =>
+  fetch(linkIn(hostMails()[0], 'They have left'), {
+    method: 'POST',
+    body: new URLSearchParams({ choice: 'left', left_at }),
+  });
 
 test("the host is asked once, after the location's midnight, and the visitor stays listed", async () => {
   await passTime(server, 8 * HOUR);
@@ -50,14 +55,17 @@ test('a host can check a visitor out only once they are overdue', async () => {
 test("the mail's page takes the local time at which they left, and none before their arrival", async () => {
   await passTime(server, DAY);
   await passTime(server, 3_000);
-  const sayLeft = (left_at: string) =>
-    fetch(linkIn(hostMails()[0], 'They have left'), {
-      method: 'POST',
-      body: new URLSearchParams({ choice: 'left', left_at }),
-    });
   for (const time of ['2027-06-07T14:00', 'teatime']) {
     expect((await sayLeft(time)).status).toBe(400);
   }
   await sayLeft('2027-06-07T17:30');
   expect((await visit()).checked_out_at).toBe('2027-06-08T00:30:00.000Z');
+});
+
+test("the mail's page takes the very minute of their arrival, which its field offers", async () => {
+  await passTime(server, DAY);
+  await passTime(server, 3_000);
+  await sayLeft('2027-06-07T15:00');
+  const { checked_in_at, checked_out_at } = await visit();
+  expect(checked_out_at).toBe(checked_in_at);
 });

@@ -210,3 +210,29 @@ test("a fire warden can't read the log through a roll call dated long ago", asyn
   expect(namesOn(await wardens.sync())).toEqual([]);
   expect(namesOn(await desks.sync())).toEqual(['Last Month']);
 });
+
+test.each([0, 1, 2])(
+  "a host's alert stands until their last guest is handed over or deleted (guest %i stays longest)",
+  async staying => {
+    const office = await createOffice(server);
+    const { admin, receptionist, host } = office;
+    const guests = [
+      await office.walkIn(),
+      await office.walkIn(),
+      await office.walkIn(),
+    ];
+    await startOnDevice(server, office, receptionist).sync();
+    const [last] = guests.splice(staying, 1);
+    const [handedOver, deleted] = guests;
+
+    await receptionist.call('changeHost', {
+      ...byId(handedOver!),
+      body: { host_id: admin.id },
+    });
+    await admin.call('deleteVisit', byId(deleted!));
+    expect(await kindsOf(host)).toContain('roll_call');
+
+    await admin.call('deleteVisit', byId(last!));
+    expect(await kindsOf(host)).toEqual([]);
+  },
+);

@@ -1,4 +1,4 @@
-import { LANGUAGES, check, endpoints } from '@anteroom/contract';
+import { LANGUAGES, check, endpoints, wordedAs } from '@anteroom/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import moment from 'moment-timezone';
 import * as v from 'valibot';
@@ -7,6 +7,7 @@ import { sendPage } from '../../platform/pages';
 import type { Context } from '../context';
 import { decide } from '../visits/decide';
 import { LOCAL_TIME, noticeView, questionView } from './answer-views';
+import { countGroup } from './groups';
 import { alertOfLink, choicesOf, type Choice } from './link';
 import { sayLeft } from './overdue';
 import { stands, type Addressed } from './read';
@@ -20,14 +21,17 @@ function readLeftAt({ visit }: Addressed, text: string) {
   if (!text) return undefined;
   const left = moment.tz(text, LOCAL_TIME, true, visit.location.timezone);
   if (!left.isValid()) throw invalidInput({ left_at: 'invalid_time' });
-  return left.toISOString();
+  // The minute of arrival starts some seconds before the arrival itself.
+  const arrival = moment(visit.checked_in_at);
+  return (left.isSame(arrival, 'minute') ? arrival : left).toISOString();
 }
 
 function answer(ctx: Context, alert: Addressed, choice: Choice, form: Form) {
   const { user, visit_id } = alert;
   if (choice === 'left') {
-    const leftAt = readLeftAt(alert, form.left_at);
-    return sayLeft(ctx, user, visit_id, leftAt, 'email');
+    const left_at = readLeftAt(alert, form.left_at);
+    const whole_group = alert.kind === 'group_overdue';
+    return sayLeft(ctx, user, visit_id, { left_at, whole_group }, 'email');
   }
   const given = { decision: choice, reason: form.reason };
   const body = valid(check(endpoints.decideVisit.body, given));
@@ -49,23 +53,27 @@ async function respond(
   const chosen = choices.find(each => each === form.choice);
   const choice = chosen ?? choices[0];
   if (!choice || !stands(alert, now)) return handled;
+  const group = await countGroup(ctx, alert);
 
   // Mail scanners open every link, so only the page's own button answers.
   if (!isPosted || !chosen) {
     return {
       status: isPosted ? 400 : 200,
-      ...questionView(alert, choice, now),
+      ...questionView(alert, group, choice, now),
     };
   }
   try {
     const { visitor } = await answer(ctx, alert, choice, form);
-    const done = page.done[choice](visitor?.full_name ?? '');
+    const done =
+      wordedAs({ ...alert, group }) === 'group_overdue'
+        ? page.allLeft
+        : page.done[choice](visitor?.full_name ?? '');
     return { status: 200, ...noticeView(done) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (error.reply.code !== 'invalid_input') return handled;
     const refused = form.reason || form.left_at;
-    return { status: 400, ...questionView(alert, choice, now, refused) };
+    return { status: 400, ...questionView(alert, group, choice, now, refused) };
   }
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS, mayHaveLeft } from '@anteroom/contract';
+import { LIMITS, mayHaveLeft, type Alert } from '@anteroom/contract';
 import moment from 'moment-timezone';
 import { html } from '../../platform/pages';
 import { choicesOf, type Choice } from './link';
@@ -36,11 +36,12 @@ function fieldFor(
 /** The question with its one button. `refused` is what was typed into its field and could not be taken. */
 export function questionView(
   alert: Addressed,
+  group: Alert['group'],
   choice: Choice,
   now: Date,
   refused?: string,
 ) {
-  const { words, headline, facts } = wordAlert(alert);
+  const { words, labelOf, headline, facts } = wordAlert(alert, group);
   const field = fieldFor(alert, choice, words, now);
   const isRefused = refused !== undefined;
   const other = choicesOf(alert.kind).find(each => each !== choice);
@@ -74,13 +75,13 @@ export function questionView(
           </label>`
         }
         <button class="${choice === 'reject' && 'danger'}">
-          ${words.choices[choice]}
+          ${labelOf(choice)}
         </button>
       </form>
       ${
         other &&
         html`<a class="button outline" href="?choice=${other}">
-          ${words.page.instead(words.choices[other])}
+          ${words.page.instead(labelOf(other))}
         </a>`
       }`,
   };

@@ -1,4 +1,4 @@
-import { MINUTE } from '@anteroom/contract';
+import { MINUTE, isAboutGroup } from '@anteroom/contract';
 import { sql } from 'kysely';
 import { anyOf, type Db } from '../../platform/database';
 import type { Context } from '../context';
@@ -56,9 +56,14 @@ export const raiseGathered: Sweep = {
     }),
 };
 
-/** "9 of 14". Null for any other kind of alert. */
+/** "9 of 14". Null for an alert that is about no group. */
 export async function countGroup(ctx: Context, alert: Addressed) {
-  if (alert.kind !== 'group_arrived') return null;
-  const group = await summariseGroup(ctx, ctx.db, alert.user, alert.subject_id);
-  return { arrived: group.arrived, guests: group.guests };
+  if (!isAboutGroup(alert.kind)) return null;
+  const { arrived, guests, overdue } = await summariseGroup(
+    ctx,
+    ctx.db,
+    alert.user,
+    alert.subject_id,
+  );
+  return { arrived, guests, overdue };
 }

@@ -16,7 +16,7 @@ const handlers: Handlers<typeof alertEndpoints> = {
   confirmAlertShown,
   dismissAlert,
   confirmLeft: (ctx, { caller, params, body }) =>
-    sayLeft(ctx, caller, params.id, body.left_at),
+    sayLeft(ctx, caller, params.id, body),
   registerPushDevice,
   getAway,
   setAway,

@@ -18,10 +18,16 @@ interface KindRule {
   onTimeline?: true;
   /** Raising it again changes nothing. */
   once?: true;
+  /** Closes this earlier alert about its subject, which would otherwise come up in its place. */
+  replaces?: AlertKind;
 }
 
 const isOnSite = (visit: Visit) => visit.status === 'checked_in';
 const isUndecided = (visit: Visit) => visit.status === 'pending' && !visit.held;
+const isUnreviewed = (visit: Visit) =>
+  visit.held &&
+  !visit.refused &&
+  OPEN_STATUSES.some(status => status === visit.status);
 
 export const KINDS: Record<AlertKind, KindRule> = {
   waiting: {
@@ -53,12 +59,22 @@ export const KINDS: Record<AlertKind, KindRule> = {
   held: {
     to: 'admins',
     lastsMs: 3 * DAY,
-    applies: visit =>
-      visit.held &&
-      !visit.refused &&
-      OPEN_STATUSES.some(status => status === visit.status),
+    applies: isUnreviewed,
     needsAnswer: true,
   },
+  held_at_desk: {
+    to: 'admins',
+    lastsMs: 2 * HOUR,
+    applies: isUnreviewed,
+    needsAnswer: true,
+    replaces: 'held',
+  },
   overdue: { to: 'host', lastsMs: 3 * DAY, applies: isOnSite },
+  group_overdue: {
+    to: 'host',
+    lastsMs: 3 * DAY,
+    applies: isOnSite,
+    replaces: 'group_arrived',
+  },
   roll_call: { to: 'host', lastsMs: 6 * HOUR, applies: () => true, once: true },
 };

@@ -1,4 +1,4 @@
-import { asksForDecision, type Alert } from '@anteroom/contract';
+import { asksForDecision, isAboutGroup, type Alert } from '@anteroom/contract';
 import { composeLetter } from '../../platform/mail';
 import type { Context } from '../context';
 import { choicesOf, linkTo } from './link';
@@ -7,9 +7,7 @@ import { wordAlert } from './wording';
 
 function screenOf({ kind, subject_id, visit_id }: WholeAlert) {
   if (kind === 'roll_call') return 'roll-call-guests';
-  return kind === 'group_arrived'
-    ? `groups/${subject_id}`
-    : `visits/${visit_id}`;
+  return isAboutGroup(kind) ? `groups/${subject_id}` : `visits/${visit_id}`;
 }
 
 export function alertLetter(
@@ -18,10 +16,9 @@ export function alertLetter(
   group: Alert['group'],
 ) {
   const { kind } = alert;
-  const { words, headline, facts } = wordAlert(alert, group);
-  const advice = words.advice[kind];
+  const { words, labelOf, headline, advice, facts } = wordAlert(alert, group);
   const answers = choicesOf(kind).map(choice => ({
-    label: words.choices[choice],
+    label: labelOf(choice),
     url: linkTo(ctx, alert, choice),
   }));
   const open = {

@@ -1,4 +1,8 @@
-import { asksForDecision, type AlertKind } from '@anteroom/contract';
+import {
+  asksForDecision,
+  asksIfLeft,
+  type AlertKind,
+} from '@anteroom/contract';
 import type { Context } from '../context';
 import { concerns, lapsesAt, readAlert } from './read';
 import type { AlertRow } from './tables';
@@ -10,10 +14,10 @@ export type Choice = 'accept' | 'reject' | 'left';
 /** What an alert's mail lets its reader answer without signing in. */
 export function choicesOf(kind: AlertKind): Choice[] {
   if (asksForDecision(kind)) return ['accept', 'reject'];
-  return kind === 'overdue' ? ['left'] : [];
+  return asksIfLeft(kind) ? ['left'] : [];
 }
 
-/** It names one alert, and so one visit and one person. Its own expiry is signed, so a reminder does not prolong it. */
+/** It names one alert, and so one subject and one person. Its own expiry is signed, so a reminder does not prolong it. */
 export function linkTo(ctx: Context, alert: AlertRow, choice: Choice) {
   const token = ctx.keys.server.sign(PURPOSE, `${alert.id}.${lapsesAt(alert)}`);
   return `${ctx.publicUrl}/answer/${token}?choice=${choice}`;

@@ -1,4 +1,4 @@
-import { canWait } from '@anteroom/contract';
+import { asksIfLeft } from '@anteroom/contract';
 import { isPermanentFailure } from '../../platform/mail';
 import { queueJobs, type Job, type Sweep } from '../feature';
 import { recordDelivery, recordFailedMail } from './delivery';
@@ -43,8 +43,8 @@ export const queueDueMails: Sweep = {
         )
         .returning(['id', 'round', 'kind'])
         .execute();
-      const urgent = due.filter(alert => !canWait(alert.kind));
-      const others = due.filter(alert => canWait(alert.kind));
+      const urgent = due.filter(alert => !asksIfLeft(alert.kind));
+      const others = due.filter(alert => asksIfLeft(alert.kind));
       await queueJobs(ctx, trx, mailAlert, urgent);
       await queueJobs(ctx, trx, { ...mailAlert, queue: 'mail' }, others);
     }),

@@ -60,14 +60,16 @@ export const closeRound = (trx: Db, id: string, round: number) =>
     .execute();
 
 /** A closed app has no socket, so the gateway is told which notifications to take down. */
-export const clearAnswered: Job<{ visit_ids: string[] }> = {
+export const clearAnswered: Job<{ ids: string[] }> = {
   name: 'clear answered alerts',
   queue: 'gateway',
-  async run(ctx, { visit_ids }) {
+  async run(ctx, { ids }) {
     const open = await ctx.db
       .selectFrom('alerts')
       .select(['id', 'round'])
-      .where('visit_id', '=', anyOf(visit_ids))
+      .where(is =>
+        is('visit_id', '=', anyOf(ids)).or('subject_id', '=', anyOf(ids)),
+      )
       .where('closed', '=', false)
       .execute();
     for (const { id, round } of open) {
@@ -98,10 +100,10 @@ export async function queueClearing(
   happenings: Happening[],
 ) {
   if (!ctx.push) return;
-  const visit_ids = happenings
+  const ids = happenings
     .filter(({ type }) => ANSWERING_EVENTS.includes(type))
-    .map(({ visit }) => visit.id);
-  if (visit_ids.length > 0) {
-    await queueJobs(ctx, trx, clearAnswered, [{ visit_ids }]);
+    .flatMap(({ visit }) => [visit.id, visit.group_id ?? []].flat());
+  if (ids.length > 0) {
+    await queueJobs(ctx, trx, clearAnswered, [{ ids }]);
   }
 }

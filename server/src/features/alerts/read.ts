@@ -3,6 +3,7 @@ import { anyOf } from '../../platform/database';
 import { USER_COLUMNS } from '../accounts/users';
 import type { Context, Member } from '../context';
 import { openVisit, selectVisits } from '../visits/read';
+import { withCurrentGuest } from './guests';
 import { KINDS } from './kinds';
 import type { AlertRow } from './tables';
 
@@ -27,9 +28,12 @@ export const stands = (alert: Addressed, now: Date) =>
 export async function addressTo(
   ctx: Context,
   user: Member,
-  rows: AlertRow[],
+  stored: AlertRow[],
 ): Promise<Addressed[]> {
-  if (rows.length === 0) return [];
+  if (stored.length === 0) return [];
+  const rows = await Promise.all(
+    stored.map(row => withCurrentGuest(ctx.db, user, row)),
+  );
   const cipher = await ctx.keys.of(ctx.db, user.org_id);
   const found = await selectVisits(ctx.db)
     .where('visits.org_id', '=', user.org_id)

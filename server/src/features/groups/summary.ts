@@ -5,6 +5,7 @@ import { notFound } from '../../platform/http';
 import type { Context, Member } from '../context';
 import { showVisit } from '../visits/read';
 import { seenBy } from '../visits/scope';
+import { selectOverdueGuests } from './overdue';
 
 const countOf = (condition: string) =>
   sql<number>`(count(*) filter (where ${sql.raw(condition)}) over ())::int`;
@@ -33,5 +34,15 @@ export async function summariseGroup(
     .orderBy('seq')
     .limit(1)
     .executeTakeFirstOrThrow(notFound);
-  return { id, ...counts, visit: await showVisit(ctx, db, member, typicalId) };
+  const overdue = await selectOverdueGuests(db, member, id)
+    .orderBy('day_at', 'desc')
+    .execute();
+  const show = (visitId: string) => showVisit(ctx, db, member, visitId);
+  return {
+    id,
+    ...counts,
+    overdue: overdue.length,
+    last_overdue: overdue[0] ? await show(overdue[0].id) : null,
+    visit: await show(typicalId),
+  };
 }

@@ -7,6 +7,7 @@ import {
   visitMeantNow,
   type Visit,
 } from '@anteroom/contract';
+import type { Db } from '../../platform/database';
 import { Refusal } from '../../platform/http';
 import type { Context, Member } from '../context';
 import type { Handler } from '../feature';
@@ -14,6 +15,7 @@ import { currentFields } from '../forms/fields';
 import { findLocation } from '../locations/find';
 import { moveVisits } from '../visits/change';
 import { findVisit, readVisit, showVisit } from '../visits/read';
+import { reportHeldArrival } from '../watchlist/arrival';
 import { lockInvited, selectDates } from './dates';
 import { hashToken } from './tokens';
 
@@ -27,28 +29,38 @@ function deskOf(member: Member, locationId: string): Desk {
   return { member, locationId };
 }
 
-function admissible(ctx: Context, desk: Desk, visit: Visit | undefined) {
+async function findScanned(ctx: Context, db: Db, desk: Desk, id: string) {
+  const visit = await readVisit(ctx, db, id);
   if (visit?.org_id !== desk.member.org_id) throw new Refusal('invalid_code');
+  return visit;
+}
+
+function refusalAt(ctx: Context, desk: Desk, visit: Visit) {
   const code = scanRefusal(visit, desk.locationId, ctx.clock.now());
   if (code === 'wrong_location') {
     // This desk may not see the visit, so it learns only where to send the guest.
     const location = visit.location.name;
     const message = `This invitation is for ${location}`;
-    throw new Refusal(code, { message, values: { location } });
+    return new Refusal(code, { message, values: { location } });
   }
-  if (code) throw new Refusal(code, { visit_id: visit.id });
-  return visit;
+  return code && new Refusal(code, { visit_id: visit.id });
 }
 
-const checkIn = (
+async function checkIn(
   ctx: Context,
   desk: Desk,
   id: string,
   channel: 'qr' | 'desk',
-) =>
-  ctx.db.transaction().execute(async trx => {
+) {
+  const outcome = await ctx.db.transaction().execute(async trx => {
     await lockInvited(trx).where('id', '=', id).execute();
-    const visit = admissible(ctx, desk, await readVisit(ctx, trx, id));
+    const visit = await findScanned(ctx, trx, desk, id);
+    const refusal = refusalAt(ctx, desk, visit);
+    if (refusal?.reply.code === 'held') {
+      await reportHeldArrival(ctx, trx, desk.member, visit, channel);
+    }
+    // Thrown here, it would undo the report.
+    if (refusal) return refusal;
     const missing = missingFields(await currentFields(trx, desk.locationId), {
       visitor: visit.visitor ?? {},
       answers: visit.answers,
@@ -73,6 +85,9 @@ const checkIn = (
     );
     return showVisit(ctx, trx, desk.member, id);
   });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
 
 async function visitOfToken(ctx: Context, orgId: string, token: string) {
   const dates = await selectDates(ctx.db)
@@ -96,9 +111,9 @@ export const checkInByCode: Handler<'checkInByCode'> = async (
   if (visit) return checkIn(ctx, desk, visit.id, 'qr');
 
   // A badge admits no one: its refusal is what offers the checkout.
-  const badged = visitIdOnBadge(body.code);
-  if (badged) admissible(ctx, desk, await readVisit(ctx, ctx.db, badged));
-  throw new Refusal('invalid_code');
+  const badgeId = visitIdOnBadge(body.code);
+  const badged = badgeId && (await findScanned(ctx, ctx.db, desk, badgeId));
+  throw (badged && refusalAt(ctx, desk, badged)) || new Refusal('invalid_code');
 };
 
 export const checkInByHand: Handler<'checkInByHand'> = async (

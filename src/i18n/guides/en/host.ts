@@ -12,7 +12,9 @@ The link in an e-mail needs no sign-in and works for two hours, so don't forward
 
 ## A visitor who was never checked out
 
-After midnight you are asked about them. If they have gone, choose **$t(host.actions.left)**.`,
+After midnight you are asked about them. If they have gone, choose **$t(host.actions.left)**.
+
+A group is one question: **$t(host.actions.all_left)** checks out every guest of it who was still listed at midnight.`,
 
   alerts: `# Get alerts with the app closed
 

@@ -12,7 +12,9 @@ El enlace del correo no pide iniciar sesión y vale dos horas, así que no lo re
 
 ## Si nadie registró su salida
 
-Pasada la medianoche se te pregunta por ese visitante. Si ya no está, elige **$t(host.actions.left)**.`,
+Pasada la medianoche se te pregunta por ese visitante. Si ya no está, elige **$t(host.actions.left)**.
+
+Por un grupo se pregunta una sola vez: **$t(host.actions.all_left)** registra la salida de todos sus invitados que seguían en la lista a medianoche.`,
 
   alerts: `# Recibe avisos con la aplicación cerrada
 

@@ -7,6 +7,7 @@ interface Blanks {
   host: string;
   arrived: number;
   guests: number;
+  overdue: number;
 }
 
 type Notice = [title: string, text: string];
@@ -20,7 +21,7 @@ export interface Words {
     'note' | 'visitor' | 'latest' | 'company' | 'purpose' | 'host' | 'arrived',
     string
   >;
-  choices: Record<Choice, string>;
+  choices: Record<Choice | 'all_left', string>;
   openApp: string;
   linkNote: string;
   page: {
@@ -31,6 +32,7 @@ export interface Words {
     mayHaveLeft: string;
     instead(choice: string): string;
     done: Record<Choice, (visitor: string) => Notice>;
+    allLeft: Notice;
     handled: Notice;
     gone: Notice;
   };
@@ -49,14 +51,22 @@ export const en: Words = {
     cancelled: ({ visitor, location }) =>
       `${visitor} is no longer waiting at ${location}`,
     held: ({ location }) => `A visit at ${location} needs security review`,
+    held_at_desk: ({ location }) =>
+      `A guest at the ${location} desk needs security review`,
     overdue: ({ visitor, location }) => `Has ${visitor} left ${location}?`,
+    group_overdue: ({ overdue, location }) =>
+      `Have ${overdue} guests of your group left ${location}?`,
     roll_call: ({ location }) => `Roll call at ${location}`,
   },
   advice: {
     escalated: 'Please decide in the host’s place.',
     held: 'No one can admit this visitor until an administrator clears them.',
+    held_at_desk:
+      'They are waiting there now. No one can admit them until an administrator clears them.',
     overdue:
       'They were never checked out, so they are still on the list of people to look for in an emergency.',
+    group_overdue:
+      'They were never checked out, so they are still on the list of people to look for in an emergency. One answer checks them all out.',
     roll_call:
       'Your guests are on the list. Once you are safe, say where they are.',
   },
@@ -73,6 +83,7 @@ export const en: Words = {
     accept: 'Accept',
     reject: 'Reject',
     left: 'They have left',
+    all_left: 'They have all left',
   },
   openApp: 'Open in Anteroom',
   linkNote:
@@ -99,6 +110,10 @@ export const en: Words = {
         `Thank you. ${visitor} is no longer listed as on site.`,
       ],
     },
+    allLeft: [
+      'Checked out',
+      'Thank you. These guests are no longer listed as on site.',
+    ],
     handled: [
       'Already handled',
       'This visit has been answered or cancelled. There is nothing more to do.',

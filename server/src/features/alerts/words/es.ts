@@ -13,14 +13,22 @@ export const es: Words = {
       `${visitor} ya no espera en ${location}`,
     held: ({ location }) =>
       `Una visita en ${location} requiere revisión de seguridad`,
+    held_at_desk: ({ location }) =>
+      `Un invitado en la recepción de ${location} requiere revisión de seguridad`,
     overdue: ({ visitor, location }) => `¿Ha salido ${visitor} de ${location}?`,
+    group_overdue: ({ overdue, location }) =>
+      `¿Han salido de ${location} ${overdue} invitados de tu grupo?`,
     roll_call: ({ location }) => `Recuento en ${location}`,
   },
   advice: {
     escalated: 'Decide tú en lugar del anfitrión.',
     held: 'Nadie puede admitir a este visitante hasta que lo autorice un administrador.',
+    held_at_desk:
+      'Está esperando allí ahora. Nadie puede admitirle hasta que lo autorice un administrador.',
     overdue:
       'No se registró su salida, así que sigue en la lista de personas a las que buscar en una emergencia.',
+    group_overdue:
+      'No se registró su salida, así que siguen en la lista de personas a las que buscar en una emergencia. Una sola respuesta registra la salida de todos.',
     roll_call:
       'Tus invitados están en la lista. Cuando estés a salvo, indica dónde están.',
   },
@@ -37,6 +45,7 @@ export const es: Words = {
     accept: 'Aceptar',
     reject: 'Rechazar',
     left: 'Ya se ha ido',
+    all_left: 'Ya se han ido todos',
   },
   openApp: 'Abrir en Anteroom',
   linkNote:
@@ -63,6 +72,10 @@ export const es: Words = {
         `Gracias. Ya no consta que ${visitor} esté en el edificio.`,
       ],
     },
+    allLeft: [
+      'Salidas registradas',
+      'Gracias. Ya no consta que estos invitados estén en el edificio.',
+    ],
     handled: [
       'Ya se ha resuelto',
       'Esta visita ya se ha respondido o cancelado. No hay nada más que hacer.',
