@@ -4,7 +4,7 @@ import { useToast } from '../toast';
 
 export function useRollCallActions() {
   const { t } = useTranslation();
-  const { start, mark, end } = useServices().rollCalls;
+  const { start, mark, end, discardRefused } = useServices().rollCalls;
   const toast = useToast();
 
   const warnIfUnsaved =
@@ -18,5 +18,6 @@ export function useRollCallActions() {
     start: warnIfUnsaved(start),
     mark: warnIfUnsaved(mark),
     end: warnIfUnsaved(end),
+    discardRefused: warnIfUnsaved(discardRefused),
   };
 }

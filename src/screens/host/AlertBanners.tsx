@@ -1,15 +1,16 @@
+import { isAboutGroup } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellDot from 'lucide-react-native/icons/bell-dot';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, LinkButton } from '../../components/buttons';
+import { BannerStack } from '../../components/alerts';
+import { IconButton } from '../../components/buttons';
 import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import { useServices, useWatched } from '../../hooks/services';
 import { useColors, useSheetSurface } from '../../hooks/theme';
-import { radius, space } from '../../themes';
-import { AlertBanner } from './AlertBanner';
+import { radius } from '../../themes';
 import { useFolding } from './useFolding';
 
 /** Opens what was tapped, on a banner or on a notification that may have launched the app. */
@@ -22,7 +23,7 @@ function useOpenTapped() {
     tapped.set(null);
     const { id, kind, visitId } = target;
     if (kind === 'roll_call') navigation.navigate('RollCallGuests');
-    else if (kind === 'group_arrived') navigation.navigate('Group', { id });
+    else if (isAboutGroup(kind)) navigation.navigate('Group', { id });
     else navigation.navigate('VisitDetail', { id: visitId });
   }, [navigation, tapped, target]);
 }
@@ -35,14 +36,13 @@ export function AlertBanners() {
   const mostUnasked = useIsLargeText() || !isWide ? 1 : 2;
   const colors = useColors();
   const surface = useSheetSurface();
-  const all = useWatched(useServices().alerts.banners.shown);
-  const [showsAll, setShowsAll] = useState(false);
+  const { banners } = useServices().alerts;
+  const all = useWatched(banners.shown);
+  const isDocked = useWatched(banners.isDocked);
   const { isFolded, keepOpen } = useFolding(all);
   useOpenTapped();
 
-  if (showsAll && all.length <= mostUnasked) setShowsAll(false);
-  const shown = showsAll ? all : all.slice(0, mostUnasked);
-  if (shown.length === 0) return null;
+  if (isDocked || all.length === 0) return null;
 
   if (isFolded) {
     return (
@@ -56,22 +56,6 @@ export function AlertBanners() {
       </View>
     );
   }
-
-  const banners = (
-    <View style={styles.stack}>
-      {shown.map(alert => (
-        <AlertBanner key={alert.id} alert={alert} />
-      ))}
-      {all.length > shown.length && (
-        <View style={styles.more}>
-          <LinkButton
-            label={t('host.moreAlerts', { more: all.length - shown.length })}
-            onPress={() => setShowsAll(true)}
-          />
-        </View>
-      )}
-    </View>
-  );
 
   return (
     <View
@@ -90,11 +74,7 @@ export function AlertBanners() {
         isWide ? styles.corner : { left: insets.left },
       ]}
     >
-      {showsAll ? (
-        <ScrollView keyboardShouldPersistTaps="handled">{banners}</ScrollView>
-      ) : (
-        banners
-      )}
+      <BannerStack alerts={all} mostUnasked={mostUnasked} />
     </View>
   );
 }
@@ -102,7 +82,6 @@ export function AlertBanners() {
 const styles = StyleSheet.create({
   stage: { position: 'absolute', maxHeight: '75%' },
   corner: { width: 420 },
-  stack: { gap: space.sm, padding: space.sm },
   tray: {
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,

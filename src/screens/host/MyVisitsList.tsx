@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/feedback';
@@ -22,6 +23,8 @@ const emptyIcons = {
 interface MyVisitsListProps {
   tab: MyVisitsTab;
   visits: Visit[];
+  /** Scrolls with the list, which on a small screen needs the room. */
+  notice: ReactNode;
   selectedId?: string;
   onOpen: (id: string) => void;
   onEndReached: () => void;
@@ -30,6 +33,7 @@ interface MyVisitsListProps {
 export function MyVisitsList({
   tab,
   visits,
+  notice,
   selectedId,
   onOpen,
   onEndReached,
@@ -43,16 +47,6 @@ export function MyVisitsList({
     onPress: () => navigation.navigate('PreRegister'),
   };
 
-  if (visits.length === 0) {
-    return (
-      <EmptyState
-        icon={emptyIcons[tab]}
-        title={t(`host.myVisits.${tab}.empty`)}
-        message={t(`host.myVisits.${tab}.emptyHelp`)}
-        action={tab === 'upcoming' ? invite : undefined}
-      />
-    );
-  }
   return (
     <FlashList
       data={visits}
@@ -69,12 +63,24 @@ export function MyVisitsList({
         )
       }
       ListHeaderComponent={
-        offersInvite ? (
-          <>
-            <Button variant="accent" icon={CalendarPlus} {...invite} />
-            <ListGap />
-          </>
-        ) : null
+        <>
+          {notice}
+          {notice && <ListGap />}
+          {offersInvite && visits.length > 0 && (
+            <>
+              <Button variant="accent" icon={CalendarPlus} {...invite} />
+              <ListGap />
+            </>
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={emptyIcons[tab]}
+          title={t(`host.myVisits.${tab}.empty`)}
+          message={t(`host.myVisits.${tab}.emptyHelp`)}
+          action={tab === 'upcoming' ? invite : undefined}
+        />
       }
       onEndReached={onEndReached}
       maintainVisibleContentPosition={{ disabled: true }}

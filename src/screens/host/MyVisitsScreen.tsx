@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DockedBanners, useWhileInView } from '../../components/alerts';
 import { SegmentedTabs } from '../../components/choices';
 import { MainHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
@@ -9,13 +10,13 @@ import { VisitPane } from '../../components/visit-detail';
 import { useIsWide } from '../../hooks/layout';
 import {
   MY_VISITS_TABS,
-  useBacklogInList,
   useMyVisits,
   type MyVisitsTab,
 } from '../../hooks/my-visits';
+import { useServices } from '../../hooks/services';
 import type { ScreenProps } from '../../types/routes';
 import { MyVisitsList } from './MyVisitsList';
-import { NotificationsNotice } from './NotificationsNotice';
+import { useNotificationsNotice } from './useNotificationsNotice';
 
 export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const { t } = useTranslation();
@@ -24,7 +25,8 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const [openedId, setOpenedId] = useState<string>();
   const selectedId = isWide ? openedId : undefined;
   const lists = useMyVisits();
-  useBacklogInList();
+  const notice = useNotificationsNotice();
+  useWhileInView(useServices().alerts.banners.lowerBacklog);
 
   const open = (id: string) =>
     isWide ? setOpenedId(id) : navigation.navigate('VisitDetail', { id });
@@ -46,19 +48,21 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
           value={tab}
           onChange={setTab}
         />
-        <NotificationsNotice />
+        {!lists[tab].data && notice}
         <QueryState query={lists[tab]}>
           {visits => (
             <MyVisitsList
               key={tab}
               tab={tab}
               visits={visits}
+              notice={notice}
               selectedId={selectedId}
               onOpen={open}
               onEndReached={lists[tab].loadMore}
             />
           )}
         </QueryState>
+        <DockedBanners />
       </Screen>
       {selectedId && (
         <VisitPane id={selectedId} onClose={() => setOpenedId(undefined)} />

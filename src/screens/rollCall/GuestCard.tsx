@@ -4,6 +4,7 @@ import {
   type ListedPerson,
   type Whereabouts,
 } from '@anteroom/contract';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Button } from '../../components/buttons';
@@ -19,6 +20,9 @@ import { useRollCallWords } from './useRollCallWords';
 
 const noteSchema = v.pick(endpoints.sayWhereGuestIs.body, ['note']);
 
+const asksForNote = (whereabouts: Whereabouts | null) =>
+  whereabouts === 'inside' || whereabouts === 'unknown';
+
 interface GuestCardProps {
   guest: ListedPerson;
 }
@@ -28,7 +32,10 @@ export function GuestCard({ guest }: GuestCardProps) {
   const toast = useToast();
   const name = useRollCallWords().name(guest);
   const answer = useAction('sayWhereGuestIs', {
-    onSuccess: () => toast(t('rollCall.guests.sent')),
+    // A toast would cover the field that such an answer opens.
+    onSuccess: (_reply, { body }) =>
+      (body.note || !asksForNote(body.whereabouts)) &&
+      toast(t('rollCall.guests.sent')),
   });
   const say = (whereabouts: Whereabouts, note = guest.note) =>
     answer.mutate({ params: { id: guest.id }, body: { whereabouts, note } });
@@ -63,9 +70,12 @@ export function GuestCard({ guest }: GuestCardProps) {
         value={guest.whereabouts ?? undefined}
         onChange={say}
       />
-      {(guest.whereabouts === 'inside' || guest.whereabouts === 'unknown') && (
+      {asksForNote(guest.whereabouts) && (
         <>
-          <TextField {...form.field('note', t('rollCall.guests.note'))} />
+          <TextField
+            {...form.field('note', t('rollCall.guests.note'))}
+            icon={MapPin}
+          />
           <Button
             compact
             label={t('rollCall.guests.send')}

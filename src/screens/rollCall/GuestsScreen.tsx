@@ -1,15 +1,18 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { useWhileInView } from '../../components/alerts';
 import { EmptyState, Notice } from '../../components/feedback';
 import { InnerHeader } from '../../components/headers';
 import { Screen, Section } from '../../components/layout';
 import { QueryState } from '../../components/queries';
 import { useEndpoint } from '../../hooks/api';
+import { useServices } from '../../hooks/services';
 import { GuestCard } from './GuestCard';
 
 export function GuestsScreen() {
   const { t } = useTranslation();
   const guests = useEndpoint('listGuestsOnRollCall', {});
+  useWhileInView(useServices().alerts.banners.lowerRollCalls);
   return (
     <Screen header={<InnerHeader title={t('rollCall.guests.title')} />}>
       <QueryState query={guests}>

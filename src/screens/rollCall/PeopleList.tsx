@@ -6,7 +6,7 @@ import {
 } from '@anteroom/contract';
 import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DetailRows } from '../../components/cards';
@@ -27,6 +27,8 @@ type Tab = (typeof TABS)[number];
 
 interface PeopleListProps {
   rollCall: RollCall;
+  /** Scrolls away with the first rows. */
+  lead: ReactNode;
 }
 
 // While it lasts no row moves when it is ticked, or a second tap would tick someone else.
@@ -46,7 +48,7 @@ function narrow(people: ListedPerson[], tab: Tab, search: string) {
   );
 }
 
-export function PeopleList({ rollCall }: PeopleListProps) {
+export function PeopleList({ rollCall, lead }: PeopleListProps) {
   const { t } = useTranslation();
   const words = useRollCallWords();
   const { mark } = useRollCallActions();
@@ -84,6 +86,7 @@ export function PeopleList({ rollCall }: PeopleListProps) {
         ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
           <View style={styles.top}>
+            {lead}
             <Text color="muted">{t('rollCall.noStaff')}</Text>
             {!!ended_at && <DetailRows rows={words.facts(rollCall)} />}
             <SegmentedTabs

@@ -1,11 +1,14 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DockedBanners } from '../../components/alerts';
 import { IconButton } from '../../components/buttons';
 import { InnerHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
 import { QueryState } from '../../components/queries';
+import { useIsLargeText } from '../../hooks/layout';
 import { useRollCall } from '../../hooks/roll-call';
+import { isPressing } from '../../services/alerts';
 import type { ScreenProps } from '../../types/routes';
 import { AddNameSheet } from './AddNameSheet';
 import { EndRollCall } from './EndRollCall';
@@ -18,9 +21,17 @@ import { UnsentNotice } from './UnsentNotice';
 export function RollCallScreen({ route }: ScreenProps<'RollCall'>) {
   const { t } = useTranslation();
   const query = useRollCall(route.params.id);
+  const isLargeText = useIsLargeText();
   const [adding, setAdding] = useState(false);
   const { data } = query;
   const Footer = data?.ended_at ? ReportActions : EndRollCall;
+  // In large text it would leave the list no room, were it to stay in place.
+  const standing = data && (
+    <>
+      <UnsentNotice />
+      <Headcount people={data.people} />
+    </>
+  );
 
   return (
     <Screen
@@ -47,12 +58,19 @@ export function RollCallScreen({ route }: ScreenProps<'RollCall'>) {
       }
       footer={data && <Footer rollCall={data} />}
     >
-      <UnsentNotice />
+      {!data && <UnsentNotice />}
       <QueryState query={query}>
         {rollCall => (
           <>
-            <Headcount people={rollCall.people} />
-            <PeopleList rollCall={rollCall} />
+            {!isLargeText && standing}
+            <PeopleList rollCall={rollCall} lead={isLargeText && standing} />
+            {!rollCall.ended_at && (
+              <DockedBanners
+                only={alert =>
+                  isPressing(alert) && alert.subject_id !== rollCall.id
+                }
+              />
+            )}
             {adding && (
               <AddNameSheet
                 rollCall={rollCall}

@@ -1,3 +1,4 @@
 export { reportAsHtml, reportAsText, type Report } from './report';
 export { createRollCalls } from './roll-calls';
+export { isRefusal } from './sender';
 export { isKnownAs, unsentRollCalls, withSteps } from './steps';

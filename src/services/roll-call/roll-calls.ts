@@ -51,9 +51,13 @@ export function createRollCalls({
     queries.refreshLive();
   }
 
-  const { send, failure } = createSender(outbox, api, async rollCall => {
-    if (session.userId.get()) await showSynced(rollCall);
-  });
+  const { send, failure, discardRefused } = createSender(
+    outbox,
+    api,
+    async rollCall => {
+      if (session.userId.get()) await showSynced(rollCall);
+    },
+  );
 
   /** Rejects if the device could not store the step. It is still sent. */
   function record(step: Omit<Step, 'key'>) {
@@ -72,6 +76,7 @@ export function createRollCalls({
     steps: outbox.steps,
     failure,
     send,
+    discardRefused,
 
     start: (rollCallId: string, locationId: string) =>
       record({ rollCallId, locationId, startedAt: now() }),

@@ -8,13 +8,14 @@ import type { Step } from './steps';
 export const isRefusal = (error: unknown) =>
   failedWith(error, 'forbidden', 'not_found', 'invalid_input');
 
-/** Sends the outbox in order, one request at a time. A step leaves it only once the server has it. */
+/** Sends the outbox in order, one request at a time. A step leaves it once the server has it, or its owner discards it. */
 export function createSender(
   outbox: Outbox,
   api: Api,
   onSynced: (rollCall: RollCall) => Promise<void>,
 ) {
   const failure = createWatched<unknown>(null);
+  let refusedIds: string[] = [];
   let sending = false;
 
   async function sendFrom({ rollCallId, locationId, startedAt }: Step) {
@@ -49,6 +50,7 @@ export function createSender(
         refusals.set(step.rollCallId, error);
       }
     }
+    refusedIds = [...refusals.keys()];
     return [...refusals.values()][0] ?? null;
   }
 
@@ -64,6 +66,13 @@ export function createSender(
         .catch((error: unknown) => error);
       sending = false;
       failure.set(outcome);
+    },
+    /** Gives up the roll calls that the server last refused, and no others. */
+    async discardRefused() {
+      await outbox.remove(
+        outbox.steps.get().filter(step => refusedIds.includes(step.rollCallId)),
+      );
+      if (isRefusal(failure.get())) failure.set(null);
     },
   };
 }

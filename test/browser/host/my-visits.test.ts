@@ -10,6 +10,7 @@ import {
 import { alertsOf } from '../../support/alerts';
 import { startStage, type Stage } from '../../support/browser';
 import { button } from '../../support/desk';
+import { groupOnSite } from '../../support/groups';
 import { invitesOf } from '../../support/invites';
 import { createOffice, type Office } from '../../support/office';
 
@@ -73,7 +74,7 @@ test('a typed reason outlives a failed call', async () => {
 
 test('a host who is asked about a forgotten checkout can say that the visitor left', async () => {
   const { id } = await ago(2 * DAY, office.onSite);
-  const host = await stage.open(office.host);
+  const host = await stage.open(office.host, { path: 'settings' });
   await host.clock.install();
   await stage.server.sweep();
   await button(host, 'They have left: Amara Okafor').click();
@@ -85,16 +86,58 @@ test('a host who is asked about a forgotten checkout can say that the visitor le
   expect((await stored(id)).status).toBe('checked_out');
 });
 
-test("an arrival's banner folds out of the header's way, and is still there to read", async () => {
+test.each(['banner', "group's screen"])(
+  'a group that never checked out is one question, answered on the %s',
+  async place => {
+    const { guests } = await ago(2 * DAY, () =>
+      groupOnSite(stage.server, office, ['Ana', 'Ben', 'Cai']),
+    );
+    await stage.server.sweep();
+    const host = await stage.open(office.host);
+    if (place !== 'banner') {
+      await button(host, /^3 guests of your group/).click();
+      await host.getByText('3 guests were never checked out.').waitFor();
+    }
+    await button(host, 'They have all left').click();
+    await host.getByText('When did the 3 guests leave?').waitFor();
+    await host.getByRole('tab', { name: 'Just now' }).click();
+    await button(host, 'Check out').click();
+    await host.getByText('3 guests are checked out').waitFor();
+    for (const { id } of guests) {
+      expect((await stored(id)).status).toBe('checked_out');
+    }
+  },
+);
+
+test("a new arrival's banner neither covers nor moves what My Visits shows", async () => {
+  await office.walkIn();
   const host = await stage.open(office.host);
+  const firstAccept = button(host, 'Accept Amara Okafor');
+  await expect
+    .poll(() => alertsOf(office.host))
+    .toMatchObject([{ shown: true }]);
+  const place = await firstAccept.boundingBox();
+
+  await office.walkIn({ visitor: { full_name: 'Owen Pryce' } });
+  const banner = host.getByRole('alert').filter({ hasText: 'Owen Pryce' });
+  await banner.waitFor();
+  expect(await firstAccept.boundingBox()).toEqual(place);
+  await firstAccept.click({ trial: true });
+  await host.getByRole('tab', { name: 'Past' }).click();
+
+  await button(banner, 'Accept Owen Pryce').click();
+  await host.getByText('Owen Pryce is checked in').waitFor();
+});
+
+test("an arrival's banner folds out of the header's way, and is still there to read", async () => {
+  const host = await stage.open(office.host, { path: 'settings' });
   const { invite, scan } = invitesOf(stage.server, office);
   await host.clock.install();
   await scan((await invite()).code);
   const banner = host.getByText('has checked in at HQ');
   await banner.waitFor();
   await host.clock.fastForward(6_000);
-  await host.getByRole('tab', { name: 'Past' }).click();
-  expect(await banner.count()).toBe(0);
+  await banner.waitFor({ state: 'detached' });
 
   await button(host, 'Show alerts').click();
   await button(host, 'Dismiss').click();

@@ -85,4 +85,48 @@ test('a host is alerted, and the warden reads where their guest is', async () =>
   await heading(desk, '0 of 1 accounted for').waitFor();
   await tick(desk, 'Amara Okafor').click();
   await host.getByText('Safe', { exact: true }).waitFor();
+  // The banner that leads here would cover it.
+  await button(host, 'Back').click();
+});
+
+test('no banner covers the roll call of a warden who has guests of their own', async () => {
+  const office = await createOffice(stage.server);
+  const admin = await stage.open(office.admin, { path: 'roll-calls' });
+  await start(admin);
+  await office.walkIn({ host_id: office.admin.id });
+  await button(admin.getByRole('alert'), 'Accept Amara Okafor').waitFor();
+  await tick(admin, 'Amara Okafor').click();
+  await button(admin, 'Add a name').click();
+  await field(admin, 'Full name').waitFor();
+});
+
+test('someone who is no longer a warden can discard the marks that were refused', async () => {
+  const office = await createOffice(stage.server);
+  const setWarden = (fire_warden: boolean) =>
+    office.admin.call('updateStaff', {
+      params: { id: office.host.id },
+      body: { fire_warden },
+    });
+  await setWarden(true);
+  await office.onSite();
+  const warden = await stage.open(office.host, { path: 'roll-calls' });
+  await warden.route('**/roll-call', route => route.abort());
+  await start(warden);
+  await tick(warden, 'Amara Okafor').click();
+  await heading(warden, '1 of 1 accounted for').waitFor();
+  await setWarden(false);
+  await warden.unrouteAll();
+
+  await warden.goto('./my-visits');
+  await button(warden, 'Roll call').click();
+  const notice = warden.getByText('A roll call on this device was refused');
+  await notice.waitFor();
+  await button(warden, 'Discard').click();
+  await button(warden.getByRole('dialog'), 'Discard').click();
+  await notice.waitFor({ state: 'detached' });
+
+  await setWarden(true);
+  await warden.reload();
+  await button(warden, 'Start roll call at HQ').waitFor();
+  expect((await office.admin.call('listOpenRollCalls')).items).toEqual([]);
 });

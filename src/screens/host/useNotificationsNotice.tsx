@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/feedback';
 import { usePermission } from '../../hooks/permissions';
 
-export function NotificationsNotice() {
+/** A hook, so that the permission is not read afresh, with a jump, by each tab's list. */
+export function useNotificationsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { status, refresh } = usePermission('notifications');

@@ -1,5 +1,7 @@
 import {
   asksForDecision,
+  asksIfLeft,
+  wordedAs,
   type Alert,
   type AlertKind,
 } from '@anteroom/contract';
@@ -9,13 +11,14 @@ import Siren from 'lucide-react-native/icons/siren';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { IconButton } from '../../components/buttons';
-import { StatusCard } from '../../components/cards';
-import { DecisionButtons, LeftButton } from '../../components/decisions';
-import { useAnnouncement } from '../../components/feedback';
-import { Icon } from '../../components/text';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton } from '../buttons';
+import { StatusCard } from '../cards';
+import { DecisionButtons, LeftButton } from '../decisions';
+import { useAnnouncement } from '../feedback';
+import { Icon } from '../text';
 import { useDates } from '../../hooks/dates';
+import { useIsLargeText } from '../../hooks/layout';
 import { useServices } from '../../hooks/services';
 import { useNow } from '../../hooks/time';
 import { wordAlert } from '../../services/alerts';
@@ -28,16 +31,23 @@ const tones: Record<AlertKind, Tone> = {
   group_arrived: 'success',
   cancelled: 'neutral',
   held: 'danger',
+  held_at_desk: 'danger',
   overdue: 'danger',
+  group_overdue: 'danger',
   roll_call: 'danger',
 };
 
 /** In place of initials, where the title is no one's name. */
 const icons: Partial<Record<AlertKind, LucideIcon>> = {
   group_arrived: Users,
+  group_overdue: Users,
   held: ShieldAlert,
+  held_at_desk: ShieldAlert,
   roll_call: Siren,
 };
+
+/** Below this, the time beside the words would cut them short. */
+const ROOM_FOR_TIME = 360;
 
 interface AlertBannerProps {
   alert: Alert;
@@ -48,7 +58,12 @@ export function AlertBanner({ alert }: AlertBannerProps) {
   const { alerts } = useServices();
   const dates = useDates();
   const now = useNow();
-  const { kind, visit } = alert;
+  const { kind, visit, group } = alert;
+  // Large words need all the room, and say what the icon and the tag do.
+  const isPlain = useIsLargeText();
+  const showsTime = useWindowDimensions().width >= ROOM_FOR_TIME && !isPlain;
+  const icon = isPlain ? undefined : icons[wordedAs(alert)];
+  const tag = { label: t(`host.alerts.${kind}.tag`), tone: tones[kind] };
   const { title, body } = wordAlert(alert);
   useAnnouncement(`${title} ${body}`);
 
@@ -59,13 +74,9 @@ export function AlertBanner({ alert }: AlertBannerProps) {
         tone={tones[kind]}
         title={title}
         subtitle={body}
-        tags={[{ label: t(`host.alerts.${kind}.tag`), tone: tones[kind] }]}
-        note={dates.elapsed(alert.raised_at, now)}
-        leading={
-          icons[kind] && (
-            <Icon icon={icons[kind]} color={tones[kind]} size={32} />
-          )
-        }
+        tags={isPlain ? [] : [tag]}
+        note={showsTime ? dates.elapsed(alert.raised_at, now) : undefined}
+        leading={icon && <Icon icon={icon} color={tones[kind]} size={32} />}
         onPress={() =>
           alerts.open({ id: alert.subject_id, kind, visitId: visit.id })
         }
@@ -81,7 +92,9 @@ export function AlertBanner({ alert }: AlertBannerProps) {
         {asksForDecision(kind) ? (
           <DecisionButtons visit={visit} />
         ) : (
-          kind === 'overdue' && <LeftButton visit={visit} />
+          asksIfLeft(kind) && (
+            <LeftButton visit={visit} guests={group?.overdue} />
+          )
         )}
       </StatusCard>
     </View>
