@@ -17,15 +17,31 @@ type Entry = Omit<ICalEventData, 'start'>;
 const DAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const STAMP = 'YYYYMMDDTHHmmss';
 
-/** One repeating entry. A moved date stands in for a dropped one, and the other dropped ones are left out. */
+type Changes = ReturnType<typeof seriesChanges>;
+
+/** A moved date stands in for the nearest dropped one, and the other dropped ones are left out. */
+function pairMoves({ dropped, added }: Changes) {
+  const leftOut = [...dropped];
+  const moves = added.map(to => {
+    const gaps = leftOut.map(from =>
+      Math.abs(from.scheduled_start.getTime() - to.scheduled_start.getTime()),
+    );
+    const [from] = leftOut.splice(gaps.indexOf(Math.min(...gaps)), 1);
+    return { from: from!, to };
+  });
+  return { moves, leftOut };
+}
+
+/** One repeating entry, with its exceptions. */
 function addSeries(
   calendar: ICalCalendar,
   entry: Entry,
   rule: SeriesRule,
-  dates: Invitation['dates'],
+  changes: Changes,
 ) {
   const { timezone, repeat } = rule;
-  const { planned, dropped, added } = seriesChanges(rule, dates);
+  const { planned, added } = changes;
+  const { moves, leftOut } = pairMoves(changes);
   const timesOf = (slot: Slot) => ({
     timezone,
     start: moment.tz(slot.scheduled_start, timezone),
@@ -40,26 +56,24 @@ function addSeries(
 
   const days = repeat.weekdays.map(day => DAY_CODES[day - 1]).join(',');
   const until = moment.utc(planned.at(-1)!.scheduled_start).format(STAMP);
-  const leftOut = dropped
-    .slice(added.length)
-    .map(
-      slot => `EXDATE;TZID=${timezone}:${timesOf(slot).start.format(STAMP)}`,
-    );
+  const exclusions = leftOut.map(
+    slot => `EXDATE;TZID=${timezone}:${timesOf(slot).start.format(STAMP)}`,
+  );
   calendar.createEvent({
     ...entry,
     ...timesOf(planned[0]!),
     repeating: [
       `RRULE:FREQ=WEEKLY;BYDAY=${days};UNTIL=${until}Z`,
-      ...leftOut,
+      ...exclusions,
     ].join('\n'),
   });
-  added.forEach((slot, at) =>
+  for (const { from, to } of moves) {
     calendar.createEvent({
       ...entry,
-      ...timesOf(slot),
-      recurrenceId: timesOf(dropped[at]!).start,
-    }),
-  );
+      ...timesOf(to),
+      recurrenceId: timesOf(from).start,
+    });
+  }
 }
 
 /** Every mail of an invitation has its id and a higher number, so a calendar replaces the entry that it has. */
@@ -87,8 +101,12 @@ export function calendarFile(
     organizer: { name: host.full_name, email: host.email },
     attendees: [{ name: guest.full_name, email: address }],
   };
-  if (series) addSeries(calendar, entry, series, invitation.dates);
-  else {
+  if (series) {
+    const changes = seriesChanges(series, invitation.dates);
+    // A cancellation that left out every date would describe no event to cancel.
+    const whole = { ...changes, dropped: [], added: [] };
+    addSeries(calendar, entry, series, isOff ? whole : changes);
+  } else {
     const { scheduled_start: start, scheduled_end: end } = nearest;
     calendar.createEvent({ ...entry, start, end });
   }
