@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import pg from 'pg';
 import { connectDatabase } from '../server/src/platform/database';
 import { createLogger } from '../server/src/platform/logger';
@@ -8,17 +7,9 @@ import { createLogger } from '../server/src/platform/logger';
 const SOCKET_FOLDER = '/var/run/postgresql';
 const LOCAL = `postgres://${existsSync(SOCKET_FOLDER) ? encodeURIComponent(SOCKET_FOLDER) : 'localhost'}`;
 
-/** DATABASE_URL, or the local server's address. */
-export function givenUrl() {
-  const url = new URL(process.env.DATABASE_URL || LOCAL);
-  // As psql does. `pg` would look in $USER, which a container may not set.
-  url.username ||= process.env.PGUSER || userInfo().username;
-  return url;
-}
-
 /** The address of a database on the server at DATABASE_URL, or on the local one. */
 export function databaseUrl(name: string) {
-  const url = givenUrl();
+  const url = new URL(process.env.DATABASE_URL || LOCAL);
   url.pathname = `/${name}`;
   return url.href;
 }

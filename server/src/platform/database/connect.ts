@@ -5,8 +5,6 @@ import type { Logger } from '../logger';
 import { StartupError } from '../startup-error';
 import type { Db } from './tables';
 
-// `pg` takes its default user from $USER, which a service may not have.
-pg.defaults.user ??= userInfo().username;
 // A date has no timezone, and our bigints are counts and sequence numbers.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -31,6 +29,8 @@ export async function connectDatabase(
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   };
+  // `pg` takes its default user from $USER, which a service may not have. A container's user may have no name either.
+  if (!new pg.Client(config).user) pg.defaults.user = userInfo().username;
   const pool = new pg.Pool({
     ...config,
     max: 10,
