@@ -89,6 +89,7 @@ function seriesFacts(invitation: Invitation, rule: SeriesRule): Fact[] {
 export function factsOf(invitation: Invitation) {
   const { location, series, nearest, isLive } = invitation;
   const words = WORDS[invitation.language];
+  const city = cityOf(location.timezone);
   const offset = moment
     .tz(nearest.scheduled_start, location.timezone)
     .format('Z');
@@ -97,7 +98,8 @@ export function factsOf(invitation: Invitation) {
     : [[words.when, wordSlot(invitation, nearest)]];
   const facts: Fact[] = [
     ...when,
-    [words.timezone, `${cityOf(location.timezone)} (UTC${offset})`],
+    // A series may cross a change of the clocks.
+    [words.timezone, series ? city : `${city} (UTC${offset})`],
     [words.where, [location.name, location.address].filter(Boolean).join('\n')],
     [words.host, invitation.host.full_name],
     [words.onArrival, isLive ? location.arrival_notes : null],
