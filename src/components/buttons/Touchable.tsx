@@ -1,5 +1,5 @@
 import './absolute-fill';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useId, useState, type ReactNode } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -10,6 +10,7 @@ import {
 import Ripple from 'react-native-material-ripple';
 import { useColors } from '../../hooks/theme';
 import { radius, sizes, type ColorName } from '../../themes';
+import { countTouch, isMeantFor } from './double-tap';
 import { Wave } from './Wave';
 
 const RIPPLE_OPACITY = 0.2;
@@ -44,6 +45,7 @@ export function Touchable({
   ...rest
 }: TouchableProps) {
   const colors = useColors();
+  const id = useId();
   const [pressed, setPressed] = useState(false);
   const [waving, setWaving] = useState(false);
   const endWave = useCallback(() => setWaving(false), []);
@@ -74,8 +76,11 @@ export function Touchable({
       role={role}
       accessibilityLabel={label}
       disabled={disabled}
-      onPress={() => onPress()}
-      onPressIn={() => setPressed(true)}
+      onPress={press => isMeantFor(id, press) && onPress()}
+      onPressIn={touch => {
+        countTouch(touch);
+        setPressed(true);
+      }}
       onPressOut={() => setPressed(false)}
       // A key press has no position for the ripple to start from.
       rippleCentered
