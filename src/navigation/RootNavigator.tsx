@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { ToastProvider } from '../components/feedback';
+import { PageTextScaleContext } from '../hooks/layout';
 import { useDevice } from '../hooks/services';
 import { useOptionalUser, usePreferences } from '../hooks/session';
 import { themes } from '../themes';
@@ -34,17 +35,19 @@ export function RootNavigator() {
     <ThemeProvider value={theme}>
       <View style={[styles.root, { backgroundColor: theme.colors.background }]}>
         <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-        <ToastProvider reader={user?.id}>
-          {/* The key leaves nothing of one person's screens for the next. */}
-          <NavigationContainer
-            key={map.key}
-            theme={theme}
-            documentTitle={{ formatter: (_, route) => titleOf(route?.name) }}
-            {...links}
-          >
-            <ScreenStack />
-          </NavigationContainer>
-        </ToastProvider>
+        <PageTextScaleContext value={page?.textScale() ?? 1}>
+          <ToastProvider reader={user?.id}>
+            {/* The key leaves nothing of one person's screens for the next. */}
+            <NavigationContainer
+              key={map.key}
+              theme={theme}
+              documentTitle={{ formatter: (_, route) => titleOf(route?.name) }}
+              {...links}
+            >
+              <ScreenStack />
+            </NavigationContainer>
+          </ToastProvider>
+        </PageTextScaleContext>
       </View>
     </ThemeProvider>
   );

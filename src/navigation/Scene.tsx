@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { KeyboardPlaceContext } from '../hooks/layout';
 import { useKeyboardPlace } from './useKeyboardPlace';
 
 const isBrowser = Platform.OS === 'web';
@@ -20,10 +21,13 @@ interface SceneProps {
  */
 function Scene({ children }: SceneProps) {
   const isBehind = !useIsFocused() && isBrowser;
-  const place = useKeyboardPlace(isBehind);
+  const { place, ...watchers } = useKeyboardPlace(isBehind);
   return (
-    <View {...(isBrowser && place)} style={[styles.scene, isBehind && unseen]}>
-      {children}
+    <View
+      {...(isBrowser && watchers)}
+      style={[styles.scene, isBehind && unseen]}
+    >
+      <KeyboardPlaceContext value={place}>{children}</KeyboardPlaceContext>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button, Touchable } from '../components/buttons';
 import { Avatar, Logo } from '../components/identity';
 import { Icon, Text } from '../components/text';
-import type { MenuEntry } from '../hooks/layout';
+import { useRailWidth, type MenuEntry } from '../hooks/layout';
 import { useUser } from '../hooks/session';
 import { useColors } from '../hooks/theme';
 import { space } from '../themes';
@@ -24,6 +24,7 @@ export function SideRail({ entries, current }: SideRailProps) {
   const colors = useColors();
   const user = useUser();
   const action = useMainAction();
+  const width = useRailWidth();
   const role = t(`common.roles.${user.role}`);
   const rowOf = (name: string) => ({
     ...currentPage(name === current),
@@ -39,7 +40,7 @@ export function SideRail({ entries, current }: SideRailProps) {
       edges={['top', 'bottom', 'left']}
       style={[
         styles.rail,
-        { backgroundColor: colors.bar, borderColor: colors.barEdge },
+        { width, backgroundColor: colors.bar, borderColor: colors.barEdge },
       ]}
     >
       <View style={styles.brand}>
@@ -82,7 +83,7 @@ export function SideRail({ entries, current }: SideRailProps) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 216, gap: space.md, padding: 14, borderRightWidth: 1 },
+  rail: { gap: space.md, padding: 14, borderRightWidth: 1 },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

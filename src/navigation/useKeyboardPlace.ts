@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { FocusEvent } from 'react-native';
 
-/** Props that give a screen's focus back to the control that led away from it. */
+/** Gives a screen's focus back to the control that led away from it. */
 export function useKeyboardPlace(isBehind: boolean) {
   const place = useRef<FocusEvent['target']>(null);
   useEffect(() => {
@@ -11,6 +11,7 @@ export function useKeyboardPlace(isBehind: boolean) {
   }, [isBehind]);
 
   return {
+    place,
     onFocus({ target }: FocusEvent) {
       place.current = target;
     },

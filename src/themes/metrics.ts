@@ -17,8 +17,10 @@ export const sizes = {
   /** The smallest thing that a thumb is asked to hit. */
   target: 44,
   control: 52,
+  rail: 216,
   formWidth: 560,
   listWidth: 820,
   /** From this window width the bar is a side rail and sheets are dialogs. */
   wideFrom: 900,
+  shortBelow: 440,
 };

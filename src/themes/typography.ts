@@ -29,15 +29,18 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 /** Small text doubles. Large text grows less, as the systems' own does, so that its words stay whole. */
-export const mostTextScale: Record<TextVariant | 'header', number> = {
-  caption: 2,
-  body: 2,
-  row: 2,
-  title: 2,
-  button: 1.6,
-  name: 1.5,
-  welcome: 1.5,
-  figure: 1.5,
-  /** A header never scrolls away. */
-  header: 1.3,
-};
+export const mostTextScale: Record<TextVariant | 'header' | 'pinned', number> =
+  {
+    caption: 2,
+    body: 2,
+    row: 2,
+    title: 2,
+    button: 1.6,
+    name: 1.5,
+    welcome: 1.5,
+    figure: 1.5,
+    /** A header never scrolls away. */
+    header: 1.3,
+    /** Nor does a toast or a strip, which must leave room for the screen. */
+    pinned: 1.5,
+  };

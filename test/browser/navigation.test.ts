@@ -94,3 +94,29 @@ test('a long list behind another screen draws no more rows than it did in front'
   expect(await rows.count()).toBeLessThan(40);
   expect(await rows.first().isVisible()).toBe(false);
 });
+
+test("text follows the browser's font size, and the longest tabs stay whole", async () => {
+  const page = await stage.open(undefined, {
+    viewport: { width: 320, height: 640 },
+    locale: 'es',
+  });
+  const chromium = await page.context().newCDPSession(page);
+  await chromium.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const { email, password } = office.receptionist;
+  await page.getByRole('textbox').first().fill(email);
+  await page.locator('[type=password]').pressSequentially(`${password}\n`);
+
+  const size = await page
+    .getByText('Visita sin cita', { exact: true })
+    .evaluate(text => getComputedStyle(text).fontSize);
+  expect(size).toBe('28px');
+  const whole = await page
+    .getByRole('navigation')
+    .locator('[dir]')
+    .evaluateAll(labels =>
+      labels
+        .filter(label => label.scrollWidth <= label.clientWidth)
+        .map(label => label.textContent),
+    );
+  expect(whole).toEqual(['Recepción', 'Registro', 'Mis visitas', 'Ajustes']);
+});

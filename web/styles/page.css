@@ -43,6 +43,10 @@ body {
     sans-serif;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* Lies unseen over the app's own field, and shows itself to be typed in. */
 .date-time-input {
   position: absolute;

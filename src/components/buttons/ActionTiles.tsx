@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/layout';
 import { useCardSurface } from '../../hooks/theme';
+import { space } from '../../themes';
 import { Icon, Text } from '../text';
 import { ButtonRow } from './ButtonRow';
 import { Touchable } from './Touchable';
@@ -11,10 +13,15 @@ interface ActionTilesProps {
 
 export function ActionTiles({ actions }: ActionTilesProps) {
   const surface = useCardSurface();
+  const isLargeText = useIsLargeText();
   return (
     <ButtonRow minWidth={84}>
       {actions.map(({ label, icon, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={[surface, styles.tile]}>
+        <Touchable
+          key={label}
+          onPress={onPress}
+          style={[surface, styles.tile, isLargeText && styles.flat]}
+        >
           <Icon icon={icon} color="success" size={28} />
           <Text weight="medium" centered>
             {label}
@@ -32,5 +39,11 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 1,
     paddingVertical: 14,
+  },
+  flat: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.md,
+    paddingHorizontal: space.md,
   },
 });

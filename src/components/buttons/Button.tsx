@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { use } from 'react';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -8,6 +9,7 @@ import {
 import { useColors } from '../../hooks/theme';
 import { radius, sizes, space, type ColorName } from '../../themes';
 import { Icon, Text } from '../text';
+import { InRowContext } from './ButtonRow';
 import { Touchable } from './Touchable';
 
 type Variant = 'primary' | 'outline' | 'accent' | 'danger';
@@ -48,6 +50,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const colors = useColors();
+  const isInRow = use(InRowContext);
   const { fill, edge, ink } = looks[variant];
   return (
     <Touchable
@@ -61,6 +64,7 @@ export function Button({
       style={[
         styles.button,
         !compact && styles.tall,
+        isInRow && styles.inRow,
         { backgroundColor: fill && colors[fill], borderColor: colors[edge] },
         disabled && styles.disabled,
         style,
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   tall: { minHeight: sizes.control },
+  inRow: { flexGrow: 1 },
   disabled: { opacity: 0.45, cursor: 'auto' },
 });

@@ -1,7 +1,10 @@
-import { Children, type ReactNode } from 'react';
+import { Children, createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/layout';
 import { space } from '../../themes';
+
+/** True for a button in a row, which is as tall as its neighbour. */
+export const InRowContext = createContext(false);
 
 interface ButtonRowProps {
   /** The narrowest that one may be before the row wraps. */
@@ -17,7 +20,11 @@ export function ButtonRow({ minWidth = 110, children }: ButtonRowProps) {
       {Children.map(
         children,
         child =>
-          child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
+          child && (
+            <View style={[styles.cell, { flexBasis }]}>
+              <InRowContext value>{child}</InRowContext>
+            </View>
+          ),
       )}
     </View>
   );

@@ -30,9 +30,7 @@ export function IconRow({
   const isLargeText = useIsLargeText();
   const row = (
     <View style={styles.row}>
-      {icon && !(isLargeText && right) && (
-        <Icon icon={icon} color={color} size={22} />
-      )}
+      {icon && !isLargeText && <Icon icon={icon} color={color} size={22} />}
       <View style={styles.line}>
         <View
           style={[styles.words, !!detail && !isLargeText && styles.wrapping]}

@@ -13,6 +13,7 @@ import { useDates } from '../../hooks/dates';
 import { useSchemaForm } from '../../hooks/forms';
 import { SegmentedTabs } from '../choices';
 import { DateTimeField } from '../date-inputs';
+import { Revealable } from '../layout';
 import { FormSheet } from '../sheets';
 import { Text } from '../text';
 import { useVisitWords } from '../visits';
@@ -109,7 +110,9 @@ export function LeftAtSheet({
             minimum={arrivalDate}
             maximum={localDate(new Date(), timezone)}
           />
-          <DateTimeField {...fieldOf('time')} />
+          <Revealable ref={form.refAt('time')}>
+            <DateTimeField {...fieldOf('time')} />
+          </Revealable>
         </>
       )}
     </FormSheet>

@@ -11,6 +11,8 @@ interface ChoiceRowProps {
   detail?: string;
   /** Leave out for a row that acts, and is not one of a set. */
   selected?: boolean;
+  /** The row that Enter would take. */
+  highlighted?: boolean;
   right?: ReactNode;
   onPress: () => void;
 }
@@ -19,6 +21,7 @@ export function ChoiceRow({
   label,
   detail,
   selected,
+  highlighted,
   right,
   onPress,
 }: ChoiceRowProps) {
@@ -28,7 +31,10 @@ export function ChoiceRow({
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.row, selected && { backgroundColor: colors.selected }]}
+      style={[
+        styles.row,
+        (selected || highlighted) && { backgroundColor: colors.selected },
+      ]}
     >
       <View style={styles.words}>
         <Text variant="row">{label}</Text>

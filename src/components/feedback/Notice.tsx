@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
-import { radius, sizes, space, type Tone } from '../../themes';
+import { mostTextScale, radius, sizes, space, type Tone } from '../../themes';
 import type { Offer } from '../../types/offer';
 import { LinkButton } from '../buttons';
 import { Icon, Text } from '../text';
@@ -29,11 +29,20 @@ interface NoticeProps {
   tone?: Tone;
   icon?: LucideIcon;
   action?: Offer;
+  /** Never scrolls away, so its words grow less. */
+  pinned?: boolean;
 }
 
-export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  action,
+  pinned,
+}: NoticeProps) {
   const colors = useColors();
-  const flexBasis = WORDS_WIDTH * useTextScale();
+  const mostScale = mostTextScale[pinned ? 'pinned' : 'body'];
+  const flexBasis = WORDS_WIDTH * useTextScale(mostScale);
   useAnnouncement(tone === 'danger' && message);
   if (!message) {
     return null;
@@ -52,7 +61,7 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps) {
     >
       <View style={[styles.words, { flexBasis }]}>
         <Icon icon={icon ?? toneIcons[tone]} color={tone} />
-        <Text>{message}</Text>
+        <Text maxFontSizeMultiplier={mostScale}>{message}</Text>
       </View>
       {action && <LinkButton {...action} />}
     </View>

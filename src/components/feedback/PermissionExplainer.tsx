@@ -12,6 +12,8 @@ interface PermissionExplainerProps {
   message: string;
   /** Refused already, so only the settings can change it. */
   denied?: boolean;
+  /** Allowed or not, there is none to use. */
+  unavailable?: boolean;
   onAllow: () => void;
   /** Absent in a browser, which has no link to its settings. */
   onOpenSettings?: () => void;
@@ -21,14 +23,16 @@ interface PermissionExplainerProps {
 
 export function PermissionExplainer({
   denied,
+  unavailable,
   onAllow,
   onOpenSettings,
   skip,
   ...words
 }: PermissionExplainerProps) {
   const { t } = useTranslation();
+  const hasFailed = denied || unavailable;
   return (
-    <EmptyState {...words} tone={denied ? 'warning' : 'success'}>
+    <EmptyState {...words} tone={hasFailed ? 'warning' : 'success'}>
       <Notice
         message={denied && !onOpenSettings && t('common.permission.inBrowser')}
       />
@@ -39,7 +43,7 @@ export function PermissionExplainer({
         />
       ) : (
         <Button
-          label={t(denied ? 'common.retry' : 'common.continue')}
+          label={t(hasFailed ? 'common.retry' : 'common.continue')}
           onPress={onAllow}
         />
       )}

@@ -2,9 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/layout';
 import { useSheetSurface } from '../../hooks/theme';
 import type { ToastOptions } from '../../hooks/toast';
-import { radius, space } from '../../themes';
+import { mostTextScale, radius, space } from '../../themes';
 import { IconButton, LinkButton } from '../buttons';
 import { Icon, Text } from '../text';
 import { toneIcons } from './Notice';
@@ -12,6 +13,8 @@ import { useAnnouncement } from './useAnnouncement';
 
 const READ_MS = 5_000;
 const ACT_MS = 10_000;
+/** With less room than this for the message, the action goes below it. */
+const MESSAGE_WIDTH = 120;
 
 interface ToastProps extends ToastOptions {
   message: string;
@@ -26,6 +29,7 @@ export function Toast({
 }: ToastProps) {
   const { t } = useTranslation();
   const surface = useSheetSurface();
+  const flexBasis = MESSAGE_WIDTH * useTextScale(mostTextScale.pinned);
   const stay = action || tone === 'danger' ? ACT_MS : READ_MS;
   useAnnouncement(message);
   useEffect(() => {
@@ -36,16 +40,23 @@ export function Toast({
   return (
     <View style={[surface, styles.toast]}>
       <Icon icon={toneIcons[tone]} color={tone} />
-      <Text style={styles.message}>{message}</Text>
-      {action && (
-        <LinkButton
-          label={action.label}
-          onPress={() => {
-            onDismiss(message);
-            action.onPress();
-          }}
-        />
-      )}
+      <View style={styles.words}>
+        <Text
+          maxFontSizeMultiplier={mostTextScale.pinned}
+          style={[styles.message, { flexBasis }]}
+        >
+          {message}
+        </Text>
+        {action && (
+          <LinkButton
+            label={action.label}
+            onPress={() => {
+              onDismiss(message);
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
       <IconButton
         icon={X}
         color="muted"
@@ -66,5 +77,12 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
     borderRadius: radius.card,
   },
-  message: { flex: 1, padding: space.sm },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, padding: space.sm },
 });

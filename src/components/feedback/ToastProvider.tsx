@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShort, useIsWide, useRailWidth } from '../../hooks/layout';
 import { ToastContext, type ToastOptions } from '../../hooks/toast';
 import { space } from '../../themes';
 import { Toast } from './Toast';
@@ -26,6 +27,9 @@ interface ToastProviderProps {
 
 export function ToastProvider({ reader, children }: ToastProviderProps) {
   const insets = useSafeAreaInsets();
+  const railWidth = useRailWidth();
+  const marginLeft = useIsWide() && reader ? railWidth : 0;
+  const most = useIsShort() ? 1 : MOST_AT_ONCE;
   const [entries, setEntries] = useState<Entry[]>([]);
 
   const dismiss = useCallback(
@@ -38,11 +42,11 @@ export function ToastProvider({ reader, children }: ToastProviderProps) {
       dismiss(message);
       setEntries(all =>
         [...all.filter(outlastsNext), { ...options, message, reader }].slice(
-          -MOST_AT_ONCE,
+          -most,
         ),
       );
     },
-    [dismiss, reader],
+    [dismiss, most, reader],
   );
 
   const current = entries.filter(entry => (entry.reader ?? reader) === reader);
@@ -56,7 +60,10 @@ export function ToastProvider({ reader, children }: ToastProviderProps) {
       <View
         role="log"
         aria-live="polite"
-        style={[styles.stack, { bottom: insets.bottom + CLEARANCE }]}
+        style={[
+          styles.stack,
+          { marginLeft, bottom: insets.bottom + CLEARANCE },
+        ]}
       >
         {current.map(({ message, tone, action }) => (
           <Toast

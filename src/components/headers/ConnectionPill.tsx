@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useConnection } from '../../hooks/connection';
-import { useIsLargeText } from '../../hooks/layout';
+import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { mostTextScale, radius } from '../../themes';
 import { Text } from '../text';
@@ -16,9 +16,10 @@ export function ConnectionPill() {
   const { t } = useTranslation();
   const colors = useColors();
   const connection = useConnection();
+  const isWide = useIsWide();
   const isLargeText = useIsLargeText();
-  // The header's title needs the room, so only trouble is shown.
-  if (isLargeText && connection === 'live') {
+  // The header's title needs the room, and a strip says when it is offline.
+  if (isLargeText && !isWide && connection !== 'reconnecting') {
     return null;
   }
   return (

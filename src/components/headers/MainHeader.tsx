@@ -64,7 +64,7 @@ export function MainHeader<Value>({
           variant={isWide ? 'name' : 'title'}
           weight={isWide ? 'medium' : 'bold'}
           heading={1}
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={mostTextScale.header}
         >
           {title}

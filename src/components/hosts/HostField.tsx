@@ -16,6 +16,11 @@ import { SearchBox, type FieldWords } from '../inputs';
 import { Text } from '../text';
 
 const MOST_SHOWN = 5;
+const NO_ROW = -1;
+const ARROW_STEPS: Partial<Record<string, number>> = {
+  ArrowDown: 1,
+  ArrowUp: -1,
+};
 
 export type ChosenHost = Pick<Host, 'id' | 'full_name'>;
 
@@ -48,7 +53,8 @@ export function HostField({
   const [text, setText] = useState('');
   const [wasFocused, setWasFocused] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
-  const [wantsFirst, setWantsFirst] = useState(false);
+  const [row, setRow] = useState(NO_ROW);
+  const [wantsRow, setWantsRow] = useState(false);
   const typedQuery = useDebounced(text.trim(), 120);
   // A host who came with an earlier visit or a draft may be away by now.
   const q = value?.full_name ?? typedQuery;
@@ -64,14 +70,16 @@ export function HostField({
   const isCurrent =
     q === text.trim() && !search.isPlaceholderData && !search.isPending;
 
+  const shown = hosts.slice(0, MOST_SHOWN);
+  const highlighted = shown[row];
+
   // A quick typist's Enter arrives before the hosts that it means.
-  const [first] = hosts;
   useEffect(() => {
-    if (wantsFirst && isCurrent) {
-      setWantsFirst(false);
-      onChange(first ?? null);
+    if (wantsRow && isCurrent) {
+      setWantsRow(false);
+      onChange(highlighted ?? null);
     }
-  }, [first, isCurrent, onChange, wantsFirst]);
+  }, [highlighted, isCurrent, onChange, wantsRow]);
 
   const awayWords = ({ away_until }: Host) =>
     away_until &&
@@ -101,11 +109,19 @@ export function HostField({
         onChangeText={typed => {
           setText(typed);
           setWasFocused(true);
-          setWantsFirst(false);
+          setRow(typed.trim() ? 0 : NO_ROW);
+          setWantsRow(false);
           onChange(null);
         }}
+        onKeyPress={event => {
+          const step = ARROW_STEPS[event.nativeEvent.key];
+          if (isOpen && step) {
+            event.preventDefault();
+            if (shown[row + step]) setRow(row + step);
+          }
+        }}
         onSubmitEditing={
-          value ? onSubmitEditing : () => setWantsFirst(text.trim() !== '')
+          value ? onSubmitEditing : () => setWantsRow(row !== NO_ROW)
         }
       />
       {isOpen && (
@@ -113,10 +129,11 @@ export function HostField({
           style={styles.results}
           onLayout={() => hasFocus && reveal?.(frame.current)}
         >
-          {hosts.slice(0, MOST_SHOWN).map(host => (
+          {shown.map(host => (
             <ChoiceRow
               key={host.id}
               label={host.full_name}
+              highlighted={hasFocus && host === highlighted}
               detail={dotted(host.email, awayWords(host))}
               right={
                 !!host.away_until && (

@@ -5,8 +5,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { usePageTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
-import { fonts, space, typography } from '../../themes';
+import { fonts, mostTextScale, space, typography } from '../../themes';
 import { IconButton } from '../buttons';
 import { Icon } from '../text';
 import { FieldFrame, type FieldWords } from './FieldFrame';
@@ -50,6 +51,8 @@ export function TextField({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const fontSize =
+    typography.row.fontSize * usePageTextScale(mostTextScale.row);
   const box = useFilledBox(error, focused);
   return (
     <FieldFrame {...{ label, hideLabel, required, hint, help, error }}>
@@ -64,7 +67,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           cursorColor={colors.success}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={mostTextScale.row}
           secureTextEntry={kind === 'password' && !revealed}
           {...keyboards[kind]}
           {...input}
@@ -79,7 +82,7 @@ export function TextField({
           style={[
             styles.input,
             input.multiline && styles.multiline,
-            { color: input.readOnly ? colors.muted : colors.text },
+            { fontSize, color: input.readOnly ? colors.muted : colors.text },
           ]}
         />
         {kind === 'password' && (
@@ -105,7 +108,6 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: space.md,
     fontFamily: fonts.regular,
-    fontSize: typography.row.fontSize,
     // The box around it shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

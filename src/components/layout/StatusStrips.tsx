@@ -34,6 +34,7 @@ export function StatusStrips({ offlineMessage }: StatusStripsProps) {
     <View style={styles.strips}>
       {isOffline && (
         <Notice
+          pinned
           tone="warning"
           icon={WifiOff}
           message={offlineMessage ?? t('common.offline.banner')}
@@ -41,6 +42,7 @@ export function StatusStrips({ offlineMessage }: StatusStripsProps) {
       )}
       {offersUpdate && (
         <Notice
+          pinned
           icon={RefreshCw}
           message={t('common.update.ready')}
           action={{

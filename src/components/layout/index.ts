@@ -1,4 +1,5 @@
 export { ListGap } from './ListGap';
+export { Revealable } from './Revealable';
 export { Screen } from './Screen';
 export { Section } from './Section';
 export { listStyles } from './list-styles';

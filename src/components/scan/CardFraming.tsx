@@ -1,40 +1,29 @@
-import Camera from 'lucide-react-native/icons/camera';
-import { type ComponentType, useRef, useState } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Shutter, ViewfinderProps } from '../../device';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ViewfinderProps } from '../../device';
 import { useColors } from '../../hooks/theme';
 import { radius } from '../../themes';
-import { Button } from '../buttons';
 import { Text } from '../text';
 
 // Bank cards, licences and ID cards are 85.6 by 54 mm.
 const CARD_SHAPE = 85.6 / 54;
+const VIEW_SHAPE = 4 / 3;
+/** Of the window's height, so that the whole frame shows above the buttons. */
+const MOST_HEIGHT = 0.5;
 
-interface CardFramingProps {
+interface CardFramingProps extends Omit<ViewfinderProps, 'label'> {
   Viewfinder: ComponentType<ViewfinderProps>;
-  onTake: (capture: Shutter['capture']) => void;
-  onFailure: () => void;
 }
 
-export function CardFraming({
-  Viewfinder,
-  onTake,
-  onFailure,
-}: CardFramingProps) {
+export function CardFraming({ Viewfinder, ...camera }: CardFramingProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const shutter = useRef<Shutter>(null);
-  const [isReady, setReady] = useState(false);
+  const maxWidth = useWindowDimensions().height * MOST_HEIGHT * VIEW_SHAPE;
   return (
     <>
-      <View style={[styles.view, { backgroundColor: colors.ink }]}>
-        <Viewfinder
-          ref={shutter}
-          label={t('scan.viewfinder')}
-          onReady={() => setReady(true)}
-          onFailure={onFailure}
-        />
+      <View style={[styles.view, { maxWidth, backgroundColor: colors.ink }]}>
+        <Viewfinder {...camera} label={t('scan.viewfinder')} />
         <View
           style={[
             styles.guide,
@@ -48,19 +37,15 @@ export function CardFraming({
       <Text color="muted" centered>
         {t('scan.framing')}
       </Text>
-      <Button
-        icon={Camera}
-        label={t('scan.takePhoto')}
-        disabled={!isReady}
-        onPress={() => shutter.current && onTake(shutter.current.capture)}
-      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   view: {
-    aspectRatio: 4 / 3,
+    alignSelf: 'center',
+    width: '100%',
+    aspectRatio: VIEW_SHAPE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.card,

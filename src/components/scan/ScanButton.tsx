@@ -82,7 +82,7 @@ export function ScanButton({ fields, visitor, onFill }: ScanButtonProps) {
       {outcome?.expiresOn !== undefined && (
         <ExpiryNotice expiresOn={outcome.expiresOn} />
       )}
-      <CaptureSheet capture={capture} />
+      {capture.isSheetOpen && <CaptureSheet capture={capture} />}
     </>
   );
 }

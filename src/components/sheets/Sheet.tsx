@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingLeft: 20,
   },
-  title: { paddingVertical: space.sm },
+  title: { marginVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: 20, paddingVertical: 2 },
   scrolled: { paddingBottom: space.sm },
   list: { flexGrow: 1, flexShrink: 1 },

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { Dimensions, View } from 'react-native';
+import { usePageTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import type { ColorName } from '../../themes';
 
@@ -15,7 +16,7 @@ interface IconProps {
 export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
   const colors = useColors();
   const growth = Math.min(
-    Math.max(Dimensions.get('window').fontScale, 1),
+    Math.max(Dimensions.get('window').fontScale, usePageTextScale()),
     MOST_GROWTH,
   );
   return (

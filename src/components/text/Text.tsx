@@ -2,7 +2,9 @@ import {
   Text as NativeText,
   StyleSheet,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from 'react-native';
+import { usePageTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import {
   fonts,
@@ -22,6 +24,11 @@ interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
 }
 
+const enlarged = ({ fontSize = 0, lineHeight = 0 }: TextStyle, by: number) => ({
+  fontSize: fontSize * by,
+  lineHeight: lineHeight * by,
+});
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -29,14 +36,19 @@ export function Text({
   centered,
   heading,
   style,
+  maxFontSizeMultiplier,
   ...rest
 }: TextProps) {
   const colors = useColors();
+  const mostScale = maxFontSizeMultiplier ?? mostTextScale[variant];
+  const scale = usePageTextScale(
+    rest.allowFontScaling === false ? 1 : mostScale,
+  );
   return (
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
-      maxFontSizeMultiplier={mostTextScale[variant]}
+      maxFontSizeMultiplier={mostScale}
       {...rest}
       style={[
         styles.text,
@@ -45,6 +57,8 @@ export function Text({
         weight && { fontFamily: fonts[weight] },
         centered && styles.centered,
         style,
+        scale > 1 &&
+          enlarged(StyleSheet.flatten([typography[variant], style]), scale),
       ]}
     />
   );

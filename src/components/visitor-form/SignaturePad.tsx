@@ -1,6 +1,6 @@
 import { LIMITS, SIGNATURE_BOX } from '@anteroom/contract';
 import { useRef, type Dispatch, type SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Signature } from './Signature';
 
@@ -13,6 +13,8 @@ interface SignaturePadProps {
 }
 
 export function SignaturePad({ drawing, onChange }: SignaturePadProps) {
+  // The pad takes every drag, so in a short window it leaves room to scroll by.
+  const maxWidth = useWindowDimensions().height;
   const scale = useRef(1);
 
   const pointAt = ({ x, y }: { x: number; y: number }) =>
@@ -37,7 +39,7 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps) {
       <View
         testID="signature-pad"
         collapsable={false}
-        style={styles.pad}
+        style={[styles.pad, { maxWidth }]}
         onLayout={({ nativeEvent }) => {
           scale.current = SIGNATURE_BOX.width / nativeEvent.layout.width;
         }}

@@ -1,15 +1,17 @@
 import { check, nameSchema, type Answer } from '@anteroom/contract';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { Focusable } from '../../hooks/forms';
 import { OnSheetContext } from '../../hooks/theme';
 import { wordProblem } from '../../i18n';
+import { space } from '../../themes';
 import { Button, ButtonRow, LinkButton } from '../buttons';
 import { Card } from '../cards';
 import { SegmentedTabs } from '../choices';
 import { FieldFrame, TextField } from '../inputs';
-import { Screen } from '../layout';
+import { Revealable, Screen } from '../layout';
 import { Text } from '../text';
 import { SignaturePad } from './SignaturePad';
 
@@ -32,6 +34,8 @@ export function SigningPage({
   const [drawing, setDrawing] = useState('');
   const [name, setName] = useState('');
   const [tried, setTried] = useState(false);
+  const entry = useRef<Focusable>(null);
+  const keepEntry = (shown: Focusable | null) => void (entry.current = shown);
   const typed = check(nameSchema, name);
   const [problem] = Object.values(typed.problems ?? {});
   const nameLabel = t('desk.signature.yourName');
@@ -41,6 +45,9 @@ export function SigningPage({
     setTried(true);
     if (signature) {
       onSign(signature);
+    } else {
+      // A long text keeps it, and so its error, out of view.
+      entry.current?.focus();
     }
   }
 
@@ -53,7 +60,7 @@ export function SigningPage({
 
   const page = (
     <Screen covering offlineMessage={false} footer={footer}>
-      <Text variant="name" heading={1}>
+      <Text variant="name" heading={1} style={styles.title}>
         {title}
       </Text>
       <Card>
@@ -69,12 +76,18 @@ export function SigningPage({
       />
       {way === 'draw' ? (
         <>
-          <FieldFrame
-            label={t('desk.signature.drawHere')}
-            error={tried && !drawing ? t('desk.signature.missing') : undefined}
-          >
-            <SignaturePad drawing={drawing} onChange={setDrawing} />
-          </FieldFrame>
+          <Revealable ref={keepEntry}>
+            <FieldFrame
+              label={t('desk.signature.drawHere')}
+              // The same words either way, or the pad would move at the first stroke.
+              help={t('desk.signature.missing')}
+              error={
+                tried && !drawing ? t('desk.signature.missing') : undefined
+              }
+            >
+              <SignaturePad drawing={drawing} onChange={setDrawing} />
+            </FieldFrame>
+          </Revealable>
           <LinkButton
             label={t('common.clear')}
             disabled={!drawing}
@@ -83,6 +96,7 @@ export function SigningPage({
         </>
       ) : (
         <TextField
+          ref={keepEntry}
           autoFocus
           kind="name"
           autoComplete="off"
@@ -111,3 +125,7 @@ export function SigningPage({
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { marginTop: space.md },
+});

@@ -4,6 +4,7 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Checkbox,
@@ -11,6 +12,7 @@ import {
   TextField,
   type TextFieldProps,
 } from '../inputs';
+import { Revealable } from '../layout';
 import { valueOf } from './entry-values';
 import { SignatureField } from './SignatureField';
 import type { EntryForm } from './useEntryForm';
@@ -41,19 +43,22 @@ export function VisitorField({ field, form, input }: VisitorFieldProps) {
   const value = valueOf(field, form.values);
   const words = { label, required, error: form.errorAt(path, label) };
   const set = (next: unknown) => form.setValue(path, next);
+  const revealable = (control: ReactNode) => (
+    <Revealable ref={form.refAt(path)}>{control}</Revealable>
+  );
 
   switch (type) {
     case 'checkbox':
-      return (
+      return revealable(
         <Checkbox
           {...words}
-          error={form.errorAt(path, t('desk.form.tick'))}
+          error={words.error && t('desk.form.tick')}
           value={value === true}
           onChange={set}
-        />
+        />,
       );
     case 'select':
-      return (
+      return revealable(
         <SelectField
           {...words}
           value={value}
@@ -64,10 +69,10 @@ export function VisitorField({ field, form, input }: VisitorFieldProps) {
               ? [{ value: '', label: t('desk.form.noAnswer') }]
               : []),
           ]}
-        />
+        />,
       );
     case 'signature-acknowledge':
-      return (
+      return revealable(
         <SignatureField
           {...words}
           text={field.text ?? ''}
@@ -76,7 +81,7 @@ export function VisitorField({ field, form, input }: VisitorFieldProps) {
             set(signature);
             form.setValue(`signedTexts.${field.id}`, field.text);
           }}
-        />
+        />,
       );
     default:
       return (

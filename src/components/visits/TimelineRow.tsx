@@ -1,7 +1,8 @@
 import type { VisitEventType } from '@anteroom/contract';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
-import { radius, space, type Tone } from '../../themes';
+import { radius, space, typography, type Tone } from '../../themes';
 import { Text } from '../text';
 
 export const eventTones: Record<VisitEventType, Tone> = {
@@ -28,6 +29,8 @@ export const eventTones: Record<VisitEventType, Tone> = {
   deleted_field: 'neutral',
 };
 
+const DOT = 10;
+
 interface TimelineRowProps {
   tone: Tone;
   title: string;
@@ -37,9 +40,12 @@ interface TimelineRowProps {
 
 export function TimelineRow({ tone, title, detail, time }: TimelineRowProps) {
   const colors = useColors();
+  const marginTop = (typography.body.lineHeight * useTextScale() - DOT) / 2;
   return (
     <View style={styles.row}>
-      <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+      <View
+        style={[styles.dot, { marginTop, backgroundColor: colors[tone] }]}
+      />
       <View style={styles.words}>
         <Text>{title}</Text>
         {!!detail && (
@@ -57,7 +63,7 @@ export function TimelineRow({ tone, title, detail, time }: TimelineRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  dot: { width: 10, height: 10, marginTop: 5, borderRadius: radius.pill },
+  dot: { width: DOT, height: DOT, borderRadius: radius.pill },
   words: { flex: 1 },
   time: { maxWidth: '40%', marginTop: 1, textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-export { caughtCode } from './caught-code';
+export { caughtCode, useCodeHandOver } from './caught-code';
 export { useDeskVisits, useWatchedVisit } from './useDeskVisits';
 export { useDraft } from './useDraft';
 export { useLocationForm } from './useLocationForm';

@@ -1,1 +1,5 @@
-export { useSchemaForm, type SchemaForm } from './useSchemaForm';
+export {
+  useSchemaForm,
+  type Focusable,
+  type SchemaForm,
+} from './useSchemaForm';

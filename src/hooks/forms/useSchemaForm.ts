@@ -6,7 +6,7 @@ import type * as v from 'valibot';
 import { wordProblem } from '../../i18n';
 import { ApiError, errorText } from '../../services/api';
 
-type Focusable = Pick<TextInput, 'focus'>;
+export type Focusable = Pick<TextInput, 'focus'>;
 
 const MOVES_ON = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
 

@@ -1,3 +1,4 @@
+import { badgeCode } from '@anteroom/contract';
 import type { Locator } from 'playwright-core';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startStage, WIDE } from '../../support/browser';
@@ -25,11 +26,16 @@ async function tabAndEnter(control: Locator, mostTabs: number) {
 test('the desk serves a queue by keyboard alone, and keeps its place', async () => {
   const office = await createOffice(stage.server);
   await invitesOf(stage.server, office).invite();
+  await office.addPerson('host', 'Len Adams');
   const desk = await stage.open(office.receptionist, { viewport: WIDE });
 
   await tabAndEnter(button(desk, 'New walk-in'), 10);
   await field(desk, 'Full name').waitFor();
-  await desk.keyboard.type('Sukarno\nArcus\n\n020 7946-0000\nlen\n');
+  await desk.keyboard.type('Sukarno\nArcus\n\n020 7946-0000\nlen');
+  await button(desk, /^Len Adams/).waitFor();
+  await button(desk, /^Alex Kovac/).waitFor({ state: 'detached' });
+  await desk.keyboard.press('ArrowDown');
+  await desk.keyboard.press('Enter');
   await expect
     .poll(() => desk.getByRole('searchbox', { name: 'Host' }).inputValue())
     .toBe('Lena Fischer');
@@ -38,7 +44,10 @@ test('the desk serves a queue by keyboard alone, and keeps its place', async () 
   }
   await tabAndEnter(button(desk, 'Alert host'), 3);
   await heading(desk, 'Waiting for Lena Fischer').waitFor();
-  await tabAndEnter(button(desk, 'Next visitor'), 6);
+  await tabAndEnter(button(desk, 'Change host'), 3);
+  await desk.getByRole('dialog').getByRole('searchbox').press('Escape');
+  await expect.poll(() => hasFocus(button(desk, 'Change host'))).toBe(true);
+  await tabAndEnter(button(desk, 'Next visitor'), 3);
   await expect.poll(() => hasFocus(button(desk, 'New walk-in'))).toBe(true);
 
   await tabAndEnter(button(desk, /^Check in.*Mei Tanaka/), 6);
@@ -76,6 +85,31 @@ test('a hand scanner on Desk Home checks its guest in, and presses nothing', asy
 
   await desk.getByText('Here to see Lena Fischer').waitFor();
   expect(desk.url()).toMatch(/\/app\/scan$/);
+  const other = await office.admin.call('getVisit', { params: { id } });
+  expect(other.status).toBe('checked_in');
+});
+
+test('Check out takes a name or a scanned badge at once, and a double click only one visitor', async () => {
+  const office = await createOffice(stage.server);
+  const { id } = await office.onSite();
+  await office.onSite({ visitor: { full_name: 'Jonas Berg' } });
+  const desk = await stage.open(office.receptionist, { viewport: WIDE });
+  const search = desk.getByRole('searchbox');
+  await button(desk, 'Check out').click();
+  await search.waitFor();
+
+  await desk.keyboard.type('jon');
+  await button(desk, 'Check out Amara Okafor').waitFor({ state: 'detached' });
+  await button(desk, 'Check out Jonas Berg').click();
+  await button(desk, 'Check out Amara Okafor').waitFor();
+  expect(await search.inputValue()).toBe('');
+  expect(await hasFocus(search)).toBe(true);
+
+  // The second half of a double click, with Amara now under the pointer.
+  await desk.mouse.down({ clickCount: 2 });
+  await desk.mouse.up({ clickCount: 2 });
+  await search.pressSequentially(`${badgeCode(id)}\n`);
+  await button(desk, 'They are staying').waitFor();
   const other = await office.admin.call('getVisit', { params: { id } });
   expect(other.status).toBe('checked_in');
 });

@@ -70,7 +70,7 @@ test('every type of field is asked, checked and stored', async () => {
     .toEqual([
       'Plate is required',
       'Enter 7 to 15 digits, with an optional + in front',
-      'A tick here is required',
+      'Tick this to continue',
       'Pledge is required',
     ]);
 
@@ -94,6 +94,35 @@ test('every type of field is asked, checked and stored', async () => {
     Briefed: true,
     Pledge: { drawing: expect.stringMatching(/^M300 120(L\d+ 120){5,}$/) },
   });
+});
+
+test('a missing signature is scrolled into view, and its pad then holds still', async () => {
+  await editForm(fields => [
+    ...fields,
+    { ...pledge, text: 'No photographs. '.repeat(150) },
+  ]);
+  const desk = await stage.open(office.receptionist, {
+    viewport: { width: 320, height: 640 },
+  });
+  const isInView = (words: string) => () =>
+    desk.getByText(words).evaluate(text => {
+      const { x, bottom } = text.getBoundingClientRect();
+      return document.elementFromPoint(x + 1, bottom - 1) === text;
+    });
+  await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
+  await field(desk, 'Full name').click();
+  await button(desk, 'Alert host').click();
+  await expect.poll(isInView('Pledge *')).toBe(true);
+
+  await button(desk, 'Read and sign: Pledge').click();
+  await button(desk, 'I agree').click();
+  await expect.poll(isInView('Draw your signature')).toBe(true);
+  await swipeLeft(desk.getByTestId('signature-pad'), 100);
+  const stroke = await desk
+    .getByTestId('signature-pad')
+    .locator('path')
+    .getAttribute('d');
+  expect(stroke).toMatch(/^M\d+ (\d+)(L\d+ \1){5,}$/);
 });
 
 test('a change to the form keeps what was typed, but not a signature under other words', async () => {

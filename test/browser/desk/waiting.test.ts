@@ -89,7 +89,7 @@ test('the desk reminds, changes the host, asks the administrators and cancels', 
   await chooseHost(desk, 'Sam Osei');
   await button(desk, 'Alert host').click();
   await heading(desk, 'Waiting for Sam Osei').waitFor();
-  await button(desk, 'Ask the administrators').click();
+  await button(desk, 'Ask administrators to decide').click();
   await desk.getByText('Administrators asked').waitFor();
   await button(desk, 'Cancel visit').click();
   await desk.getByRole('radio', { name: 'Visitor left' }).click();

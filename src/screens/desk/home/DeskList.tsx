@@ -6,12 +6,14 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback';
-import { SearchBox } from '../../../components/inputs';
 import { ExpectedCard } from '../../../components/invites';
 import { ListGap, listStyles } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
 import { useDeskVisits } from '../../../hooks/desk';
+import { useIsWide } from '../../../hooks/layout';
 import { useNow } from '../../../hooks/time';
+import { space } from '../../../themes';
+import { DeskSearch } from './DeskSearch';
 import { OnSiteCard } from './OnSiteCard';
 
 const kinds = {
@@ -42,6 +44,7 @@ export function DeskList({
   children,
 }: DeskListProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const now = useNow();
   const query = useDeskVisits(list, locationId);
   const [searches, setSearches] = useState({ onSite: '', expected: '' });
@@ -92,9 +95,13 @@ export function DeskList({
             <QueryState query={query}>
               {all =>
                 (searchable || text !== '' || all.length >= searchFrom) && (
-                  <SearchBox
+                  <DeskSearch
+                    key={list}
                     label={t(`desk.lists.${list}.search`)}
-                    value={text}
+                    text={text}
+                    matches={visits.length}
+                    // On a phone the keyboard would cover the list.
+                    holdsFocus={searchable && isWide}
                     onChangeText={typed =>
                       setSearches({ ...searches, [list]: typed })
                     }
@@ -110,6 +117,7 @@ export function DeskList({
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  header: { gap: 10, paddingBottom: 10 },
+  // The gap above scrolls with the list, or rows would be cut off short of the header's rule.
+  list: { flex: 1, marginTop: -space.md },
+  header: { gap: 10, paddingTop: space.md, paddingBottom: 10 },
 });

@@ -5,6 +5,7 @@ import { Notice, useAnnouncement } from '../../../components/feedback';
 import { Avatar } from '../../../components/identity';
 import { Text } from '../../../components/text';
 import { useVisitWords } from '../../../components/visits';
+import { useIsShort } from '../../../hooks/layout';
 import { useColors } from '../../../hooks/theme';
 import { useNow } from '../../../hooks/time';
 import { radius, space } from '../../../themes';
@@ -19,6 +20,7 @@ interface OutcomeProps {
 export function Outcome({ visit }: OutcomeProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isShort = useIsShort();
   const words = useVisitWords();
   const { label, tone } = words.tag(visit, useNow());
   const name = visit.host.full_name;
@@ -31,13 +33,15 @@ export function Outcome({ visit }: OutcomeProps) {
   return (
     <>
       <View aria-live="polite" style={styles.outcome}>
-        <View style={[styles.halo, { backgroundColor: `${colors[tone]}1F` }]}>
-          <Avatar
-            name={isWithHost ? name : words.name(visit)}
-            size={112}
-            ring={tone}
-          />
-        </View>
+        {!isShort && (
+          <View style={[styles.halo, { backgroundColor: `${colors[tone]}1F` }]}>
+            <Avatar
+              name={isWithHost ? name : words.name(visit)}
+              size={112}
+              ring={tone}
+            />
+          </View>
+        )}
         <Text
           variant={isPending ? 'name' : 'figure'}
           color={isWithHost ? 'text' : tone}

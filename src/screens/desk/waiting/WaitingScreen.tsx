@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PrintBadge } from '../../../components/badges';
-import { Button } from '../../../components/buttons';
+import { Button, ButtonRow } from '../../../components/buttons';
 import { Card } from '../../../components/cards';
 import { InnerHeader } from '../../../components/headers';
 import { Screen } from '../../../components/layout';
@@ -26,14 +26,14 @@ export function WaitingScreen({ route, navigation }: ScreenProps<'Waiting'>) {
         />
       }
       footer={
-        <>
+        <ButtonRow minWidth={200}>
           <Button
             label={t('desk.waiting.next')}
             onPress={() => navigation.navigate('Desk')}
           />
-          {data && <PrintBadge visit={data} />}
+          {data?.status === 'checked_in' && <PrintBadge visit={data} />}
           {data && !isOver && !data.held && <CallHostButton host={data.host} />}
-        </>
+        </ButtonRow>
       }
     >
       <QueryState query={query}>

@@ -27,7 +27,12 @@ export function useCallHost({ full_name: name, phone, email }: Visit['host']) {
         <Text color="muted">
           {t(phone ? 'desk.call.dial' : 'desk.call.noPhone')}
         </Text>
-        <Text selectable variant={phone ? 'welcome' : 'title'}>
+        {/* A number is large already, and any larger would break in two. */}
+        <Text
+          selectable
+          allowFontScaling={!phone}
+          variant={phone ? 'welcome' : 'title'}
+        >
           {phone ?? email}
         </Text>
       </Sheet>

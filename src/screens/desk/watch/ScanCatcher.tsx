@@ -1,11 +1,7 @@
-import {
-  NavigationContainerRefContext,
-  useNavigation,
-} from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { useConnection } from '../../../hooks/connection';
-import { caughtCode } from '../../../hooks/desk';
+import { useCodeHandOver } from '../../../hooks/desk';
 import { useDevice } from '../../../hooks/services';
 
 const SCREENS = ['Desk', 'Waiting', 'CheckOut'];
@@ -14,10 +10,9 @@ const PAUSE_MS = 2_000;
 
 /** Takes a hand scanner's typing to Scan QR. Its Enter would otherwise press whichever button has the focus. */
 export function ScanCatcher() {
-  const navigation = useNavigation();
+  const handOver = useCodeHandOver();
   const container = use(NavigationContainerRefContext);
   const { barcodeCamera } = useDevice();
-  const isOffline = useConnection() === 'offline';
   const input = useRef<TextInput>(null);
   const lastKeyAt = useRef(0);
 
@@ -41,13 +36,6 @@ export function ScanCatcher() {
     lastKeyAt.current = Date.now();
   }
 
-  function handOver(code: string) {
-    input.current?.clear();
-    // Offline it would be sent later, unseen.
-    caughtCode.set(isOffline ? null : code);
-    navigation.navigate('ScanQr');
-  }
-
   return (
     !!barcodeCamera.onStrayTyping && (
       <TextInput
@@ -58,7 +46,10 @@ export function ScanCatcher() {
         autoCapitalize="none"
         autoComplete="off"
         onKeyPress={dropSlip}
-        onSubmitEditing={({ nativeEvent }) => handOver(nativeEvent.text.trim())}
+        onSubmitEditing={({ nativeEvent }) => {
+          input.current?.clear();
+          handOver(nativeEvent.text.trim());
+        }}
         style={styles.unseen}
       />
     )

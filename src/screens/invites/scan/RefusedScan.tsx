@@ -6,6 +6,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { Button, LinkButton } from '../../../components/buttons';
+import { Notice } from '../../../components/feedback';
 import { useInviteWords } from '../../../components/invites';
 import { useEndpoint } from '../../../hooks/api';
 import { errorText, type ApiError } from '../../../services/api';
@@ -62,6 +63,14 @@ export function RefusedScan({ refusal, onDone }: RefusedScanProps) {
       name={visit && words.name(visit)}
       detail={visit && words.window(visit)}
     >
+      <Notice
+        tone="neutral"
+        message={
+          refusal.code === 'held' &&
+          visit?.refused === false &&
+          t('desk.waiting.heldHelp')
+        }
+      />
       {offersWalkIn && (
         <Button
           label={t(

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../../components/layout';
 import { useIsWide } from '../../../hooks/layout';
 import { space } from '../../../themes';
@@ -21,7 +21,8 @@ interface ScannerProps {
 
 export function Scanner({ header, location }: ScannerProps) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsWide() || width > height;
   const isFocused = useIsFocused();
   const { outcome, clear, isChecking, submit, see } = useScanning(location.id);
 
@@ -31,8 +32,12 @@ export function Scanner({ header, location }: ScannerProps) {
       width="full"
       footer={isFocused && <HandScannerField onCode={submit} />}
     >
-      <View style={[styles.panes, isWide && styles.sideBySide]}>
-        <View role="status" aria-live="polite" style={isWide && styles.half}>
+      <View style={[styles.panes, isSideBySide && styles.sideBySide]}>
+        <View
+          role="status"
+          aria-live="polite"
+          style={isSideBySide && styles.half}
+        >
           {outcome?.visit && <Arrival visit={outcome.visit} />}
           {outcome?.refusal && (
             <RefusedScan refusal={outcome.refusal} onDone={clear} />
@@ -49,7 +54,7 @@ export function Scanner({ header, location }: ScannerProps) {
             />
           )}
         </View>
-        <View style={isWide ? styles.half : styles.rest}>
+        <View style={isSideBySide ? styles.half : styles.rest}>
           {isFocused && <CameraPane onCode={see} />}
         </View>
       </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../../components/feedback';
 import { Icon, Text } from '../../../components/text';
-import { useIsWide } from '../../../hooks/layout';
+import { useIsShort, useIsWide } from '../../../hooks/layout';
 import { useCardSurface, useColors } from '../../../hooks/theme';
 import { space, type Tone } from '../../../themes';
 import { dotted } from '../../../utils/dotted';
@@ -32,25 +32,27 @@ export function Verdict({
 }: VerdictProps) {
   const colors = useColors();
   const surface = useCardSurface();
+  const isShort = useIsShort();
   const isWide = useIsWide();
   useAnnouncement(!quiet && dotted(title, name, detail));
   const tinted = {
     borderColor: colors[tone],
     backgroundColor: `${colors[tone]}14`,
   };
+  const roomyName = isWide ? 'figure' : 'welcome';
   const iconSize = (quiet ? 40 : 80) * (isWide ? 2 : 1);
   return (
     <View style={[surface, styles.panel, !quiet && [styles.edged, tinted]]}>
-      <Icon icon={icon} color={tone} size={iconSize} />
+      {!isShort && <Icon icon={icon} color={tone} size={iconSize} />}
       <Text
-        variant={quiet ? 'name' : 'figure'}
+        variant={quiet || isShort ? 'name' : 'figure'}
         color={quiet ? 'text' : tone}
         centered
       >
         {title}
       </Text>
       {!!name && (
-        <Text variant={isWide ? 'figure' : 'welcome'} centered>
+        <Text variant={isShort ? 'button' : roomyName} centered>
           {name}
         </Text>
       )}
