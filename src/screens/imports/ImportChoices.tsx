@@ -1,4 +1,4 @@
-import Columns3 from 'lucide-react-native/icons/columns-3';
+import { STAFF_COLUMNS } from '@anteroom/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconRow } from '../../components/cards';
 import { Notice } from '../../components/feedback';
+import { ColumnsRow, ColumnsSheet } from '../../components/imports';
 import { ChoiceSheet, SwitchRow } from '../../components/inputs';
 import { useLocations } from '../../hooks/session';
 import { space } from '../../themes';
-import { ColumnsSheet } from './ColumnsSheet';
 import type { Plan, StaffImport } from './useStaffImport';
 
 interface ImportChoicesProps {
@@ -26,7 +26,7 @@ export function ImportChoices({ staffImport, plan }: ImportChoicesProps) {
     ...useLocations().open.map(({ id, name }) => ({ value: id, label: name })),
     { value: undefined, label: t('imports.location.none') },
   ];
-  const keys = [...new Set(plan.columns.flatMap(column => column.key ?? []))];
+  const keys = plan.columns.flatMap(column => column.key ?? []);
   const isMatched =
     keys.includes('email') && keys.some(key => key.endsWith('_name'));
   const isBusy = staffImport.isReading || staffImport.isSaving;
@@ -42,12 +42,8 @@ export function ImportChoices({ staffImport, plan }: ImportChoicesProps) {
           valueColor="success"
           onPress={staffImport.pick}
         />
-        <IconRow
-          icon={Columns3}
-          label={t('imports.columns.title')}
-          detail={keys.map(key => t(`imports.keys.${key}`)).join(', ')}
-          value={t('imports.columns.match')}
-          valueColor="success"
+        <ColumnsRow
+          columns={plan.columns}
           onPress={() => setSheet('columns')}
         />
         <IconRow
@@ -86,6 +82,7 @@ export function ImportChoices({ staffImport, plan }: ImportChoicesProps) {
       {sheet === 'columns' && (
         <ColumnsSheet
           columns={plan.columns}
+          meanings={STAFF_COLUMNS}
           onChoose={staffImport.chooseColumns}
           onClose={close}
         />

@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { afterAll, expect, afterEach, test } from 'vitest';
 import { startStage } from '../../support/browser';
 import { button, field } from '../../support/desk';
@@ -7,6 +8,17 @@ import { createOffice } from '../../support/office';
 const stage = await startStage();
 afterAll(stage.stop);
 afterEach(stage.closePages);
+
+async function addFile(page: Page, csv: string) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'CSV or Excel').click();
+  const chooser = await choosing;
+  await chooser.setFiles({
+    name: 'guests.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(csv),
+  });
+}
 
 test('a pasted To line and a file become a group, whose arrivals are counted live', async () => {
   const office = await createOffice(stage.server);
@@ -21,17 +33,10 @@ test('a pasted To line and a file become a group, whose arrivals are counted liv
   await button(host, /^Ana Souza.*Enter an e-mail address/).click();
   await field(host, 'E-mail').fill('ana@verde.example');
   await button(host, 'Done').click();
-  const choosing = host.waitForEvent('filechooser');
-  await button(host, 'CSV or Excel').click();
-  await (
-    await choosing
-  ).setFiles({
-    name: 'guests.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(
-      'Name;E-Mail\nJonas Berg;jo@fjord.example\nMei Tanaka;mei@kestrel.example',
-    ),
-  });
+  await addFile(
+    host,
+    'Name;E-Mail\nJonas Berg;jo@fjord.example\nMei Tanaka;mei@kestrel.example',
+  );
   await host.getByLabel('Date', { exact: true }).fill(day());
   await host.getByLabel('Start', { exact: true }).fill('23:30');
   await button(host, 'Send 3 invitations').click();
@@ -42,6 +47,73 @@ test('a pasted To line and a file become a group, whose arrivals are counted liv
   const { items } = await office.host.call('listInvites');
   await scan((await passOf(items[0]!)).code);
   await host.getByRole('heading', { name: '1 of 3 arrived' }).waitFor();
+});
+
+test('misread columns are corrected, for the guests last added alone', async () => {
+  const office = await createOffice(stage.server);
+  const host = await stage.open(office.host, { path: 'pre-register' });
+  async function match(column: RegExp, meaning: string) {
+    await button(host, /^Columns/).click();
+    await button(host, column).click();
+    await host.getByRole('radio', { name: meaning, exact: true }).click();
+    await button(host, 'Done').click();
+  }
+
+  await host.getByRole('tab', { name: 'Group' }).click();
+  await field(host, 'Guests').fill(
+    'Name\tE-mail\tSent by\nMei Tanaka\tmei@kestrel.example\tKestrel Labs',
+  );
+  await button(host, 'Add to list').click();
+  await match(/^Sent by/, 'Company');
+  await button(host, /^Mei Tanaka.*Kestrel Labs/).waitFor();
+  await addFile(
+    host,
+    'Name,Who comes,E-mail\nYear-end audit,Jonas Berg,jo@fjord.example',
+  );
+  await button(host, /^Year-end audit/).waitFor();
+  await match(/^Who comes/, 'Name');
+
+  // Reading the file again would undo an edit by hand.
+  await button(host, /^Jonas Berg/).click();
+  await field(host, 'Company').fill('Fjord Audit');
+  await button(host, 'Done').click();
+  await button(host, /^Columns/).waitFor({ state: 'detached' });
+  await button(host, 'Send 2 invitations').click();
+
+  await host.getByText('0 of 2 arrived').waitFor();
+  const { items } = await office.host.call('listVisits', { query: {} });
+  expect(
+    items
+      .map(({ visitor }) => `${visitor?.full_name}, ${visitor?.company}`)
+      .sort(),
+  ).toEqual(['Jonas Berg, Fjord Audit', 'Mei Tanaka, Kestrel Labs']);
+});
+
+test('a visit moved to a night shift says that it ends next day, and keeps its code', async () => {
+  const office = await createOffice(stage.server, { timezone: 'UTC' });
+  const { invite, passOf, mailsOf, day } = invitesOf(stage.server, office);
+  const visit = await invite({ date: day(1), start: '09:00', end: '10:00' });
+  const host = await stage.open(office.host, { path: `invites/${visit.id}` });
+  const sheet = host.getByRole('dialog');
+
+  await button(host, 'Reschedule').click();
+  await sheet.getByLabel('Date').fill(day(2));
+  await sheet.getByLabel('Start').fill('22:00');
+  await sheet.getByText('23:00', { exact: true }).waitFor();
+  expect(await sheet.getByText('Next day').count()).toBe(0);
+  await sheet.getByLabel('End', { exact: true }).fill('06:00');
+  await sheet.getByText('Next day').waitFor();
+  await button(sheet, 'Save and send').click();
+
+  await host.getByText('22:00–06:00').waitFor();
+  expect(
+    await office.host.call('getVisit', { params: { id: visit.id } }),
+  ).toMatchObject({
+    scheduled_start: `${day(2)}T22:00:00.000Z`,
+    scheduled_end: `${day(3)}T06:00:00.000Z`,
+  });
+  expect((await passOf(visit)).code).toBe(visit.code);
+  expect(await mailsOf(visit)).toHaveLength(2);
 });
 
 test('a weekly guest is invited again from a past visit, and one date is cancelled alone', async () => {

@@ -1,14 +1,15 @@
+import { GUEST_COLUMNS } from '@anteroom/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/buttons';
 import { Notice } from '../../../components/feedback';
+import { ColumnsRow, ColumnsSheet } from '../../../components/imports';
 import { TextField } from '../../../components/inputs';
-import { useAction } from '../../../hooks/api';
-import { usePickedFile } from '../../../hooks/imports';
-import { errorText } from '../../../services/api';
 import { GuestRoster } from './GuestRoster';
 import type { GuestList } from './useGuestList';
+import { useGuestReading } from './useGuestReading';
 
 interface GuestListFieldProps {
   list: GuestList;
@@ -17,22 +18,9 @@ interface GuestListFieldProps {
 
 export function GuestListField({ list, error }: GuestListFieldProps) {
   const { t } = useTranslation();
-  const { text, setText, unreadDetails } = list;
-  const readText = useAction('readGuestText', {
-    refresh: false,
-    onSuccess({ rows }, { body }) {
-      list.add(rows);
-      // What was typed while the server read stays.
-      setText(now => now.replace(body.text, '').trimStart());
-    },
-  });
-  const readFile = useAction('readGuestFile', {
-    refresh: false,
-    onSuccess: ({ rows }) => list.add(rows),
-  });
-  const { pick, failure } = usePickedFile(file =>
-    readFile.mutate({ query: {}, options: { upload: file.asUpload() } }),
-  );
+  const { unreadDetails } = list;
+  const { text, file, columns, chooseColumns } = useGuestReading(list);
+  const [isMatching, setIsMatching] = useState(false);
 
   return (
     <>
@@ -45,12 +33,9 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
         label={t('groups.list.label')}
         placeholder={t('groups.list.example')}
         help={t('groups.list.help')}
-        value={text}
-        error={readText.error ? errorText(readText.error) : error}
-        onChangeText={typed => {
-          if (readText.error) readText.reset();
-          setText(typed);
-        }}
+        value={list.text}
+        error={text.failure ?? error}
+        onChangeText={text.change}
       />
       <ButtonRow>
         <Button
@@ -58,23 +43,20 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
           variant="accent"
           icon={UserPlus}
           label={t('groups.list.add')}
-          disabled={!text.trim()}
-          busy={readText.isPending}
-          onPress={() => readText.mutate({ body: { text } })}
+          disabled={!list.text.trim()}
+          busy={text.isReading}
+          onPress={text.add}
         />
         <Button
           compact
           variant="outline"
           icon={FileSpreadsheet}
           label={t('groups.list.fromFile')}
-          busy={readFile.isPending}
-          onPress={pick}
+          busy={file.isReading}
+          onPress={file.add}
         />
       </ButtonRow>
-      <Notice
-        tone="danger"
-        message={failure ?? (readFile.error && errorText(readFile.error))}
-      />
+      <Notice tone="danger" message={file.failure} />
       <Notice
         tone="warning"
         message={
@@ -83,6 +65,17 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
         }
       />
       {list.guests.length > 0 && <GuestRoster list={list} />}
+      {columns && (
+        <ColumnsRow columns={columns} onPress={() => setIsMatching(true)} />
+      )}
+      {columns && isMatching && (
+        <ColumnsSheet
+          columns={columns}
+          meanings={GUEST_COLUMNS}
+          onChoose={chooseColumns}
+          onClose={() => setIsMatching(false)}
+        />
+      )}
     </>
   );
 }

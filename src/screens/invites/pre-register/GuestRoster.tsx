@@ -40,7 +40,7 @@ export function GuestRoster({ list }: GuestRosterProps) {
         key={key}
         icon={problems ? CircleAlert : User}
         color={problems && 'danger'}
-        label={guest.full_name || guest.email}
+        label={guest.full_name || t('imports.row.noName')}
         detail={dotted(guest.email, guest.company, ...faults)}
         right={<Icon icon={Pencil} color="muted" size={16} />}
         onPress={() => setEdited(guest)}

@@ -28,6 +28,7 @@ const lostADetail = (row: GuestRow) =>
 export function useGuestList() {
   const [text, setText] = useState('');
   const [guests, setGuests] = useState<GuestValues[]>([]);
+  const [latest, setLatest] = useState<GuestValues[]>([]);
   const [unreadDetails, setUnreadDetails] = useState(0);
 
   // Those who need mending come first.
@@ -51,28 +52,40 @@ export function useGuestList() {
       : undefined;
   }
 
+  function editTo(edited: GuestValues[]) {
+    setGuests(edited);
+    setLatest([]);
+  }
+
   return {
     text,
     setText,
     guests,
     listed,
+    /** Those last added. None after an edit by hand, which reading them again would undo. */
+    latest,
     /** How many of the last rows added had a phone or company that was left out. */
     unreadDetails,
     problem: problem(),
     isEmpty: !text && guests.length === 0,
-    add(rows: GuestRow[]) {
-      setGuests(known => withoutRepeats([...known, ...rows.map(guestOf)]));
+    add(rows: GuestRow[], inPlaceOf: GuestValues[]) {
+      const added = rows.map(guestOf);
+      setGuests(known =>
+        withoutRepeats([
+          ...known.filter(each => !inPlaceOf.includes(each)),
+          ...added,
+        ]),
+      );
+      setLatest(added);
       setUnreadDetails(rows.filter(lostADetail).length);
     },
     /** With no one in their place, the guest is removed. */
     replace: (guest: GuestValues, by?: GuestValues) =>
-      setGuests(known =>
-        known.flatMap(each => (each === guest ? (by ?? []) : each)),
-      ),
+      editTo(guests.flatMap(each => (each === guest ? (by ?? []) : each))),
     removeMarked: () =>
-      setGuests(listed.flatMap(each => (each.problems ? [] : each.guest))),
+      editTo(listed.flatMap(each => (each.problems ? [] : each.guest))),
     removeAll() {
-      setGuests([]);
+      editTo([]);
       setUnreadDetails(0);
     },
   };

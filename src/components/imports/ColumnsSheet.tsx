@@ -1,26 +1,29 @@
-import { STAFF_COLUMNS, type ListColumn } from '@anteroom/contract';
+import type { ColumnKey, ListColumn } from '@anteroom/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons';
-import { SelectField } from '../../components/inputs';
-import { Sheet } from '../../components/sheets';
-import { Text } from '../../components/text';
+import { Button } from '../buttons';
+import { SelectField } from '../inputs';
+import { Sheet } from '../sheets';
+import { Text } from '../text';
 
 interface ColumnsSheetProps {
   columns: ListColumn[];
+  /** What a column of this list can hold. */
+  meanings: readonly ColumnKey[];
   onChoose: (keys: ListColumn['key'][]) => void;
   onClose: () => void;
 }
 
 export function ColumnsSheet({
   columns,
+  meanings,
   onChoose,
   onClose,
 }: ColumnsSheetProps) {
   const { t } = useTranslation();
   const [keys, setKeys] = useState(columns.map(column => column.key));
   const choices = [
-    ...STAFF_COLUMNS.map(value => ({
+    ...meanings.map(value => ({
       value,
       label: t(`imports.keys.${value}`),
     })),

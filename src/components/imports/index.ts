@@ -1,0 +1,2 @@
+export { ColumnsRow } from './ColumnsRow';
+export { ColumnsSheet } from './ColumnsSheet';
