@@ -29,7 +29,7 @@ Turn on **$t(manage.member.fireWarden)** to let a host take the roll call at the
 
 ## Change something later
 
-Open the person and choose **$t(manage.member.edit)**. A new role holds at once. Until they join, you can also choose **$t(manage.member.resend)** or **$t(manage.member.withdraw)**.`,
+Open the person and choose **$t(manage.member.edit)**. A new role holds at once. Until they join, you can also choose **$t(manage.member.resend)** or **$t(manage.member.withdraw)**. If you correct their e-mail address, the invitation goes to the new one and the old code stops working.`,
 
   'import-staff': `# Import staff from a file
 
@@ -50,7 +50,9 @@ You can import a newer file at any time. People who aren't in it stay as they ar
 2. If they have open visits, pick a colleague under **$t(manage.deactivate.successor)**.
 3. Confirm. They are signed out everywhere, and can't be picked as a host.
 
-Their past visits stay in the log, and **$t(manage.member.reactivate)** brings them back. The last administrator can't be deactivated until another has joined.`,
+Their past visits stay in the log, and **$t(manage.member.reactivate)** brings them back. The last administrator can't be deactivated until another has joined.
+
+For someone who has never joined and has no visits, choose **$t(manage.member.withdraw)** or **$t(manage.member.remove)** instead.`,
 
   locations: `# Add or close a location
 
@@ -105,7 +107,9 @@ Below the tiles are the last seven days' check-ins and the **$t(ledger.dashboard
 
 The file holds each visit's details and answers. Times are those of each location, and ID numbers are masked.
 
-One file holds at most 50,000 visits. For more, export fewer dates at a time.`,
+One file holds at most 50,000 visits. For more, export fewer dates at a time.
+
+CSV puts an apostrophe before a number such as +442079460123 or 02079460123, and before anything that looks like a formula, so that a spreadsheet leaves it as typed. **$t(ledger.export.xlsx)** needs none, and adds none.`,
 
   delete: `# Delete a visit
 

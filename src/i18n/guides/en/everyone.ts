@@ -5,7 +5,7 @@ export const everyone = {
 
 1. Choose the siren at the top of your home screen, then **$t(rollCall.start.action)**. If one has begun, choose **$t(rollCall.start.join)**.
 2. Tick each visitor who is safe. Choose a name to call them or their host.
-3. For someone who was never registered, choose **$t(rollCall.add.title)**.
+3. For someone who was never registered, choose **$t(rollCall.add.title)**. It is the person with a plus, at the top.
 4. When you are done, use **$t(rollCall.end.hint)**, or **$t(rollCall.end.action)** on a wide screen. You can then share or print the report.
 
 Several people can tick at once. With no connection, carry on: your ticks are sent when it returns, and only then are hosts alerted.

@@ -24,7 +24,7 @@ The audit trail records sign-ins, changes to staff, locations, forms and the wat
 
 1. Open **$t(security.title)**, then **$t(security.audit.title)**.
 2. Narrow it by activity and by dates.
-3. Choose **$t(ledger.export.title)** to keep those entries as a file.
+3. Choose **$t(ledger.export.title)** to keep those entries as a file. On a phone it is the download arrow at the top.
 
 Entries can't be changed or deleted in the app.
 

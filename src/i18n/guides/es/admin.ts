@@ -29,7 +29,7 @@ Activa **$t(manage.member.fireWarden)** para que un anfitrión pueda hacer el re
 
 ## Cambiar algo después
 
-Abre su ficha y elige **$t(manage.member.edit)**. Un rol nuevo se aplica al instante. Mientras no se haya unido, también puedes elegir **$t(manage.member.resend)** o **$t(manage.member.withdraw)**.`,
+Abre su ficha y elige **$t(manage.member.edit)**. Un rol nuevo se aplica al instante. Mientras no se haya unido, también puedes elegir **$t(manage.member.resend)** o **$t(manage.member.withdraw)**. Si corriges su correo, la invitación va a la nueva dirección y el código anterior deja de funcionar.`,
 
   'import-staff': `# Importa el personal desde un archivo
 
@@ -50,7 +50,9 @@ Puedes importar un archivo más reciente cuando quieras. Quien no esté en él q
 2. Si tiene visitas abiertas, elige a un colega en **$t(manage.deactivate.successor)**.
 3. Confirma. Se cierran todas sus sesiones y ya no puede recibir visitas.
 
-Sus visitas pasadas siguen en el registro, y **$t(manage.member.reactivate)** le devuelve el acceso. No se puede desactivar al último administrador hasta que se una otro.`,
+Sus visitas pasadas siguen en el registro, y **$t(manage.member.reactivate)** le devuelve el acceso. No se puede desactivar al último administrador hasta que se una otro.
+
+Para alguien que nunca se unió y no tiene visitas, elige en su lugar **$t(manage.member.withdraw)** o **$t(manage.member.remove)**.`,
 
   locations: `# Añade o cierra una ubicación
 
@@ -105,7 +107,9 @@ Debajo están las entradas de los últimos siete días y la sección **$t(ledger
 
 El archivo incluye los datos y las respuestas de cada visita. Las horas son las de cada ubicación, y los números de documento van ocultos.
 
-En un archivo caben 50 000 visitas. Si hay más, exporta menos fechas cada vez.`,
+En un archivo caben 50 000 visitas. Si hay más, exporta menos fechas cada vez.
+
+El CSV pone un apóstrofo delante de un número como +442079460123 o 02079460123, y de todo lo que parezca una fórmula, para que la hoja de cálculo no lo cambie. **$t(ledger.export.xlsx)** no lo necesita ni lo añade.`,
 
   delete: `# Elimina una visita
 

@@ -5,7 +5,7 @@ export const everyone = {
 
 1. Elige la sirena en la parte superior de tu pantalla de inicio y luego **$t(rollCall.start.action)**. Si ya hay uno en marcha, elige **$t(rollCall.start.join)**.
 2. Marca a cada visitante que esté a salvo. Elige un nombre para llamarle o llamar a su anfitrión.
-3. Para alguien que no se registró, elige **$t(rollCall.add.title)**.
+3. Para alguien que no se registró, elige **$t(rollCall.add.title)**. Es el icono de una persona con un signo más, arriba.
 4. Al acabar, usa **$t(rollCall.end.hint)**, o **$t(rollCall.end.action)** en una pantalla ancha. Después puedes compartir o imprimir el informe.
 
 Pueden marcar varias personas a la vez. Sin conexión, continúa: tus marcas se envían cuando vuelve, y solo entonces se avisa a los anfitriones.

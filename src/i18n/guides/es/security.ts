@@ -24,7 +24,7 @@ La auditoría anota los inicios de sesión, los cambios de personal, ubicaciones
 
 1. Abre **$t(security.title)** y luego **$t(security.audit.title)**.
 2. Filtra por actividad y por fechas.
-3. Elige **$t(ledger.export.title)** para guardar esas anotaciones en un archivo.
+3. Elige **$t(ledger.export.title)** para guardar esas anotaciones en un archivo. En un teléfono es la flecha de descarga, arriba.
 
 Las anotaciones no se pueden cambiar ni borrar desde la aplicación.
 
