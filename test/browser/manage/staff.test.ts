@@ -8,7 +8,7 @@ const stage = await startStage();
 afterEach(stage.closePages);
 afterAll(stage.stop);
 
-test('an administrator invites a fire warden, then withdraws the invitation', async () => {
+test('an administrator invites a fire warden, corrects their address and role, then withdraws the invitation', async () => {
   const { admin, host, location } = await createOffice(stage.server);
   const email = 'noor@northwind.example';
   const page = await stage.open(admin, { path: 'staff' });
@@ -30,6 +30,15 @@ test('an administrator invites a fire warden, then withdraws the invitation', as
     { role: 'receptionist', fire_warden: true, location_ids: [location.id] },
   ]);
   expect((await mailedCode(stage.server, email)).code).toHaveLength(6);
+
+  const corrected = 'noor.rahman@northwind.example';
+  await button(page, /^Edit details.*e-mail/).click();
+  await field(page, 'E-mail').fill(corrected);
+  await page.getByRole('radio', { name: /^Administrator/ }).click();
+  await button(page, 'Save').click();
+  await page.getByText(`An invitation is on its way to ${corrected}`).waitFor();
+  expect(await find()).toMatchObject([{ role: 'admin', email: corrected }]);
+  expect((await mailedCode(stage.server, corrected)).code).toHaveLength(6);
 
   await button(page, 'Withdraw invitation').click();
   await button(page, 'Remove').click();

@@ -12,7 +12,14 @@ export function EditStaffScreen({
   const leaveWith = useLeaveWith();
   const query = useEndpoint('getStaffMember', { params });
   const update = useAction('updateStaff', {
-    onSuccess: () => leaveWith(t('manage.saved')),
+    onSuccess({ email, active, invited_at }, { body }) {
+      const isInvitedAgain = body.email && active && invited_at;
+      leaveWith(
+        isInvitedAgain
+          ? t('manage.staff.invited', { email })
+          : t('manage.saved'),
+      );
+    },
   });
   const title = t('manage.member.edit');
 

@@ -56,7 +56,11 @@ export function StaffActions({ person, onWithdrawn }: StaffActionsProps) {
       <IconRow
         icon={Pencil}
         label={t('manage.member.edit')}
-        detail={t('manage.member.editHelp')}
+        detail={t(
+          person.joined
+            ? 'manage.member.editHelp'
+            : 'manage.member.editInvitedHelp',
+        )}
         onPress={() => navigation.navigate('EditStaff', params)}
       />
       {isAwaited && (
