@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/api';
 import { useIsWide } from '../../hooks/layout';
 import { useNow } from '../../hooks/time';
 import { useFailureToast, useToast } from '../../hooks/toast';
+import { failedWith } from '../../services/api';
 import { space } from '../../themes';
 import { Button } from '../buttons';
 import { VisitCard } from '../visits';
@@ -21,6 +22,7 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const showFailure = useFailureToast();
   const words = useInviteWords();
   const isWide = useIsWide();
   const now = useNow();
@@ -33,7 +35,10 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
         navigation.navigate('MissingDetails', { id: arrived.id });
       }
     },
-    onError: useFailureToast(),
+    onError: error =>
+      failedWith(error, 'held')
+        ? toast(t('desk.waiting.heldHelp'), { tone: 'warning' })
+        : showFailure(error),
   });
 
   const action = visit.host.active
@@ -51,7 +56,7 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
         onPress: () => navigation.navigate('WalkIn', { fromVisitId: id }),
       };
 
-  const button = !visit.held && (
+  const button = !visit.refused && (
     <Button
       compact
       variant="accent"
