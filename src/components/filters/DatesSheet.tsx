@@ -5,14 +5,13 @@ import {
   rangeProblems,
 } from '@anteroom/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
+import { ButtonRow } from '../buttons';
 import { ChipGroup } from '../choices';
 import { DateTimeField } from '../date-inputs';
 import { Section } from '../layout';
 import { FormSheet } from '../sheets';
 import { useSchemaForm } from '../../hooks/forms';
-import { space } from '../../themes';
 import type { LogFilters } from '../../types/routes/ledger';
 
 type Dates = Pick<LogFilters, 'period' | 'from' | 'to'>;
@@ -60,25 +59,19 @@ export function DatesSheet({ value, onChoose, onClose }: DatesSheetProps) {
         onChange={period => choose(period === 'any' ? {} : { period })}
       />
       <Section title={t('ledger.filters.range')}>
-        <View style={styles.range}>
+        <ButtonRow minWidth={160}>
           {(['from', 'to'] as const).map(end => (
-            <View key={end} style={styles.end}>
-              <DateTimeField
-                mode="date"
-                label={t(`ledger.filters.${end}`)}
-                value={form.values[end]}
-                error={form.errorAt(end)}
-                onChange={date => form.setValue(end, date)}
-              />
-            </View>
+            <DateTimeField
+              key={end}
+              mode="date"
+              label={t(`ledger.filters.${end}`)}
+              value={form.values[end]}
+              error={form.errorAt(end)}
+              onChange={date => form.setValue(end, date)}
+            />
           ))}
-        </View>
+        </ButtonRow>
       </Section>
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  range: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  end: { flexBasis: 160, flexGrow: 1 },
-});

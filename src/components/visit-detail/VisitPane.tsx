@@ -7,7 +7,7 @@ import { useColors } from '../../hooks/theme';
 import { space } from '../../themes';
 import { IconButton } from '../buttons';
 import { QueryState } from '../queries';
-import { MainAction } from './MainAction';
+import { useNextStep } from './useNextStep';
 import { VisitRecord } from './VisitRecord';
 
 interface VisitPaneProps {
@@ -22,6 +22,7 @@ export function VisitPane({ id, onClose }: VisitPaneProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const query = useEndpoint('getVisit', { params: { id } });
+  const nextStep = useNextStep(query.data);
   return (
     <View
       key={id}
@@ -54,9 +55,7 @@ export function VisitPane({ id, onClose }: VisitPaneProps) {
           {visit => <VisitRecord visit={visit} onDeleted={onClose} />}
         </QueryState>
       </ScrollView>
-      <View style={styles.footer}>
-        {query.data && <MainAction visit={query.data} />}
-      </View>
+      {nextStep && <View style={styles.footer}>{nextStep}</View>}
     </View>
   );
 }

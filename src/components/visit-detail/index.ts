@@ -1,3 +1,3 @@
-export { MainAction } from './MainAction';
+export { useNextStep } from './useNextStep';
 export { VisitPane } from './VisitPane';
 export { VisitRecord } from './VisitRecord';

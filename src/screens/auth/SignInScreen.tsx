@@ -59,6 +59,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         busy={form.isSubmitting}
         onPress={form.submit}
       />
+      {options.data?.sign_up_open && (
+        <Button
+          variant="accent"
+          label={t('auth.signUp.title')}
+          onPress={() => navigation.navigate('CreateAccount')}
+        />
+      )}
       <View>
         <LinkButton
           label={t('auth.signIn.forgot')}
@@ -70,12 +77,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           label={t('auth.signIn.haveCode')}
           onPress={() => navigation.navigate('AcceptInvitation')}
         />
-        {options.data?.sign_up_open && (
-          <LinkButton
-            label={t('auth.signUp.title')}
-            onPress={() => navigation.navigate('CreateAccount')}
-          />
-        )}
         <DeviceChoices />
       </View>
     </AuthPage>

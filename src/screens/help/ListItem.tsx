@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
+import { useTextScale } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { radius, space } from '../../themes';
 
@@ -12,16 +13,18 @@ interface ListItemProps {
 
 export function ListItem({ step, children }: ListItemProps) {
   const colors = useColors();
+  const size = 26 * useTextScale();
+  const marker = [styles.marker, { minWidth: size, minHeight: size }];
   return (
     <View role="listitem" style={styles.item}>
       {step ? (
-        <View style={[styles.marker, { backgroundColor: colors.primary }]}>
+        <View style={[marker, { backgroundColor: colors.primary }]}>
           <Text weight="bold" color="onPrimary">
             {step}
           </Text>
         </View>
       ) : (
-        <View style={styles.marker}>
+        <View style={marker}>
           <View style={[styles.bullet, { backgroundColor: colors.muted }]} />
         </View>
       )}
@@ -35,8 +38,6 @@ const styles = StyleSheet.create({
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 26,
-    minHeight: 26,
     borderRadius: radius.pill,
   },
   bullet: { width: 6, height: 6, borderRadius: radius.pill },

@@ -120,3 +120,24 @@ test('the log scrolls on to its oldest visit', async () => {
     )
     .toBe(1);
 });
+
+test('the log is filtered by a host who has left, and names them after a reload', async () => {
+  const { admin, host, onSite } = await createOffice(stage.server);
+  await onSite();
+  await onSite({ host_id: admin.id, visitor: { full_name: 'Jonas Berg' } });
+  await admin.call('updateStaff', {
+    params: { id: host.id },
+    body: { active: false },
+  });
+  const page = await stage.open(admin, { path: 'log' });
+  await button(page, /^Jonas Berg/).waitFor();
+
+  await button(page, 'Host: Any host').click();
+  await page.getByRole('radio', { name: /^Lena Fischer/ }).click();
+  await button(page, /^Jonas Berg/).waitFor({ state: 'detached' });
+  await page.reload();
+
+  await button(page, 'Host: Lena Fischer').waitFor();
+  await button(page, /^Amara Okafor/).waitFor();
+  expect(await button(page, /^Jonas Berg/).count()).toBe(0);
+});

@@ -12,6 +12,9 @@ import { useDevice } from '../../../hooks/services';
 import { useFailureToast, useToast } from '../../../hooks/toast';
 import { ReaddressSheet } from './ReaddressSheet';
 
+// Any narrower, and a Spanish label breaks inside its word.
+const BUTTON_WIDTH = 155;
+
 interface InviteActionsProps {
   visit: Visit;
 }
@@ -43,7 +46,7 @@ export function InviteActions({ visit }: InviteActionsProps) {
 
   return (
     <>
-      <ButtonRow>
+      <ButtonRow minWidth={BUTTON_WIDTH}>
         <Button
           compact
           variant="outline"
@@ -61,7 +64,7 @@ export function InviteActions({ visit }: InviteActionsProps) {
           onPress={() => resend.mutate({ params })}
         />
       </ButtonRow>
-      <ButtonRow>
+      <ButtonRow minWidth={BUTTON_WIDTH}>
         <Button
           compact
           variant="outline"

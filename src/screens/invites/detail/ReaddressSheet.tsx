@@ -24,6 +24,7 @@ export function ReaddressSheet({ visit, onClose }: ReaddressSheetProps) {
     <FormSheet
       title={t('invites.detail.readdress')}
       submitLabel={t('invites.detail.saveAndSend')}
+      disabled={!form.dirty}
       unsaved={form.dirty}
       form={form}
       onClose={onClose}

@@ -2,21 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../../components/text';
 import { useColors } from '../../../hooks/theme';
-import { COLUMNS, table } from './table';
+import { COLUMNS, TIMES, table, type Column } from './table';
 
 /** Hidden from screen readers, as each row names its own cells. */
 export function LogHeadings() {
   const { t } = useTranslation();
   const colors = useColors();
+  const heading = (column: Column) => (
+    <View key={column} style={table[column]}>
+      <Text variant="caption" color="muted">
+        {t(`ledger.facts.${column}`)}
+      </Text>
+    </View>
+  );
   return (
     <View aria-hidden style={[table.row, { borderColor: colors.border }]}>
-      {COLUMNS.map(column => (
-        <View key={column} style={table[column]}>
-          <Text variant="caption" color="muted">
-            {t(`ledger.facts.${column}`)}
-          </Text>
-        </View>
-      ))}
+      {COLUMNS.map(heading)}
+      <View style={table.times}>{TIMES.map(heading)}</View>
     </View>
   );
 }

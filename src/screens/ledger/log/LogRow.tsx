@@ -7,7 +7,7 @@ import { Text } from '../../../components/text';
 import { useVisitWords } from '../../../components/visits';
 import { useColors } from '../../../hooks/theme';
 import { useNow } from '../../../hooks/time';
-import { COLUMNS, table } from './table';
+import { COLUMNS, TIMES, table, type Column } from './table';
 import { useStayTimes } from './useStayTimes';
 
 export interface LogRowProps {
@@ -35,6 +35,22 @@ export function LogRow({ visit, selected, onPress }: LogRowProps) {
     out: left,
   };
 
+  const cell = (column: Column) => (
+    <View key={column} style={table[column]}>
+      {column === 'status' ? (
+        <StatusTag {...tag} />
+      ) : (
+        <Text
+          weight={column === 'visitor' ? 'medium' : undefined}
+          color={muted.includes(column) ? 'muted' : 'text'}
+          numberOfLines={2}
+        >
+          {cells[column]}
+        </Text>
+      )}
+    </View>
+  );
+
   return (
     <Touchable
       corner={0}
@@ -45,21 +61,10 @@ export function LogRow({ visit, selected, onPress }: LogRowProps) {
         selected && { backgroundColor: colors.input },
       ]}
     >
-      {COLUMNS.map(column => (
-        <View key={column} style={table[column]}>
-          {column === 'status' ? (
-            <StatusTag {...tag} />
-          ) : (
-            <Text
-              weight={column === 'visitor' ? 'medium' : undefined}
-              color={muted.includes(column) ? 'muted' : 'text'}
-              numberOfLines={2}
-            >
-              {cells[column]}
-            </Text>
-          )}
-        </View>
-      ))}
+      {COLUMNS.map(cell)}
+      <View style={table.times}>
+        {TIMES.filter(time => cells[time]).map(cell)}
+      </View>
     </Touchable>
   );
 }

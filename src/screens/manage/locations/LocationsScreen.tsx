@@ -33,6 +33,12 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
       onPress={() => navigation.navigate('NewLocation')}
     />
   );
+  function linesOf({ address, timezone }: Location) {
+    const clock = dotted(cityOf(timezone), dates.time(now, timezone));
+    return address
+      ? { subtitle: address.replace(/\s*\n\s*/g, ', '), note: clock }
+      : { subtitle: clock };
+  }
   const cardOf = (location: Location) => (
     <StatusCard
       key={location.id}
@@ -45,11 +51,7 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
         />
       }
       title={location.name}
-      subtitle={location.address?.replace(/\s*\n\s*/g, ', ')}
-      note={dotted(
-        cityOf(location.timezone),
-        dates.time(now, location.timezone),
-      )}
+      {...linesOf(location)}
       onPress={() => navigation.navigate('EditLocation', { id: location.id })}
     />
   );

@@ -9,17 +9,14 @@ import { DecisionButtons, LeftButton } from '../decisions';
 import { ReviewButtons } from '../reviews';
 import { SwipeToConfirm } from '../swipe';
 
-interface MainActionProps {
-  visit: Visit;
-}
-
-/** The one next step that this user can take on a visit, if any. */
-export function MainAction({ visit }: MainActionProps) {
+/** The buttons for the one next step that this user can take on a visit, or false, so that no footer stands empty. */
+export function useNextStep(visit: Visit | undefined) {
   const { t } = useTranslation();
   const user = useUser();
   const now = useNow();
   const checkout = useCheckout();
 
+  if (!visit) return false;
   if (may(user, 'review', visit, now)) return <ReviewButtons visit={visit} />;
   if (may(user, 'decide', visit, now)) return <DecisionButtons visit={visit} />;
   if (may(user, 'check_out', visit, now)) {
