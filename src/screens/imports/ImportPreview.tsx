@@ -3,13 +3,13 @@ import {
   type ImportOutcome,
   type StaffImportRow,
 } from '@anteroom/contract';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { StatusCard } from '../../components/cards';
 import { ChipGroup } from '../../components/choices';
 import { ListGap, listStyles } from '../../components/layout';
+import { LongList } from '../../components/lists';
 import { Text } from '../../components/text';
 import { space } from '../../themes';
 import { dotted } from '../../utils/dotted';
@@ -53,7 +53,7 @@ export function ImportPreview({ staffImport, plan }: ImportPreviewProps) {
   const shown = groups.find(group => group.name === chosen) ?? groups[0];
 
   return (
-    <FlashList
+    <LongList
       keyboardShouldPersistTaps="handled"
       data={shown?.people}
       keyExtractor={person =>

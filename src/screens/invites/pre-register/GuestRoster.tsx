@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '../../../components/buttons';
 import { Card, IconRow } from '../../../components/cards';
+import { LongList } from '../../../components/lists';
 import { Sheet } from '../../../components/sheets';
 import { Icon, Text } from '../../../components/text';
 import { wordProblem } from '../../../i18n';
@@ -89,7 +89,7 @@ export function GuestRoster({ list }: GuestRosterProps) {
           }
           onClose={() => setShowsAll(false)}
         >
-          <FlashList data={listed} renderItem={({ item }) => draw(item)} />
+          <LongList data={listed} renderItem={({ item }) => draw(item)} />
           {editor}
         </Sheet>
       ) : (

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Text } from '../../../components/text';
 import { useColors } from '../../../hooks/theme';
 import { COLUMNS, TIMES, table, type Column } from './table';
+
+// Leaves the room that the list below keeps for a browser's scroll bar.
+const SCROLL_BAR_ROOM = Platform.select({
+  web: { overflow: 'hidden', scrollbarGutter: 'stable' } as const,
+});
 
 /** Hidden from screen readers, as each row names its own cells. */
 export function LogHeadings() {
@@ -16,7 +21,10 @@ export function LogHeadings() {
     </View>
   );
   return (
-    <View aria-hidden style={[table.row, { borderColor: colors.border }]}>
+    <View
+      aria-hidden
+      style={[table.row, SCROLL_BAR_ROOM, { borderColor: colors.border }]}
+    >
       {COLUMNS.map(heading)}
       <View style={table.times}>{TIMES.map(heading)}</View>
     </View>

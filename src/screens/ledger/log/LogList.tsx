@@ -1,5 +1,5 @@
 import type { Visit } from '@anteroom/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { ListGap, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { LogCard } from './LogCard';
 import { LogHeadings } from './LogHeadings';
 import { LogRow } from './LogRow';
@@ -63,7 +64,7 @@ export function LogList({
       }
     >
       {isTable && visits.length > 0 && <LogHeadings />}
-      <FlashList
+      <LongList
         ref={list}
         data={visits}
         keyExtractor={visit => visit.id}

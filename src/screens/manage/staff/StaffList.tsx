@@ -5,7 +5,6 @@ import {
   type StaffMember,
   type StaffState,
 } from '@anteroom/contract';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { EmptyState } from '../../../components/feedback';
 import { FilterChip } from '../../../components/filters';
 import { SearchBox } from '../../../components/inputs';
 import { ListGap, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { QueryState } from '../../../components/queries';
 import { usePagedEndpoint } from '../../../hooks/api';
 import { useDebounced } from '../../../hooks/time';
@@ -83,7 +83,7 @@ export function StaffList({ selectedId, onOpen }: StaffListProps) {
       </View>
       <QueryState query={staff}>
         {people => (
-          <FlashList
+          <LongList
             // A new search starts at the top.
             key={[q, role, state].join()}
             data={people}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Download from 'lucide-react-native/icons/download';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
@@ -7,6 +6,7 @@ import { Button, IconButton } from '../../../components/buttons';
 import { EmptyState } from '../../../components/feedback';
 import { InnerHeader } from '../../../components/headers';
 import { Screen, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { QueryState } from '../../../components/queries';
 import { usePagedEndpoint } from '../../../hooks/api';
 import { useIsWide } from '../../../hooks/layout';
@@ -54,7 +54,7 @@ export function AuditTrailScreen() {
       {chips}
       <QueryState query={trail}>
         {entries => (
-          <FlashList
+          <LongList
             key={JSON.stringify(view)}
             data={entries}
             renderItem={({ item }) => (

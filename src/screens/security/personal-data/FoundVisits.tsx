@@ -1,10 +1,10 @@
 import type { Visit } from '@anteroom/contract';
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Notice } from '../../../components/feedback';
 import { Checkbox } from '../../../components/inputs';
 import { ListGap, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { FoundVisit } from './FoundVisit';
 
 interface FoundVisitsProps {
@@ -51,7 +51,7 @@ export function FoundVisits({
         value={visits.every(visit => tickedIds.has(visit.id))}
         onChange={all => onTick(new Set(all ? visits.map(({ id }) => id) : []))}
       />
-      <FlashList
+      <LongList
         data={visits}
         keyExtractor={visit => visit.id}
         renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../../components/feedback';
 import { InnerHeader } from '../../../components/headers';
 import { SearchBox } from '../../../components/inputs';
 import { ListGap, Screen, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { QueryState } from '../../../components/queries';
 import { usePagedEndpoint } from '../../../hooks/api';
 import { useIsWide } from '../../../hooks/layout';
@@ -56,7 +56,7 @@ export function WatchlistScreen({ navigation }: ScreenProps<'Watchlist'>) {
       />
       <QueryState query={watchlist}>
         {entries => (
-          <FlashList
+          <LongList
             key={q}
             data={entries}
             keyExtractor={entry => entry.id}
