@@ -46,6 +46,12 @@ export const asksIfLeft = (kind: AlertKind) =>
 export const isAboutGroup = (kind: AlertKind) =>
   kind === 'group_arrived' || kind === 'group_overdue';
 
-/** A group's one overdue guest is asked about by name. */
-export const wordedAs = ({ kind, group }: Pick<Alert, 'kind' | 'group'>) =>
-  kind === 'group_overdue' && group?.overdue === 1 ? 'overdue' : kind;
+/** A group's one overdue guest is asked about by name, and a held walk-in is at the desk already. */
+export function wordedAs({
+  kind,
+  visit,
+  group,
+}: Pick<Alert, 'kind' | 'visit' | 'group'>): AlertKind {
+  if (kind === 'group_overdue' && group?.overdue === 1) return 'overdue';
+  return kind === 'held' && visit.status === 'pending' ? 'held_at_desk' : kind;
+}

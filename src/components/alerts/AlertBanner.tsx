@@ -62,8 +62,9 @@ export function AlertBanner({ alert }: AlertBannerProps) {
   // Large words need all the room, and say what the icon and the tag do.
   const isPlain = useIsLargeText();
   const showsTime = useWindowDimensions().width >= ROOM_FOR_TIME && !isPlain;
-  const icon = isPlain ? undefined : icons[wordedAs(alert)];
-  const tag = { label: t(`host.alerts.${kind}.tag`), tone: tones[kind] };
+  const topic = wordedAs(alert);
+  const icon = isPlain ? undefined : icons[topic];
+  const tag = { label: t(`host.alerts.${topic}.tag`), tone: tones[kind] };
   const { title, body } = wordAlert(alert);
   useAnnouncement(`${title} ${body}`);
 

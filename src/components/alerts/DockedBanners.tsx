@@ -38,7 +38,8 @@ export function DockedBanners({ only }: DockedBannersProps) {
 
 const styles = StyleSheet.create({
   dock: {
-    maxHeight: '55%',
+    flexShrink: 1,
+    maxHeight: '60%',
     marginTop: 'auto',
     marginHorizontal: -space.gutter,
     borderTopWidth: 1,

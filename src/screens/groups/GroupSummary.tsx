@@ -59,11 +59,17 @@ export function GroupSummary({ group }: GroupSummaryProps) {
           invited > 0 && queued + failed + arrived === 0 && t('groups.allSent')
         }
       />
-      {overdue > 1 && group.last_overdue && (
+      {group.last_overdue && (
         <>
           <Notice
             tone="warning"
-            message={t('groups.overdue', { guests: overdue })}
+            message={
+              overdue > 1
+                ? t('groups.overdue', { guests: overdue })
+                : t('groups.oneOverdue', {
+                    name: words.name(group.last_overdue),
+                  })
+            }
           />
           <LeftButton visit={group.last_overdue} guests={overdue} />
         </>

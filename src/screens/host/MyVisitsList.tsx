@@ -23,7 +23,8 @@ const emptyIcons = {
 interface MyVisitsListProps {
   tab: MyVisitsTab;
   visits: Visit[];
-  /** Scrolls with the list, which on a small screen needs the room. */
+  /** These two scroll with the list. */
+  tabs: ReactNode;
   notice: ReactNode;
   selectedId?: string;
   onOpen: (id: string) => void;
@@ -33,6 +34,7 @@ interface MyVisitsListProps {
 export function MyVisitsList({
   tab,
   visits,
+  tabs,
   notice,
   selectedId,
   onOpen,
@@ -64,6 +66,8 @@ export function MyVisitsList({
       }
       ListHeaderComponent={
         <>
+          {tabs}
+          {tabs && <ListGap />}
           {notice}
           {notice && <ListGap />}
           {offersInvite && visits.length > 0 && (

@@ -7,7 +7,7 @@ import { MainHeader } from '../../components/headers';
 import { Screen } from '../../components/layout';
 import { QueryState } from '../../components/queries';
 import { VisitPane } from '../../components/visit-detail';
-import { useIsWide } from '../../hooks/layout';
+import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import {
   MY_VISITS_TABS,
   useMyVisits,
@@ -21,6 +21,7 @@ import { useNotificationsNotice } from './useNotificationsNotice';
 export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const [tab, setTab] = useState<MyVisitsTab>('waiting');
   const [openedId, setOpenedId] = useState<string>();
   const selectedId = isWide ? openedId : undefined;
@@ -31,6 +32,20 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
   const open = (id: string) =>
     isWide ? setOpenedId(id) : navigation.navigate('VisitDetail', { id });
 
+  // In large text, whatever stayed in place would leave the list no room.
+  const tabsScroll = isLargeText && !!lists[tab].data;
+  const tabs = (
+    <SegmentedTabs
+      tabs={MY_VISITS_TABS.map(value => ({
+        value,
+        label: t(`host.myVisits.${value}.tab`),
+        count: (value === 'waiting' && lists.waiting.data?.length) || undefined,
+      }))}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+
   return (
     <View style={styles.sideBySide}>
       <Screen
@@ -38,23 +53,15 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>) {
         width="list"
         scroll={false}
       >
-        <SegmentedTabs
-          tabs={MY_VISITS_TABS.map(value => ({
-            value,
-            label: t(`host.myVisits.${value}.tab`),
-            count:
-              (value === 'waiting' && lists.waiting.data?.length) || undefined,
-          }))}
-          value={tab}
-          onChange={setTab}
-        />
-        {!lists[tab].data && notice}
+        {!tabsScroll && tabs}
+        {!lists[tab].data && !isLargeText && notice}
         <QueryState query={lists[tab]}>
           {visits => (
             <MyVisitsList
               key={tab}
               tab={tab}
               visits={visits}
+              tabs={tabsScroll && tabs}
               notice={notice}
               selectedId={selectedId}
               onOpen={open}

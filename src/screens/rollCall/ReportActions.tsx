@@ -39,12 +39,14 @@ export function ReportActions({ rollCall }: ReportActionsProps) {
   return (
     <ButtonRow>
       <Button
+        compact
         variant="outline"
         icon={Printer}
         label={t('rollCall.report.print')}
         onPress={printReport}
       />
       <Button
+        compact
         icon={Share2}
         label={t('rollCall.report.share')}
         onPress={shareReport}

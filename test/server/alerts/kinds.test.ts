@@ -138,7 +138,7 @@ test('a hold alerts the administrators, and the host only once it is cleared', a
   expect(subjectsTo(office.host)).toEqual([]);
   expect(await kindsOf(office.admin)).toEqual(['held']);
   expect(subjectsTo(office.admin)).toEqual([
-    'A visit at HQ needs security review',
+    'A visitor at the HQ desk needs security review',
   ]);
 
   await setHeld(id, false);
@@ -242,7 +242,7 @@ test('a held guest at the desk alerts the administrators again, once for many sc
   await passTime(server, 6 * MINUTE);
   expect(subjectsTo(admin)).toEqual([
     'A visit at HQ needs security review',
-    'A guest at the HQ desk needs security review',
+    'A visitor at the HQ desk needs security review',
   ]);
   const [alert] = await alertsOf(admin);
   expect(alert).toMatchObject({ kind: 'held_at_desk', round: 1 });

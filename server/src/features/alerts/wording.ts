@@ -22,7 +22,7 @@ export function wordAlert(
   group: Alert['group'],
 ) {
   const words = WORDS[user.language];
-  const topic = wordedAs({ kind, group });
+  const topic = wordedAs({ kind, visit, group });
   const { visitor, location, host } = visit;
   const arrivedAt =
     visit.source === 'walk_in' ? visit.created_at : visit.checked_in_at;

@@ -56,7 +56,7 @@ To ask someone back, open their visit under **$t(host.myVisits.past.tab)** and c
 
 1. In **$t(common.mainActions.PreRegister)**, choose **$t(groups.title)**.
 2. Type or paste one guest a line, with name and e-mail address, and choose **$t(groups.list.add)**. For a file, choose **$t(groups.list.fromFile)**.
-3. Correct or remove any guest who is marked.
+3. If a column was misread, choose **$t(imports.columns.match)**. Correct or remove any guest who is marked.
 4. Set the date, times and purpose, and send the invitations.
 
 A group holds up to 1,000 guests, each with their own code. As they come in, one alert counts how many have arrived.

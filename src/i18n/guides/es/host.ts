@@ -56,7 +56,7 @@ Para que alguien vuelva, abre su visita en **$t(host.myVisits.past.tab)** y elig
 
 1. En **$t(common.mainActions.PreRegister)**, elige **$t(groups.title)**.
 2. Escribe o pega un invitado por línea, con nombre y correo, y elige **$t(groups.list.add)**. Para usar un archivo, elige **$t(groups.list.fromFile)**.
-3. Corrige o quita a los invitados marcados.
+3. Si una columna se leyó mal, elige **$t(imports.columns.match)**. Corrige o quita a los invitados marcados.
 4. Indica la fecha, las horas y el motivo, y envía las invitaciones.
 
 Un grupo admite hasta 1000 invitados, cada uno con su código. A medida que entran, un solo aviso cuenta cuántos han llegado.

@@ -1,7 +1,7 @@
 import type { Words } from './en';
 
 export const bn: Words = {
-  locale: 'bn',
+  locale: 'bn-u-nu-latn',
   headlines: {
     waiting: ({ visitor, location }) =>
       `${visitor} আপনার সঙ্গে দেখা করতে ${location}-এ এসেছেন`,
@@ -15,7 +15,7 @@ export const bn: Words = {
     held: ({ location }) =>
       `${location}-এ একটি ভিজিটের নিরাপত্তা পর্যালোচনা দরকার`,
     held_at_desk: ({ location }) =>
-      `${location}-এর ডেস্কে আসা একজন অতিথির নিরাপত্তা পর্যালোচনা দরকার`,
+      `${location}-এর ডেস্কে আসা একজন দর্শনার্থীর নিরাপত্তা পর্যালোচনা দরকার`,
     overdue: ({ visitor, location }) =>
       `${visitor} কি ${location} থেকে চলে গেছেন?`,
     group_overdue: ({ overdue, location }) =>

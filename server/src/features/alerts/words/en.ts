@@ -52,7 +52,7 @@ export const en: Words = {
       `${visitor} is no longer waiting at ${location}`,
     held: ({ location }) => `A visit at ${location} needs security review`,
     held_at_desk: ({ location }) =>
-      `A guest at the ${location} desk needs security review`,
+      `A visitor at the ${location} desk needs security review`,
     overdue: ({ visitor, location }) => `Has ${visitor} left ${location}?`,
     group_overdue: ({ overdue, location }) =>
       `Have ${overdue} guests of your group left ${location}?`,

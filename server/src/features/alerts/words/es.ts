@@ -14,10 +14,10 @@ export const es: Words = {
     held: ({ location }) =>
       `Una visita en ${location} requiere revisión de seguridad`,
     held_at_desk: ({ location }) =>
-      `Un invitado en la recepción de ${location} requiere revisión de seguridad`,
+      `Un visitante en la recepción de ${location} requiere revisión de seguridad`,
     overdue: ({ visitor, location }) => `¿Ha salido ${visitor} de ${location}?`,
     group_overdue: ({ overdue, location }) =>
-      `¿Han salido de ${location} ${overdue} invitados de tu grupo?`,
+      `¿Han salido ${overdue} invitados de tu grupo de ${location}?`,
     roll_call: ({ location }) => `Recuento en ${location}`,
   },
   advice: {
