@@ -1,5 +1,4 @@
 import type { Alert } from '@anteroom/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { usePlacement } from '../../hooks/layout';
 import { useServices, useWatched } from '../../hooks/services';
@@ -20,8 +19,8 @@ export function DockedBanners({ only }: DockedBannersProps) {
   const { banners } = useServices().alerts;
   const all = useWatched(banners.shown);
   const alerts = only ? all.filter(only) : all;
-  useWhileInView(banners.dock);
-  if (!useIsFocused() || alerts.length === 0) return null;
+  const isDocked = useWhileInView(banners.dock);
+  if (!isDocked || alerts.length === 0) return null;
 
   return (
     <View

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { InnerHeader } from '../../components/headers';
 import { SearchBox } from '../../components/inputs';
 import { useInviteWords } from '../../components/invites';
 import { ListGap, Screen, listStyles } from '../../components/layout';
+import { LongList } from '../../components/lists';
 import { QueryState } from '../../components/queries';
 import { VisitCard } from '../../components/visits';
 import { usePagedEndpoint } from '../../hooks/api';
@@ -35,7 +35,7 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>) {
     <Screen header={<InnerHeader title={t('groups.title')} />} scroll={false}>
       <QueryState query={summary}>
         {group => (
-          <FlashList
+          <LongList
             data={guests.data}
             keyExtractor={visit => visit.id}
             renderItem={({ item: visit }) => (

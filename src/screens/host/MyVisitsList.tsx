@@ -1,6 +1,5 @@
 import type { Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -10,6 +9,7 @@ import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/feedback';
 import { UpcomingCard } from '../../components/invites';
 import { ListGap, listStyles } from '../../components/layout';
+import { LongList } from '../../components/lists';
 import type { MyVisitsTab } from '../../hooks/my-visits';
 import { useUser } from '../../hooks/session';
 import { MyVisitCard } from './MyVisitCard';
@@ -50,7 +50,7 @@ export function MyVisitsList({
   };
 
   return (
-    <FlashList
+    <LongList
       data={visits}
       keyExtractor={visit => visit.id}
       renderItem={({ item }) =>

@@ -4,7 +4,6 @@ import {
   type ListedPerson,
   type RollCall,
 } from '@anteroom/contract';
-import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { SegmentedTabs } from '../../components/choices';
 import { EmptyState } from '../../components/feedback';
 import { SearchBox } from '../../components/inputs';
 import { ListGap, listStyles } from '../../components/layout';
+import { LongList } from '../../components/lists';
 import { Text } from '../../components/text';
 import { useRollCallActions } from '../../hooks/roll-call';
 import { space } from '../../themes';
@@ -62,7 +62,7 @@ export function PeopleList({ rollCall, lead }: PeopleListProps) {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={narrow(inOrder(rollCall), tab, search)}
         keyExtractor={person => person.id}
         renderItem={({ item: person }) => (
