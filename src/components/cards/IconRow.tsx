@@ -28,9 +28,11 @@ export function IconRow({
   onPress,
 }: IconRowProps) {
   const isLargeText = useIsLargeText();
+  // A link's arrow says enough; other rows would read as plain text without their icon.
+  const isCrowded = isLargeText && right && onPress;
   const row = (
     <View style={styles.row}>
-      {icon && !isLargeText && <Icon icon={icon} color={color} size={22} />}
+      {icon && !isCrowded && <Icon icon={icon} color={color} size={22} />}
       <View style={styles.line}>
         <View
           style={[styles.words, !!detail && !isLargeText && styles.wrapping]}

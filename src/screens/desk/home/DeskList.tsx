@@ -1,5 +1,4 @@
 import { isOverdue, matchesSearch, type Visit } from '@anteroom/contract';
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../components/feedback';
 import { ExpectedCard } from '../../../components/invites';
 import { ListGap, listStyles } from '../../../components/layout';
+import { LongList } from '../../../components/lists';
 import { QueryState } from '../../../components/queries';
 import { useDeskVisits } from '../../../hooks/desk';
 import { useIsWide } from '../../../hooks/layout';
@@ -80,7 +80,7 @@ export function DeskList({
 
   return (
     <View testID={`desk-${list}`} style={styles.list}>
-      <FlashList
+      <LongList
         data={visits}
         keyExtractor={visit => visit.id}
         renderItem={renderRow}

@@ -46,6 +46,7 @@ export function DeskSearch({
       label={label}
       value={text}
       autoFocus={holdsFocus}
+      blurOnSubmit={!holdsFocus}
       onChangeText={onChangeText}
       onSubmitEditing={({ nativeEvent }) => catchCode(nativeEvent.text.trim())}
     />

@@ -22,7 +22,9 @@ export function WaitingScreen({ route, navigation }: ScreenProps<'Waiting'>) {
     <Screen
       header={
         <InnerHeader
-          title={t(isOver ? 'desk.waiting.over' : 'desk.waiting.title')}
+          title={t(
+            isOver || data?.held ? 'desk.waiting.over' : 'desk.waiting.title',
+          )}
         />
       }
       footer={
