@@ -72,3 +72,19 @@ test('editing an entry keeps its ID number, and removing it empties the list', a
   await button(page, 'Remove').click();
   await page.getByText('No one is listed').waitFor();
 });
+
+test('a held guest who comes without their code is asked to wait, and not checked in', async () => {
+  const office = await createOffice(stage.server);
+  const { id } = await invitesOf(stage.server, office).invite();
+  await office.admin.call('addToWatchlist', {
+    body: { full_name: 'Mei Tanaka', reason: 'Kept a site pass' },
+  });
+  const desk = await stage.open(office.receptionist);
+  await desk.getByRole('tab', { name: /^Expected/ }).click();
+  await button(desk, 'Check in Mei Tanaka').click();
+
+  await desk.getByText('The administrators have been told').waitFor();
+  expect(await office.admin.call('getVisit', { params: { id } })).toMatchObject(
+    { status: 'invited', held: true },
+  );
+});
