@@ -1,12 +1,14 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { signIn, startStage, WIDE } from '../support/browser';
 import { button } from '../support/desk';
+import { createOffice } from '../support/office';
 import {
   COLOUR_RULES,
   overflows,
   violations,
   WCAG_AA,
 } from '../support/screens/inspect';
+import { overlays } from '../support/screens/overlays';
 import { routes } from '../support/screens/routes';
 import {
   addMailedPages,
@@ -44,6 +46,12 @@ async function inspect(walker: Walker, name: string, rules: string[]) {
   }
 }
 
+async function turnLight({ page, open }: Walker) {
+  await open('settings');
+  await page.getByRole('switch', { name: 'Dark mode' }).click();
+  await page.getByRole('switch', { checked: false }).waitFor();
+}
+
 async function signOut({ page, open }: Walker) {
   await open('settings');
   await button(page, 'Sign out').click();
@@ -68,11 +76,7 @@ test.each(themes)(
     }
 
     await signIn(page, sampleLogin('admin'));
-    if (theme === 'light') {
-      await walker.open('settings');
-      await page.getByRole('switch', { name: 'Dark mode' }).click();
-      await page.getByRole('switch', { checked: false }).waitFor();
-    }
+    if (theme === 'light') await turnLight(walker);
     await walkUnseen();
     await signOut(walker);
     await walkUnseen();
@@ -83,6 +87,19 @@ test.each(themes)(
     expect(await page.locator('html').getAttribute('style')).toContain(theme);
     expect(routes).toContainEqual({ name: 'SignIn', path: 'sign-in' });
     expect([...unseen]).toEqual([]);
+  },
+);
+
+test.each(themes)(
+  'so is each kind of sheet, dialog and banner in the $theme theme',
+  async ({ theme, rules }) => {
+    const office = await createOffice(stage.server);
+    const page = await stage.open(office.admin);
+    const walker = createWalker(page, stage.server.url);
+    if (theme === 'light') await turnLight(walker);
+    for await (const name of overlays(walker, office)) {
+      await inspect(walker, name, rules);
+    }
   },
 );
 
