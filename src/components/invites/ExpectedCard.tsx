@@ -1,13 +1,13 @@
 import type { Visit } from '@anteroom/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAction } from '../../hooks/api';
-import { useIsWide } from '../../hooks/layout';
+import { useTextScale } from '../../hooks/layout';
 import { useNow } from '../../hooks/time';
 import { useFailureToast, useToast } from '../../hooks/toast';
 import { failedWith } from '../../services/api';
-import { space } from '../../themes';
+import { sizes, space } from '../../themes';
 import { Button } from '../buttons';
 import { VisitCard } from '../visits';
 import { useInviteWords } from './useInviteWords';
@@ -24,7 +24,8 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
   const toast = useToast();
   const showFailure = useFailureToast();
   const words = useInviteWords();
-  const isWide = useIsWide();
+  const isRoomy =
+    useWindowDimensions().width > sizes.formWidth * useTextScale();
   const now = useNow();
   const { id } = visit;
   const checkIn = useAction('checkInByHand', {
@@ -60,7 +61,7 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
     <Button
       compact
       variant="accent"
-      style={isWide && styles.beside}
+      style={isRoomy && styles.beside}
       {...action}
     />
   );
@@ -69,10 +70,10 @@ export function ExpectedCard({ visit, onCheckedIn }: ExpectedCardProps) {
     <VisitCard
       visit={visit}
       tags={[words.tag(visit, now)]}
-      trailing={isWide && button}
+      trailing={isRoomy && button}
       onPress={() => navigation.navigate('VisitDetail', { id })}
     >
-      {!isWide && button}
+      {!isRoomy && button}
     </VisitCard>
   );
 }

@@ -17,11 +17,12 @@ import { wordProblem } from '../../i18n';
 import { ButtonRow } from '../buttons';
 import { DateTimeField } from '../date-inputs';
 import { Notice } from '../feedback';
+import { Revealable } from '../layout';
 
 interface WindowFieldsProps {
   form: Pick<
     SchemaForm<LocalWindow>,
-    'values' | 'problems' | 'errorAt' | 'setValue'
+    'values' | 'problems' | 'errorAt' | 'refAt' | 'setValue'
   >;
   location: Visit['location'];
 }
@@ -49,25 +50,31 @@ export function WindowFields({ form, location }: WindowFieldsProps) {
 
   return (
     <>
-      <DateTimeField
-        mode="date"
-        minimum={localDate(new Date(), location.timezone)}
-        {...field('date')}
-      />
+      <Revealable ref={form.refAt('date')}>
+        <DateTimeField
+          mode="date"
+          minimum={localDate(new Date(), location.timezone)}
+          {...field('date')}
+        />
+      </Revealable>
       <ButtonRow>
-        <DateTimeField
-          mode="time"
-          {...field('start')}
-          onChange={start => {
-            form.setValue('start', start);
-            form.setValue('end', startingAt(values, start).end);
-          }}
-        />
-        <DateTimeField
-          mode="time"
-          hint={endsNextDay(values) ? t('invites.window.nextDay') : undefined}
-          {...field('end')}
-        />
+        <Revealable ref={form.refAt('start')}>
+          <DateTimeField
+            mode="time"
+            {...field('start')}
+            onChange={start => {
+              form.setValue('start', start);
+              form.setValue('end', startingAt(values, start).end);
+            }}
+          />
+        </Revealable>
+        <Revealable ref={form.refAt('end')}>
+          <DateTimeField
+            mode="time"
+            hint={endsNextDay(values) ? t('invites.window.nextDay') : undefined}
+            {...field('end')}
+          />
+        </Revealable>
       </ButtonRow>
       <Notice
         icon={Globe}

@@ -1,12 +1,13 @@
 import { GUEST_COLUMNS } from '@anteroom/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../../components/buttons';
 import { Notice } from '../../../components/feedback';
 import { ColumnsRow, ColumnsSheet } from '../../../components/imports';
 import { TextField } from '../../../components/inputs';
+import type { Focusable } from '../../../hooks/forms';
 import { GuestRoster } from './GuestRoster';
 import type { GuestList } from './useGuestList';
 import { useGuestReading } from './useGuestReading';
@@ -14,9 +15,10 @@ import { useGuestReading } from './useGuestReading';
 interface GuestListFieldProps {
   list: GuestList;
   error?: string;
+  ref: RefCallback<Focusable>;
 }
 
-export function GuestListField({ list, error }: GuestListFieldProps) {
+export function GuestListField({ list, error, ref }: GuestListFieldProps) {
   const { t } = useTranslation();
   const { unreadDetails } = list;
   const { text, file, columns, chooseColumns } = useGuestReading(list);
@@ -25,6 +27,7 @@ export function GuestListField({ list, error }: GuestListFieldProps) {
   return (
     <>
       <TextField
+        ref={ref}
         required
         multiline
         autoCapitalize="none"

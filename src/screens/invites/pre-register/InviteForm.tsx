@@ -53,7 +53,11 @@ export function InviteForm({
         onChange={tab => setGroup(tab === 'group')}
       />
       {isGroup ? (
-        <GuestListField list={list} error={form.errorAt('guests')} />
+        <GuestListField
+          ref={form.refAt('guests')}
+          list={list}
+          error={form.errorAt('guests')}
+        />
       ) : (
         <GuestFields form={form} />
       )}

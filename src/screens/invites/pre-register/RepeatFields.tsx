@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/choices';
 import { DateTimeField } from '../../../components/date-inputs';
 import { SelectField } from '../../../components/inputs';
+import { Revealable } from '../../../components/layout';
 import { useDates } from '../../../hooks/dates';
 import type { SchemaForm } from '../../../hooks/forms';
 import { wordProblem } from '../../../i18n';
@@ -76,16 +77,22 @@ export function RepeatFields({ form, dates }: RepeatFieldsProps) {
         </View>
       )}
       {repeat.rhythm !== 'once' && (
-        <DateTimeField
-          mode="date"
-          label={t('groups.repeat.until')}
-          value={repeat.until}
-          minimum={date}
-          maximum={yearAfter(date)}
-          help={dates ? t('groups.repeat.dates', { count: dates }) : undefined}
-          error={problem ? wordProblem(problem) : form.errorAt('repeat.until')}
-          onChange={until => form.setValue('repeat.until', until)}
-        />
+        <Revealable ref={form.refAt('repeat.until')}>
+          <DateTimeField
+            mode="date"
+            label={t('groups.repeat.until')}
+            value={repeat.until}
+            minimum={date}
+            maximum={yearAfter(date)}
+            help={
+              dates ? t('groups.repeat.dates', { count: dates }) : undefined
+            }
+            error={
+              problem ? wordProblem(problem) : form.errorAt('repeat.until')
+            }
+            onChange={until => form.setValue('repeat.until', until)}
+          />
+        </Revealable>
       )}
     </>
   );

@@ -7,9 +7,10 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListGap, listStyles } from '../../../components/layout';
 import { LongList } from '../../../components/lists';
+import { useTextScale } from '../../../hooks/layout';
 import { LogCard } from './LogCard';
 import { LogHeadings } from './LogHeadings';
 import { LogRow } from './LogRow';
@@ -34,11 +35,11 @@ export function LogList({
   onOpen,
   onEndReached,
 }: LogListProps) {
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const list = useRef<FlashListRef<Visit>>(null);
   const [width, setWidth] = useState(0);
   const [isAtTop, setIsAtTop] = useState(true);
-  const isTable = width >= TABLE_FROM * fontScale;
+  const isTable = width >= TABLE_FROM * textScale;
   const Row = isTable ? LogRow : LogCard;
 
   const renderRow = useCallback(
