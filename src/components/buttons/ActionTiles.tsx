@@ -15,7 +15,7 @@ export function ActionTiles({ actions }: ActionTilesProps) {
   const surface = useCardSurface();
   const isLargeText = useIsLargeText();
   return (
-    <ButtonRow minWidth={84}>
+    <ButtonRow minWidth={isLargeText ? 140 : 84}>
       {actions.map(({ label, icon, onPress }) => (
         <Touchable
           key={label}
