@@ -49,7 +49,6 @@ export async function stripVisits(trx: Db, visits: Finished[], now: Date) {
     select org_id, location_id, id, 'deleted_field', ${now} from stripped`.execute(
     trx,
   );
-  await trx.deleteFrom('alerts').where('visit_id', '=', anyOf(ids)).execute();
   await eraseRollCallNotes(trx, ids);
   const idsIn = (column: keyof Finished) =>
     visits.flatMap(visit => visit[column] ?? []);
