@@ -23,6 +23,20 @@ module.exports = {
       },
     },
     {
+      files: ['src/**'],
+      excludedFiles: ['src/components/lists/*'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: '@shopify/flash-list',
+            importNames: ['FlashList'],
+            message: 'Use LongList: a bare FlashList can crash Firefox.',
+          },
+        ],
+      },
+    },
+    {
       files: ['*.mjs', '*.mts'],
       env: { node: true },
       parserOptions: { ecmaVersion: 'latest' },
