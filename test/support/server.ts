@@ -13,6 +13,8 @@ import { jobsTried } from './served';
 
 type Options = Partial<Pick<Parts, 'browserApp' | 'push' | 'log'>> & {
   settings?: Partial<Parts['settings']>;
+  /** Fills the new database before the server first starts. */
+  restore?: (databaseUrl: string) => Promise<unknown>;
 };
 
 export async function freePort() {
@@ -27,6 +29,7 @@ export async function freePort() {
 export async function startServer(options: Options = {}) {
   const name = `anteroom_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(name);
+  await options.restore?.(databaseUrl(name));
   const inbox = await new Inbox().start();
   const clock = new TestClock();
   const log = options.log ?? createLogger('error');
