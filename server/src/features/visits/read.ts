@@ -56,7 +56,7 @@ export const selectVisits = (db: Db) =>
       'invites.language',
     ]);
 
-export type VisitRow = InferResult<ReturnType<typeof selectVisits>>[number];
+type VisitRow = InferResult<ReturnType<typeof selectVisits>>[number];
 
 const iso = (time: Date | null) => time && time.toISOString();
 
@@ -87,8 +87,8 @@ export function openVisit(cipher: Cipher, row: VisitRow): Visit {
     group_id: row.group_id,
     purpose: record.purpose,
     answers: record.answers,
-    rejected_reason: record.rejected_reason ?? null,
-    cancel_note: record.cancel_note ?? null,
+    rejected_reason: record.rejected_reason,
+    cancel_note: record.cancel_note,
     status: row.status,
     source: row.source,
     held: row.held,

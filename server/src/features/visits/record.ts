@@ -13,8 +13,6 @@ export interface VisitRecord {
 }
 
 /** The stored form. Keys would double its size; a new value goes at the end. */
-export type PackedRecord = ReturnType<typeof pack>;
-
 const pack = ({ visitor, ...record }: VisitRecord) =>
   [
     visitor &&
@@ -33,11 +31,14 @@ const pack = ({ visitor, ...record }: VisitRecord) =>
 
 const PURGED = pack({ visitor: null, purpose: '', answers: {} });
 
-export function unpackRecord(
-  packed: PackedRecord | null,
+export function openRecord(
+  cipher: Cipher,
+  { id, record_encrypted }: { id: string; record_encrypted: Buffer | null },
 ): Required<VisitRecord> {
   const [details, purpose, answers, rejected_reason, cancel_note] =
-    packed ?? PURGED;
+    record_encrypted
+      ? cipher.open<typeof PURGED>(id, record_encrypted)
+      : PURGED;
   const visitor = details && {
     full_name: details[0],
     company: details[1],
@@ -53,11 +54,3 @@ export const sealRecord = (
   visitId: string,
   record: VisitRecord,
 ) => ({ record_encrypted: cipher.seal(visitId, pack(record)) });
-
-export const openRecord = (
-  cipher: Cipher,
-  { id, record_encrypted }: { id: string; record_encrypted: Buffer | null },
-) =>
-  unpackRecord(
-    record_encrypted && cipher.open<PackedRecord>(id, record_encrypted),
-  );
