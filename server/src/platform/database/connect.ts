@@ -36,6 +36,8 @@ export async function connectDatabase(
     max: 10,
     // Frees the locks of a process that was cut off in the middle of a transaction.
     idle_in_transaction_session_timeout: 20_000,
+    // The planner's defaults suit spinning disks and long reports: it would read a whole table for one week of it.
+    options: '-c random_page_cost=1.1 -c jit=off',
   });
   const warn = (err: Error) => log.warn({ err }, 'database connection lost');
   pool.on('error', () => {});
