@@ -1,4 +1,10 @@
-import { DAY, fold, seesVisit, type Visit } from '@anteroom/contract';
+import {
+  DAY,
+  fold,
+  localDate,
+  seesVisit,
+  type Visit,
+} from '@anteroom/contract';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { addBareVisits, named, namesInLog, readLog } from '../../support/log';
@@ -117,8 +123,16 @@ test('encrypted search gives exactly what a plain search gives', async () => {
       fc.option(host, { nil: undefined, freq: 2 }),
       fc.integer({ min: 4, max: 40 }),
       fc.constantFrom(office.admin, office.receptionist, hosts[0]),
-      async (q, host_id, limit, reader) => {
-        const expected = visits.filter(
+      fc.option(fc.nat(10), { nil: undefined, freq: 2 }),
+      async (q, host_id, limit, reader, latest) => {
+        const range =
+          latest === undefined ? visits : visits.slice(latest, latest + 30);
+        const [from, to] = [range.at(-1), range[0]].map(visit =>
+          latest === undefined
+            ? undefined
+            : localDate(visit.created_at, visit.location.timezone),
+        );
+        const expected = range.filter(
           visit =>
             seesVisit(reader, visit) &&
             (!host_id || visit.host_id === host_id) &&
@@ -127,7 +141,7 @@ test('encrypted search gives exactly what a plain search gives', async () => {
               `${visit.visitor?.full_name} ${visit.visitor?.company} ${visit.host.full_name}`,
             ),
         );
-        const query = { q, host_id, limit, status: 'pending' };
+        const query = { q, host_id, from, to, limit, status: 'pending' };
         const actual = await readLog(reader, query);
         expect(actual.map(visit => visit.id)).toEqual(
           expected.map(visit => visit.id),

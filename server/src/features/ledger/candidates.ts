@@ -10,13 +10,13 @@ import {
   type Stretch,
 } from './ordering';
 import { candidatesOf, type Search } from './search';
-import { periodsUpTo } from './search-index';
+import { PERIOD, inPeriodsOf } from './search-index';
 
 const NEARBY_ROWS = 5_000;
 /** With this many candidates nearby, reading on costs less than fetching all that the index knows of. */
 const WORTH_READING_ON = 17;
 const LARGEST_STRETCH = 1_000;
-const RECENT_PERIODS = 6;
+const RECENT_MS = 5 * PERIOD;
 
 const ahead = (db: Db, selection: Selection, stretch: Stretch) =>
   db.selectFrom('visits').where(selection.span).where(isPast(stretch));
@@ -48,24 +48,23 @@ function pickByIndex(
   search: Search,
   stretch: Stretch,
 ): Picked {
-  const rest = db
-    .selectFrom('visits')
-    .select(ORDER_KEYS)
-    .where(selection.where)
-    .where(isPast(stretch));
-  // IS TRUE keeps the planner from a worse way into the index.
-  // OFFSET 0 hides the order and limit from the planner, which would else walk the whole log in hope of a match.
-  const byVisitor = rest
+  const keys = db.selectFrom('visits').select(ORDER_KEYS);
+  const rest = allOf(selection.where, isPast(stretch));
+  // IS TRUE leaves the planner no index but the search's own.
+  // OFFSET 0 hides the order and limit from it, or it would walk the whole log in hope of a match.
+  const byVisitor = keys
     .where(selection.indexed)
     .where(search.indexed)
-    .where(sql<SqlBool>`(${search.byVisitor}) is true`)
+    .where(sql<SqlBool>`${allOf(rest, search.byVisitor)} is true`)
     .offset(0);
   // Host by host, as their index gives no order across several.
   const byHost = db
     .selectFrom(sql`unnest(${search.hostIds}::uuid[])`.as('sought_host'))
     .crossJoinLateral(
       firstOf(
-        rest.where('visits.host_id', '=', sql.ref<string>('sought_host')),
+        keys
+          .where(rest)
+          .where('visits.host_id', '=', sql.ref<string>('sought_host')),
         stretch,
       ).as('visits'),
     )
@@ -120,14 +119,15 @@ export async function* readCandidates(
   // A name that turned up nearby has thousands of visits in a large archive, and a page of them in its last months.
   const last = nearby.at(-1);
   if (last && stretch.order === 'newest') {
-    const { start, indexed } = periodsUpTo(last.created_at, RECENT_PERIODS);
+    const end = last.created_at.getTime();
+    const start = end - RECENT_MS;
     yield* readBy(pickByIndex, {
       ...selection,
       where: allOf(
         selection.where,
-        visitsWhere('visits.created_at', '>=', start),
+        visitsWhere('visits.created_at', '>=', new Date(start)),
       ),
-      indexed: allOf(selection.indexed, indexed),
+      indexed: allOf(selection.indexed, inPeriodsOf(start, end)),
     });
   }
   yield* readBy(pickByIndex);

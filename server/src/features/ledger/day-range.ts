@@ -10,6 +10,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database';
 import { invalidInput, notFound } from '../../platform/http';
 import type { Context } from '../context';
+import { inPeriodsOf } from './search-index';
 
 const FIRST_DATE = '1900-01-01';
 const LAST_DATE = '9999-12-31';
@@ -71,6 +72,7 @@ export async function dayRange(
   });
   const first = Math.min(...ranges.map(range => range.start));
   const last = Math.max(...ranges.map(range => range.end));
+  const created = [first - notice.most, last - notice.least] as const;
   const byZone = ranges.map(
     ({ locationIds, start, end }) =>
       sql`when visits.location_id = any(${locationIds}) then ${within('visits.day_at', start, end)}`,
@@ -78,6 +80,7 @@ export async function dayRange(
   return {
     exact: sql<SqlBool>`case ${sql.join(byZone, sql` `)} end`,
     span: sql<SqlBool>`(${within('visits.day_at', first, last)}
-      and ${within('visits.created_at', first - notice.most, last - notice.least)})`,
+      and ${within('visits.created_at', ...created)})`,
+    indexed: inPeriodsOf(...created),
   };
 }

@@ -79,6 +79,7 @@ export async function selectionOf(
         id ? hasLocationOrHost([id]) : [],
       ),
       status && hasStatus(status),
+      days?.indexed,
     ),
     where: allOf(
       seenBy(member),

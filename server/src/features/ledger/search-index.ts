@@ -12,15 +12,16 @@ export const hasLocationOrHost = (ids: string[]) =>
 export const hasStatus = (statuses: VisitStatus[]) =>
   sql<SqlBool>`array[visits.status] && ${statuses}`;
 
-const PERIOD = 30 * DAY;
+export const PERIOD = 30 * DAY;
+/** More would narrow a search too little to pay for their look-ups. */
+const MOST_PERIODS = 15;
 
-/** The 30-day periods that lead up to and include `time`: where they begin, and the visits created in them. */
-export function periodsUpTo(time: Date, count: number) {
-  const first = Math.floor(time.getTime() / PERIOD) + 1 - count;
-  const periods = Array.from({ length: count }, (_, nth) => first + nth);
+/** The visits of the 30-day periods in which all that were created between these times lie. */
+export function inPeriodsOf(fromMs: number, toMs: number) {
+  const first = Math.floor(fromMs / PERIOD);
+  const length = Math.floor(toMs / PERIOD) - first + 1;
+  if (length > MOST_PERIODS) return undefined;
+  const periods = Array.from({ length }, (_, nth) => first + nth);
   const seconds = sql`date_part('epoch', visits.created_at at time zone 'UTC')`;
-  return {
-    start: new Date(first * PERIOD),
-    indexed: sql<SqlBool>`array[floor(${seconds} / ${sql.lit(PERIOD / 1000)})::integer] && ${periods}`,
-  };
+  return sql<SqlBool>`array[floor(${seconds} / ${sql.lit(PERIOD / 1000)})::integer] && ${periods}`;
 }
