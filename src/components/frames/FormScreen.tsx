@@ -11,7 +11,7 @@ interface FormScreenProps {
   submitLabel: string;
   form: Pick<
     SchemaForm<object>,
-    'dirty' | 'failure' | 'isSubmitting' | 'submit'
+    'dirty' | 'failure' | 'isSubmitting' | 'isSubmittingNow' | 'submit'
   >;
   children: ReactNode;
 }
@@ -38,7 +38,10 @@ export function FormScreen({
       }
     >
       {children}
-      <UnsavedGuard when={form.dirty && !form.isSubmitting} />
+      <UnsavedGuard
+        when={form.dirty && !form.isSubmitting}
+        unless={form.isSubmittingNow}
+      />
     </Screen>
   );
 }

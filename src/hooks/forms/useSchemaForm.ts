@@ -110,6 +110,8 @@ export function useSchemaForm<
     values: formik.values,
     dirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    /** Unlike `isSubmitting`, true before the next drawing too. */
+    isSubmittingNow: () => submitting.current,
     submitCount: formik.submitCount,
     /** Every problem there is now, shown yet or not. */
     problems,

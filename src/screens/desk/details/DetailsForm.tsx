@@ -76,7 +76,10 @@ export function DetailsForm({ header, ...options }: DetailsFormProps) {
           )
         }
       />
-      <UnsavedGuard when={form.dirty && !form.isSubmitting} />
+      <UnsavedGuard
+        when={form.dirty && !form.isSubmitting}
+        unless={form.isSubmittingNow}
+      />
     </Screen>
   );
 }

@@ -96,6 +96,7 @@ export function InviteForm({
       />
       <UnsavedGuard
         when={(form.dirty || !list.isEmpty) && !form.isSubmitting}
+        unless={form.isSubmittingNow}
       />
     </Screen>
   );
