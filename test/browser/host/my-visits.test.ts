@@ -148,7 +148,10 @@ test('a host sets an absence with a cover, and ends it', async () => {
   const host = await stage.open(office.host, { path: 'settings' });
   await button(host, /^Away until.*Not away/).click();
   await host.getByRole('searchbox', { name: 'Colleague' }).fill('Alex');
-  await button(host, /^Alex Kovac/).click();
+  await host.keyboard.press('Enter');
+  await expect
+    .poll(() => host.getByRole('searchbox', { name: 'Colleague' }).inputValue())
+    .toBe('Alex Kovac');
   await button(host, 'Save').click();
   await host.getByText('Alex Kovac covers').waitFor();
   expect((await office.host.call('getAway')).cover?.id).toBe(office.admin.id);

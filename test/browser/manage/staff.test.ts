@@ -58,7 +58,8 @@ test("a deactivation shows the person's open visits and hands them over", async 
   const sheet = page.getByRole('dialog');
   await sheet.getByText('Amara Okafor').waitFor();
   await sheet.getByRole('searchbox').fill('rosa');
-  await button(sheet, /^Rosa Ortiz/).click();
+  // A click could miss, as the row moves when the search narrows the list.
+  await page.keyboard.press('Enter');
   await button(sheet, 'Move visits and deactivate').click();
 
   await button(page, 'Reactivate').waitFor();
