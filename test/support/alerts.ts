@@ -6,8 +6,6 @@ import type { TestServer } from './server';
 export async function passTime(server: TestServer, ms: number) {
   server.clock.advance(ms);
   await server.sweep();
-  // The server's own timer may hold what this sweep skipped.
-  await server.ctx.db.selectFrom('alerts').select('id').forShare().execute();
   await server.settle();
 }
 

@@ -83,6 +83,12 @@ export async function startServer(options: Options = {}) {
       for (const feature of features) {
         for (const sweep of feature.sweeps ?? []) await sweep.run(running.ctx);
       }
+      // The server's own timer may hold what these sweeps skipped.
+      await running.ctx.db
+        .selectFrom('alerts')
+        .select('id')
+        .forShare()
+        .execute();
     },
     settle: () => jobsTried(running.ctx),
     async stop() {
