@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { createDatabase, databaseUrl, dropDatabase } from '../../dev/databases';
 import { Inbox } from '../../dev/inbox/inbox';
 import { buildApp, type Parts } from '../../server/src/app';
@@ -17,10 +17,21 @@ type Options = Partial<Pick<Parts, 'browserApp' | 'push' | 'log'>> & {
   restore?: (databaseUrl: string) => Promise<unknown>;
 };
 
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+// Below the ports that outgoing connections are given, one of which could else take it before the server listens.
+const PORTS_A_WORKER = 1_000;
+const FIRST_PORT =
+  20_000 + PORTS_A_WORKER * Number(process.env.VITEST_POOL_ID ?? 0);
+let portsTried = randomInt(PORTS_A_WORKER);
+
+export async function freePort(): Promise<number> {
+  const port = FIRST_PORT + (portsTried++ % PORTS_A_WORKER);
+  const probe = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(probe, 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    return freePort();
+  }
   await once(probe.close(), 'close');
   return port;
 }
