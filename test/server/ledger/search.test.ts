@@ -76,6 +76,22 @@ test('words shared between a visitor and their host are found deep in the log', 
   expect(await namesInLog(office.admin, { q: 'sam' })).toEqual(['Mei Tanaka']);
 });
 
+test('every match is found, wherever it lies in a log of any length', async () => {
+  const office = await createOffice(server);
+  const names: string[] = [];
+  for (let nth = 0; nth < 16; nth++) {
+    names.unshift(`Mei Tanaka ${nth}`);
+    await office.walkIn(named(names[0]));
+    await addBareVisits(server, office, 700);
+    // Ever more often, so that the pace of the latest misleads about the earlier ones.
+    server.clock.advance(Math.round((400 * DAY) / 2 ** nth));
+    for (const limit of [3, 50]) {
+      const query = { q: 'tanaka', limit };
+      expect(await namesInLog(office.admin, query)).toEqual(names);
+    }
+  }
+});
+
 /** The rule, written apart from the server's: any part, but one or two Latin letters only where a word starts. */
 const plainlyMatches = (query: string, text: string) =>
   fold(query)
@@ -104,15 +120,15 @@ test('encrypted search gives exactly what a plain search gives', async () => {
       .map(name => office.addPerson('host', name)),
   );
   const host = fc.constantFrom(...hosts.map(each => each.id));
-  const people = fc.sample(fc.tuple(words(10), words(10), host), {
+  const people = fc.sample(fc.tuple(words(10), words(10), host, fc.nat(300)), {
     seed,
     numRuns: 60,
   });
   const visits: Visit[] = [];
-  for (const [at, [name, company, host_id]] of people.entries()) {
+  for (const [name, company, host_id, between] of people) {
     server.clock.advance(11 * DAY);
     // Most lie too deep to be found without the index, some of them in recent months and some before.
-    if (at === 52) await addBareVisits(server, office, 5_000);
+    await addBareVisits(server, office, between);
     visits.unshift(await office.walkIn({ ...named(name, company), host_id }));
   }
 

@@ -12,14 +12,11 @@ import {
 import { candidatesOf, type Search } from './search';
 import { PERIOD, inPeriodsOf } from './search-index';
 
-const NEARBY_ROWS = 5_000;
-/** With this many candidates nearby, reading on costs less than fetching all that the index knows of. */
-const WORTH_READING_ON = 17;
+const NEARBY_ROWS = 2_000;
 const LARGEST_STRETCH = 1_000;
-const RECENT_MS = 5 * PERIOD;
-
-const ahead = (db: Db, selection: Selection, stretch: Stretch) =>
-  db.selectFrom('visits').where(selection.span).where(isPast(stretch));
+const PACE_MARGIN = 3;
+/** A few candidates prove false, and spare rows cost less than asking the index again. */
+const SPARE_ROWS = 15;
 
 /** Finds a page of a common word at once, where the index would hand over much of the archive to be sorted. */
 function pickNearby(
@@ -28,10 +25,14 @@ function pickNearby(
   search: Search,
   stretch: Stretch,
 ): Picked {
-  const nearby = firstOf(ahead(db, selection, stretch).selectAll(), {
-    ...stretch,
-    size: NEARBY_ROWS,
-  });
+  const nearby = firstOf(
+    db
+      .selectFrom('visits')
+      .selectAll()
+      .where(selection.span)
+      .where(isPast(stretch)),
+    { ...stretch, size: NEARBY_ROWS },
+  );
   return firstOf(
     db
       .selectFrom(nearby.as('visits'))
@@ -83,11 +84,23 @@ function pickByIndex(
   );
 }
 
-const goesBeyondNearby = (db: Db, selection: Selection, stretch: Stretch) =>
-  firstOf(ahead(db, selection, stretch), { ...stretch, size: 1 })
-    .select('visits.seq')
-    .offset(NEARBY_ROWS)
-    .executeTakeFirst();
+/** The months in which a page of further candidates should lie, if they keep the pace of these. */
+function likelyMonths(selection: Selection, times: number[], size: number) {
+  const last = times.at(-1)!;
+  const gap = (times[0]! - last) / (times.length - 1);
+  const start = Math.floor((last - PACE_MARGIN * size * gap) / PERIOD) * PERIOD;
+  const periods = inPeriodsOf(start, last);
+  return (
+    periods && {
+      ...selection,
+      where: allOf(
+        selection.where,
+        visitsWhere('visits.created_at', '>=', new Date(start)),
+      ),
+      indexed: allOf(selection.indexed, periods),
+    }
+  );
+}
 
 /** Every row that may match, in order, fetched only as far as the caller reads. Each way of picking looks further than the last. */
 export async function* readCandidates(
@@ -110,25 +123,13 @@ export async function* readCandidates(
     }
   }
 
-  let nearby;
-  do {
-    nearby = yield* readBy(pickNearby);
-    if (!(await goesBeyondNearby(db, selection, stretch))) return;
-  } while (nearby.length >= WORTH_READING_ON);
-
-  // A name that turned up nearby has thousands of visits in a large archive, and a page of them in its last months.
-  const last = nearby.at(-1);
-  if (last && stretch.order === 'newest') {
-    const end = last.created_at.getTime();
-    const start = end - RECENT_MS;
-    yield* readBy(pickByIndex, {
-      ...selection,
-      where: allOf(
-        selection.where,
-        visitsWhere('visits.created_at', '>=', new Date(start)),
-      ),
-      indexed: allOf(selection.indexed, inPeriodsOf(start, end)),
-    });
+  const nearby = yield* readBy(pickNearby);
+  stretch.size += SPARE_ROWS;
+  // A name that turns up nearby has thousands of visits in a large archive, and the index would hand over them all.
+  if (nearby.length > 1 && stretch.order === 'newest') {
+    const times = nearby.map(row => row.created_at.getTime());
+    const months = likelyMonths(selection, times, stretch.size);
+    if (months) yield* readBy(pickByIndex, months);
   }
   yield* readBy(pickByIndex);
 }
