@@ -25,7 +25,7 @@ export function useCheckout(onDone?: () => void) {
     onSuccess(visit) {
       setOverdue(undefined);
       toast(t('desk.checkout.done', { name: words.name(visit) }), {
-        action: { label: t('common.undo'), onPress: () => undo(visit) },
+        onUndo: () => undo(visit),
       });
       onDone?.();
     },

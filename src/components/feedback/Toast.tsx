@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTextScale } from '../../hooks/layout';
@@ -24,21 +24,29 @@ interface ToastProps extends ToastOptions {
 export function Toast({
   message,
   tone = 'success',
-  action,
+  action: other,
+  onUndo,
   onDismiss,
 }: ToastProps) {
   const { t } = useTranslation();
+  const action = onUndo ? { label: t('common.undo'), onPress: onUndo } : other;
+  const [hasFocus, setHasFocus] = useState(false);
   const surface = useSheetSurface();
   const flexBasis = MESSAGE_WIDTH * useTextScale(mostTextScale.pinned);
   const stay = action || tone === 'danger' ? ACT_MS : READ_MS;
   useAnnouncement(message);
   useEffect(() => {
+    if (hasFocus) return undefined;
     const timer = setTimeout(() => onDismiss(message), stay);
     return () => clearTimeout(timer);
-  }, [message, onDismiss, stay]);
+  }, [hasFocus, message, onDismiss, stay]);
 
   return (
-    <View style={[surface, styles.toast]}>
+    <View
+      style={[surface, styles.toast]}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
+    >
       <Icon icon={toneIcons[tone]} color={tone} />
       <View style={styles.words}>
         <Text

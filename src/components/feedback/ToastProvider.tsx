@@ -1,7 +1,8 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsShort, useIsWide, useRailWidth } from '../../hooks/layout';
+import { useDevice } from '../../hooks/services';
 import { ToastContext, type ToastOptions } from '../../hooks/toast';
 import { space } from '../../themes';
 import { Toast } from './Toast';
@@ -16,8 +17,8 @@ interface Entry extends ToastOptions {
 }
 
 /** A plain confirmation gives way to the next toast. */
-const outlastsNext = ({ action, tone = 'success' }: Entry) =>
-  !!action || tone !== 'success';
+const outlastsNext = ({ action, onUndo, tone = 'success' }: Entry) =>
+  !!(action ?? onUndo) || tone !== 'success';
 
 interface ToastProviderProps {
   /** Who is signed in. Toasts name visitors, so they leave with their reader. */
@@ -26,6 +27,7 @@ interface ToastProviderProps {
 }
 
 export function ToastProvider({ reader, children }: ToastProviderProps) {
+  const { page } = useDevice();
   const insets = useSafeAreaInsets();
   const railWidth = useRailWidth();
   const marginLeft = useIsWide() && reader ? railWidth : 0;
@@ -54,6 +56,17 @@ export function ToastProvider({ reader, children }: ToastProviderProps) {
     setEntries(current);
   }
 
+  const undoable = current.filter(entry => entry.onUndo).at(-1);
+  useEffect(
+    () =>
+      undoable &&
+      page?.onUndoKey(() => {
+        dismiss(undoable.message);
+        undoable.onUndo?.();
+      }),
+    [dismiss, page, undoable],
+  );
+
   return (
     <ToastContext value={show}>
       {children}
@@ -65,10 +78,10 @@ export function ToastProvider({ reader, children }: ToastProviderProps) {
           { marginLeft, bottom: insets.bottom + CLEARANCE },
         ]}
       >
-        {current.map(({ message, tone, action }) => (
+        {current.map(({ message, tone, action, onUndo }) => (
           <Toast
             key={message}
-            {...{ message, tone, action }}
+            {...{ message, tone, action, onUndo }}
             onDismiss={dismiss}
           />
         ))}

@@ -5,6 +5,8 @@ import type { Offer } from '../../types/offer';
 export interface ToastOptions {
   tone?: Tone;
   action?: Offer;
+  /** Offers Undo as the action, which a keyboard's Ctrl+Z also takes. */
+  onUndo?: () => void;
 }
 
 export const ToastContext = createContext<

@@ -114,6 +114,31 @@ test('Check out takes a name or a scanned badge at once, and a double click only
   expect(other.status).toBe('checked_in');
 });
 
+test('Ctrl+Z undoes the last checkout, unless something is being typed', async () => {
+  const office = await createOffice(stage.server);
+  await office.onSite();
+  await office.onSite({ visitor: { full_name: 'Jonas Berg' } });
+  const desk = await stage.open(office.receptionist, { viewport: WIDE });
+  const search = desk.getByRole('searchbox');
+  await button(desk, 'Check out').click();
+  await search.waitFor();
+  for (const name of ['Jonas Berg', 'Amara Okafor']) {
+    await button(desk, `Check out ${name}`).press('Enter');
+    await button(desk, `Check out ${name}`).waitFor({ state: 'detached' });
+  }
+  await expect.poll(() => button(desk, 'Undo').count()).toBe(2);
+
+  await desk.keyboard.press('Control+z');
+  await desk.getByText('Amara Okafor is back on site').waitFor();
+  await search.pressSequentially('a');
+  await desk.keyboard.press('Control+z');
+
+  expect(await search.inputValue()).toBe('');
+  expect(await button(desk, 'Undo').count()).toBe(1);
+  await desk.keyboard.press('Control+z');
+  await desk.getByText('Jonas Berg is back on site').waitFor();
+});
+
 test('the six code boxes are one Tab stop', async () => {
   const page = await stage.open(undefined, { path: 'accept-invitation' });
   await field(page, 'E-mail').press('Tab');

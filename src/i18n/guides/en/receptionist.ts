@@ -73,7 +73,7 @@ Use whichever is quickest:
 
 ## The wrong person?
 
-Choose **$t(common.undo)** in the message that appears. For ten minutes, you can also open the visit in the log and choose **$t(ledger.visit.undo)**.
+Choose **$t(common.undo)** in the message that appears, or press Ctrl+Z at a computer. For ten minutes, you can also open the visit in the log and choose **$t(ledger.visit.undo)**.
 
 ## Still listed the next day
 

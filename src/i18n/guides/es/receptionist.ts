@@ -73,7 +73,7 @@ Usa lo que te resulte más rápido:
 
 ## ¿Te equivocaste de persona?
 
-Elige **$t(common.undo)** en el mensaje que aparece. Durante diez minutos, también puedes abrir la visita en el registro y elegir **$t(ledger.visit.undo)**.
+Elige **$t(common.undo)** en el mensaje que aparece, o pulsa Ctrl+Z en un ordenador. Durante diez minutos, también puedes abrir la visita en el registro y elegir **$t(ledger.visit.undo)**.
 
 ## Si sigue en la lista al día siguiente
 

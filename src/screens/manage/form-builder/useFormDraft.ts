@@ -48,9 +48,7 @@ export function useFormDraft(locationId: string) {
     refresh: false,
     onSuccess(source) {
       setFields(copiedOver(saved, source.items));
-      toast(t('manage.form.copied'), {
-        action: { label: t('common.undo'), onPress: () => setDraft(draft) },
-      });
+      toast(t('manage.form.copied'), { onUndo: () => setDraft(draft) });
     },
     onError: error => toast(errorText(error), { tone: 'danger' }),
   });
