@@ -33,6 +33,30 @@ const PILL =
 const MAIN_PILL = `${PILL};border:1px solid #62C268;background:#62C268;color:#06210A`;
 const OTHER_PILL = `${PILL};border:1px solid #C6C6C6;color:#000000`;
 
+// The light colours stand inline, for mail programs that drop a style sheet.
+const DARK_STYLE = html`<style>
+  @media (prefers-color-scheme: dark) {
+    body {
+      background: #000000 !important;
+    }
+    .card {
+      border-color: #333333 !important;
+      background: #1c1c1c !important;
+      color: #ffffff !important;
+    }
+    .well {
+      background: #2a2a2a !important;
+    }
+    .muted {
+      color: #adadad !important;
+    }
+    .other {
+      border-color: #555555 !important;
+      color: #ffffff !important;
+    }
+  }
+</style>`;
+
 const withBreaks = (text: string) =>
   text.split(/\r?\n/).map((line, at) => html`${at > 0 && html`<br />`}${line}`);
 
@@ -43,7 +67,9 @@ function draw(block: Block): { text: string; html: Html } {
   if ('note' in block) {
     return {
       text: block.note,
-      html: html`<div style="${MUTED}">${withBreaks(block.note)}</div>`,
+      html: html`<div class="muted" style="${MUTED}">
+        ${withBreaks(block.note)}
+      </div>`,
     };
   }
   if ('code' in block) {
@@ -51,7 +77,7 @@ function draw(block: Block): { text: string; html: Html } {
       'padding:16px;border-radius:10px;background:#F1F1F1;font:700 30px monospace;letter-spacing:8px;text-align:center';
     return {
       text: block.code,
-      html: html`<div style="${style}">${block.code}</div>`,
+      html: html`<div class="well" style="${style}">${block.code}</div>`,
     };
   }
   if ('facts' in block) {
@@ -59,11 +85,14 @@ function draw(block: Block): { text: string; html: Html } {
     return {
       text: facts.map(([label, value]) => `${label}: ${value}`).join('\n'),
       html: html`<div
+        class="well"
         style="padding:4px 16px 14px;border-radius:10px;background:#F6F6F6"
       >
         ${facts.map(
           ([label, value]) =>
-            html`<div style="margin-top:10px;${MUTED}">${label}</div>
+            html`<div class="muted" style="margin-top:10px;${MUTED}">
+                ${label}
+              </div>
               <div>${withBreaks(value ?? '')}</div>`,
         )}
       </div>`,
@@ -74,7 +103,10 @@ function draw(block: Block): { text: string; html: Html } {
       text: block.buttons.map(link => `${link.label}: ${link.url}`).join('\n'),
       html: html`${block.buttons.map(
         ({ url, label }, at) =>
-          html`<a href="${url}" style="${at ? OTHER_PILL : MAIN_PILL}"
+          html`<a
+            href="${url}"
+            class="${at ? 'other' : 'main'}"
+            style="${at ? OTHER_PILL : MAIN_PILL}"
             >${label}</a
           >`,
       )}`,
@@ -104,10 +136,13 @@ export function composeLetter(letter: Letter) {
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <meta name="color-scheme" content="light dark" />
         <title>${letter.subject}</title>
+        ${DARK_STYLE}
       </head>
       <body style="margin:0;padding:16px;background:#F6F6F6">
         <div
+          class="card"
           style="max-width:480px;margin:0 auto;padding:24px;border:1px solid #E0E0E0;border-radius:10px;background:#FFFFFF;color:#000000;font:16px/1.5 'Noto Sans',Arial,sans-serif;overflow-wrap:anywhere"
         >
           <img
