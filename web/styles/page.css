@@ -82,6 +82,8 @@ input {
     height: auto;
     overflow: visible;
     background: none;
+    /* Paper is white, whichever theme the app has set. */
+    color-scheme: light !important;
   }
 
   body:has(#print-sheet) > :not(#print-sheet) {
