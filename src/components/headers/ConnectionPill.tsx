@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useConnection } from '../../hooks/connection';
 import { useIsLargeText, useIsWide } from '../../hooks/layout';
 import { useColors } from '../../hooks/theme';
 import { mostTextScale, radius } from '../../themes';
 import { Text } from '../text';
+
+const CRAMPED_BELOW = 360;
 
 const tones = {
   live: 'success',
@@ -18,8 +20,10 @@ export function ConnectionPill() {
   const connection = useConnection();
   const isWide = useIsWide();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isCramped = width < CRAMPED_BELOW || (isLargeText && !isWide);
   // The header's title needs the room, and a strip says when it is offline.
-  if (isLargeText && !isWide && connection !== 'reconnecting') {
+  if (isCramped && connection !== 'reconnecting') {
     return null;
   }
   return (

@@ -23,7 +23,8 @@ export function dateWords(language: string, t: TFunction) {
     };
   };
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
-  const weekday = format({ weekday: 'short' });
+  // Bengali's short names are whole words, too wide for seven in a row.
+  const weekday = format({ weekday: language === 'bn' ? 'narrow' : 'short' });
   const short = format(dayAndMonth);
   const withWeekday = format({ ...dayAndMonth, weekday: 'short' });
   const withYear = format({ ...dayAndMonth, year: 'numeric' });

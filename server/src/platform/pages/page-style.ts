@@ -20,6 +20,7 @@ a { color: var(--link); }
 form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 1rem; }
 label { display: grid; gap: .375rem; }
 input, select, textarea { min-width: 0; min-height: 3rem; padding: .75rem; border: 2px solid transparent; border-radius: 10px; background: var(--input); color: inherit; font: inherit; }
+[type='datetime-local'] { padding-inline: min(.75rem, 4vw); font-size: min(1rem, 5vw); }
 [aria-invalid='true'] { border-color: var(--danger); }
 button, .button { display: block; width: 100%; min-height: 3.25rem; padding: .75rem 1.25rem; border: 1px solid transparent; border-radius: 2rem; background: #62c268; color: #06210a; font: inherit; font-size: 1.125rem; font-weight: 500; text-align: center; text-decoration: none; cursor: pointer; }
 .outline { border-color: var(--edge); background: none; color: inherit; }
