@@ -1,9 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     // Each worker holds a pool of connections, and PostgreSQL allows 100 by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         test: { name: 'rules', include: ['test/{contract,scan}/**/*.test.ts'] },

@@ -5,7 +5,7 @@ import { button, field } from '../support/desk';
 import { mailedCode } from '../support/mailed-code';
 import { createOffice } from '../support/office';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 afterEach(stage.closePages);
 const { server } = stage;

@@ -7,7 +7,7 @@ import { createOffice, type Office } from '../support/office';
 let stage: Stage;
 let office: Office;
 beforeAll(async () => {
-  stage = await startStage();
+  stage = await startStage({ serviceWorkers: 'block' });
   return stage.stop;
 });
 beforeEach(async () => {
@@ -26,13 +26,15 @@ test('an address opened while signed out is reached after signing in', async () 
 });
 
 test('Back from an address leads to the list that it belongs to', async () => {
-  const page = await stage.open(office.admin, { path: 'staff/invite' });
+  const page = await stage.open(office.admin);
+  await page.goto('./staff/invite');
   await button(page, 'Back').click();
   await expect.poll(() => page.title()).toBe('Staff · Anteroom');
 });
 
 test("an address that is not for the role leads to the role's own start", async () => {
-  const page = await stage.open(office.host, { path: 'desk/walk-in' });
+  const page = await stage.open(office.host);
+  await page.goto('./desk/walk-in');
   await expect.poll(() => page.title()).toBe('My Visits · Anteroom');
 });
 

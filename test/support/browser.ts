@@ -28,7 +28,11 @@ export async function signIn(page: Page, { email, password }: Login) {
 }
 
 /** Pages of the browser app that the server at `url` serves. */
-export function pagesOf(url: string, ownBrowser: Browser) {
+export function pagesOf(
+  url: string,
+  ownBrowser: Browser,
+  usual?: BrowserContextOptions,
+) {
   /** A page in a browser profile of its own, signed in if a login is given. */
   async function open(
     login?: Login,
@@ -39,14 +43,12 @@ export function pagesOf(url: string, ownBrowser: Browser) {
       locale: 'en-GB',
       timezoneId: 'Europe/London',
       baseURL: `${url}/app/`,
+      ...usual,
       ...profile,
     });
     const page = await context.newPage();
-    if (login) {
-      await page.goto('./');
-      await signIn(page, login);
-    }
-    if (path || !login) await page.goto(`./${path}`);
+    await page.goto(`./${path}`);
+    if (login) await signIn(page, login);
     return page;
   }
 
@@ -58,15 +60,23 @@ export function pagesOf(url: string, ownBrowser: Browser) {
   };
 }
 
+type StageOptions = NonNullable<Parameters<typeof startServer>[0]> & {
+  /** Saving the app for offline use takes two seconds of CPU in each profile. A test that stays online may block it. */
+  serviceWorkers?: 'block';
+};
+
 /** The real server with the built browser app, and a Chromium to use it. */
-export async function startStage(options?: Parameters<typeof startServer>[0]) {
+export async function startStage({
+  serviceWorkers,
+  ...options
+}: StageOptions = {}) {
   const [server, browser] = await Promise.all([
     startServer({ browserApp: builtBrowserApp(BROWSER_APP), ...options }),
     launchChromium(),
   ]);
   return {
     server,
-    ...pagesOf(server.url, browser),
+    ...pagesOf(server.url, browser, { serviceWorkers }),
     async stop() {
       await browser.close();
       await server.stop();

@@ -6,7 +6,7 @@ import { button, field, heading } from '../../support/desk';
 import { invitesOf } from '../../support/invites';
 import { createOffice } from '../../support/office';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

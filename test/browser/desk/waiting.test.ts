@@ -7,7 +7,7 @@ import { createOffice, type Office } from '../../support/office';
 let stage: Stage;
 let office: Office;
 beforeAll(async () => {
-  stage = await startStage();
+  stage = await startStage({ serviceWorkers: 'block' });
   return stage.stop;
 });
 beforeEach(async () => {

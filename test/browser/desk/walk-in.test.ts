@@ -14,7 +14,7 @@ import { createOffice, type Office } from '../../support/office';
 let stage: Stage;
 let office: Office;
 beforeAll(async () => {
-  stage = await startStage();
+  stage = await startStage({ serviceWorkers: 'block' });
   return stage.stop;
 });
 beforeEach(async () => {
@@ -57,9 +57,7 @@ test('a walk-in is registered, accepted, checked out, and still there after a re
 });
 
 async function sendAndLoseReply() {
-  const desk = await stage.open(office.receptionist, {
-    serviceWorkers: 'block',
-  });
+  const desk = await stage.open(office.receptionist);
   await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
   await desk.route(
     '**/visits',
@@ -150,7 +148,9 @@ test('an edit after a lost reply never renames someone who was accepted', async 
 });
 
 test('offline, a walk-in is blocked and kept', async () => {
-  const desk = await stage.open(office.receptionist);
+  const desk = await stage.open(office.receptionist, {
+    serviceWorkers: 'allow',
+  });
   await fillWalkIn(desk, 'Amara Okafor', 'Lena Fischer');
 
   await stage.server.halt();

@@ -5,7 +5,7 @@ import { askEverything, invitesOf } from '../../support/invites';
 import { createOffice } from '../../support/office';
 import { readCsv } from '../../support/sheets';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 
 test("a guest's form, filled on their phone, reaches the desk, Visit Detail and the export", async () => {

@@ -5,7 +5,7 @@ import { button, field } from '../../support/desk';
 import { invitesOf, someGuest } from '../../support/invites';
 import { createOffice } from '../../support/office';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 afterEach(stage.closePages);
 
@@ -164,7 +164,6 @@ test('an edit after a lost reply invites no one twice, and stays in the form', a
   const { host: inviter } = await createOffice(stage.server);
   const page = await stage.open(inviter, {
     path: 'pre-register',
-    serviceWorkers: 'block',
   });
   await page.route('**/invites', async route => {
     if (route.request().method() !== 'POST') return route.continue();

@@ -6,7 +6,7 @@ import { askEverything, invitesOf, qrImageOf } from '../../support/invites';
 import { createOffice } from '../../support/office';
 import { launchCameraOn } from '../../support/qr-camera';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 afterEach(stage.closePages);
 

@@ -4,7 +4,7 @@ import { button } from '../../support/desk';
 import { addBareVisits, named } from '../../support/log';
 import { createOffice } from '../../support/office';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

@@ -4,7 +4,7 @@ import { button } from '../../support/desk';
 import { readLog } from '../../support/log';
 import { createOffice } from '../../support/office';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 
@@ -71,7 +71,10 @@ test('deleting someone on site warns of the safety list first', async () => {
 test('a visit that was deleted elsewhere is no longer kept for offline', async () => {
   const office = await createOffice(stage.server);
   const { id } = await office.onSite();
-  const page = await stage.open(office.receptionist, { path: 'log' });
+  const page = await stage.open(office.receptionist, {
+    path: 'log',
+    serviceWorkers: 'allow',
+  });
   await page.getByText('Live', { exact: true }).waitFor();
   await button(page, /^Amara Okafor/).click();
   await page.getByRole('heading', { name: 'Amara Okafor' }).waitFor();

@@ -4,7 +4,7 @@ import { createClient } from '../../support/client';
 import { button, heading } from '../../support/desk';
 import { mailedCode } from '../../support/mailed-code';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 
 test("a new organisation's first steps tick off, and then go away", async () => {

@@ -4,7 +4,7 @@ import { WIDE, startStage } from '../../support/browser';
 import { createOffice } from '../../support/office';
 import { button, field } from '../../support/desk';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

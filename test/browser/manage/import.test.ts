@@ -4,7 +4,7 @@ import { startStage } from '../../support/browser';
 import { createOffice } from '../../support/office';
 import { button } from '../../support/desk';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

@@ -4,7 +4,7 @@ import { createOffice } from '../../support/office';
 import { button, field, heading } from '../../support/desk';
 import { mailedCode } from '../../support/mailed-code';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

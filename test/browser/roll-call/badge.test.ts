@@ -9,7 +9,7 @@ import { button } from '../../support/desk';
 import { createOffice } from '../../support/office';
 import { printWith } from '../../support/printer';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterAll(stage.stop);
 const office = await createOffice(stage.server);
 const desk = await stage.open(office.receptionist, { deviceScaleFactor: 2 });

@@ -7,7 +7,7 @@ import { createOffice } from '../../support/office';
 import { printWith } from '../../support/printer';
 import { startOnDevice } from '../../support/roll-call';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 
@@ -25,7 +25,9 @@ test('two browsers, one offline and restarted, end with the same roll call', asy
   }
   await office.walkIn({ visitor: { full_name: 'Cy Dube' } });
   const admin = await stage.open(office.admin, { path: 'roll-calls' });
-  const desk = await stage.open(office.receptionist);
+  const desk = await stage.open(office.receptionist, {
+    serviceWorkers: 'allow',
+  });
   await button(desk, 'Roll call').click();
   await desk.getByText('3 visitors on site or waiting').waitFor();
   await desk.evaluate('navigator.serviceWorker.ready');

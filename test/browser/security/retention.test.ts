@@ -8,7 +8,7 @@ import { namesInLog, readLog } from '../../support/log';
 import { createOffice } from '../../support/office';
 import { readCsv } from '../../support/sheets';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 

@@ -6,7 +6,7 @@ import { named, namesInLog } from '../../support/log';
 import { createOffice } from '../../support/office';
 import { LISTED, watchlistOf } from '../../support/watchlist';
 
-const stage = await startStage();
+const stage = await startStage({ serviceWorkers: 'block' });
 afterEach(stage.closePages);
 afterAll(stage.stop);
 
