@@ -1,4 +1,5 @@
-import { LIMITS } from '@anteroom/contract';
+import { setTimeout as pause } from 'node:timers/promises';
+import { LIMITS, endpoints } from '@anteroom/contract';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { install, type Installation } from '../../support/installation';
@@ -69,6 +70,26 @@ test.each([
   );
   expect(refusal.code).toBe(code);
   expect(await healthOf(server.url)).toBe(200);
+});
+
+test('a file is refused, and not cut short, when its upload pauses at the limit', async () => {
+  async function* pieces() {
+    yield '--edge\r\nContent-Disposition: form-data; name="file"; filename="list"\r\n\r\n';
+    yield 'Name,Email\nAnn Lee,ann@x.example\n'.padEnd(LIMITS.importBytes);
+    await pause(500);
+    yield '\nBo Chen,bo@x.example\r\n--edge--\r\n';
+  }
+  const response = await fetch(server.url + endpoints.previewStaffImport.path, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+    body: pieces(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({ code: 'file_too_large' });
 });
 
 test.each([

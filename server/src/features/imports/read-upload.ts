@@ -10,13 +10,15 @@ import { listTooLong } from './sheet';
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 const SAMPLE_BYTES = 256 * 1024;
 
+function refuseIfTooLarge(error: FastifyError): undefined {
+  if (error.statusCode === 413) throw new Refusal('file_too_large');
+}
+
 async function uploadedBytes(request: FastifyRequest) {
-  const bytes = await request
-    .file()
-    .then(file => file?.toBuffer())
-    .catch((error: FastifyError) => {
-      if (error.statusCode === 413) throw new Refusal('file_too_large');
-    });
+  const part = await request.file().catch(refuseIfTooLarge);
+  const bytes = await part?.toBuffer().catch(refuseIfTooLarge);
+  // `toBuffer` overlooks a cut that falls between two chunks.
+  if (part?.file.truncated) throw new Refusal('file_too_large');
   if (!bytes) throw invalidInput({ file: 'required' });
   return bytes;
 }
