@@ -36,7 +36,7 @@ function pickNearby(
   return firstOf(
     db
       .selectFrom(nearby.as('visits'))
-      .select('visits.id')
+      .select('visits.seq')
       .where(selection.where)
       .where(candidatesOf(search)),
     stretch,
@@ -79,7 +79,7 @@ function pickByIndex(
     .selectAll()
     .union(byHost);
   return firstOf(
-    db.selectFrom(either.as('visits')).select('visits.id'),
+    db.selectFrom(either.as('visits')).select('visits.seq'),
     stretch,
   );
 }

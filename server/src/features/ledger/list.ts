@@ -25,7 +25,7 @@ export const listVisits: Handler<'listVisits'> = async (
   ]);
   const selected = db
     .selectFrom('visits')
-    .select('visits.id')
+    .select('visits.seq')
     .where(selection.where)
     .where(isPast(stretch));
   const rows = search

@@ -30,11 +30,10 @@ export interface Stretch {
   size: number;
 }
 
-/** A query of visits' ids. */
-export type Picked = Expression<{ id: string }>;
+/** A query of visits' `seq`, which the log's indexes hold. */
+export type Picked = Expression<{ seq: number }>;
 
 export const ORDER_KEYS = [
-  'visits.id',
   'visits.seq',
   'visits.created_at',
   'visits.day_at',
@@ -67,7 +66,7 @@ export function readPicked(db: Db, picked: Picked, stretch: Stretch) {
   return firstOf(
     selectVisits(db)
       .select(position.as('position'))
-      .where(sql<SqlBool>`visits.id = any(array${picked})`),
+      .where(sql<SqlBool>`visits.seq = any(array${picked})`),
     stretch,
   ).execute();
 }
