@@ -36,6 +36,8 @@ async function mountApi(http: FastifyInstance, ctx: Context) {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
     threshold: 4_096,
+    // A page of a list is compressed sooner than a stream is set up for it.
+    syncThreshold: 131_072,
     globalDecompression: false,
   });
   await http.register(uploads, {

@@ -10,7 +10,7 @@ async function callerOf(ctx: Context, token: string) {
   const now = ctx.clock.now();
   const verified = await jwtVerify<{ sid: string }>(
     token,
-    ctx.keys.accessTokenKey,
+    await ctx.keys.accessTokenKey,
     { algorithms: ['HS256'], currentDate: now },
   ).catch(() => null);
   if (!verified) return undefined;

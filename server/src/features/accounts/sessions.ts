@@ -32,7 +32,7 @@ async function tokensOf(
     access_token: await new SignJWT({ sid: session.id })
       .setProtectedHeader({ alg: 'HS256' })
       .setExpirationTime(fromNow(ctx, ACCESS_LIFE_MS))
-      .sign(ctx.keys.accessTokenKey),
+      .sign(await ctx.keys.accessTokenKey),
     refresh_token: ctx.keys.server.sign(
       REFRESH_TOKEN,
       `${session.id}.${session.generation}`,

@@ -1,4 +1,4 @@
-import { randomBytes, type KeyObject } from 'node:crypto';
+import { randomBytes, subtle, type webcrypto } from 'node:crypto';
 import type { Db } from '../database';
 import { StartupError } from '../startup-error';
 import { Cipher, deriveKey } from './cipher';
@@ -7,12 +7,19 @@ import { Cipher, deriveKey } from './cipher';
 export class Keyring {
   /** For what belongs to no organisation and may be lost when the secret changes: codes and tokens. */
   readonly server: Cipher;
-  readonly accessTokenKey: KeyObject;
+  /** In any other form, `jose` would import it anew for each request. */
+  readonly accessTokenKey: Promise<webcrypto.CryptoKey>;
   readonly #organisations = new Map<string, Cipher>();
 
   constructor(secret: Buffer) {
     this.server = new Cipher(secret);
-    this.accessTokenKey = deriveKey(secret, 'access token');
+    this.accessTokenKey = subtle.importKey(
+      'raw',
+      deriveKey(secret, 'access token').export(),
+      { name: 'HMAC', hash: 'SHA-256' },
+      false,
+      ['sign', 'verify'],
+    );
   }
 
   get keyCheck() {

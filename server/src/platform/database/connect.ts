@@ -34,6 +34,8 @@ export async function connectDatabase(
   const pool = new pg.Pool({
     ...config,
     max: 10,
+    // A new connection's first queries take several times as long, and a desk is often quiet for minutes.
+    idleTimeoutMillis: 600_000,
     // Frees the locks of a process that was cut off in the middle of a transaction.
     idle_in_transaction_session_timeout: 20_000,
     // The planner's defaults suit spinning disks and long reports: it would read a whole table for one week of it.
