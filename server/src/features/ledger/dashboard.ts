@@ -1,4 +1,4 @@
-import { addDays, endOfDate, localDate, startOfDate } from '@anteroom/contract';
+import { addDays, localDate, startOfDate } from '@anteroom/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database';
 import type { Handler } from '../feature';
@@ -62,15 +62,17 @@ export const getDashboard: Handler<'getDashboard'> = async (
   const dates = Array.from({ length: CHART_DAYS }, (_, at) =>
     addDays(lastDate, at + 1 - CHART_DAYS),
   );
-  const days = zones.flatMap(({ timezone, today, locationIds }) =>
-    dates.map(date => ({
+  const bounds = [...dates, addDays(lastDate, 1)];
+  const days = zones.flatMap(({ timezone, today, locationIds }) => {
+    const midnights = bounds.map(date => startOfDate(date, timezone));
+    return dates.map((date, at) => ({
       location_ids: locationIds,
       date,
       is_today: date === today,
-      starts: startOfDate(date, timezone),
-      ends: endOfDate(date, timezone),
-    })),
-  );
+      starts: midnights[at]!,
+      ends: midnights[at + 1]!,
+    }));
+  });
 
   const [counts, feed] = await Promise.all([
     countDays(ctx.db, caller.org_id, days),
