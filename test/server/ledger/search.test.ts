@@ -64,6 +64,9 @@ test('a corrected name is found, and the old one is not', async () => {
 test('words shared between a visitor and their host are found deep in the log', async () => {
   const office = await createOffice(server);
   const sam = await office.addPerson('host', 'Sam Osei');
+  // Among fewer staff, his name would be too widespread to be looked up.
+  for (let nth = 0; nth < 6; nth++)
+    await office.addPerson('host', `Pat ${nth}`);
   await office.walkIn({ ...named('Mei Tanaka'), host_id: sam.id });
   await office.walkIn(named('Mei Osei'));
   await office.walkIn(named('Mei Berg'));
@@ -74,6 +77,71 @@ test('words shared between a visitor and their host are found deep in the log', 
     'Mei Tanaka',
   ]);
   expect(await namesInLog(office.admin, { q: 'sam' })).toEqual(['Mei Tanaka']);
+});
+
+test('a name that many hosts bear still has to match, deep in the log', async () => {
+  const office = await createOffice(server);
+  const [osei, berg] = await Promise.all(
+    ['Kim Osei', 'Kim Berg', 'Kim Das'].map(name =>
+      office.addPerson('host', name),
+    ),
+  );
+  const sam = await office.addPerson('host', 'Sam Osei');
+  for (const [name, host] of [
+    ['Ann Osei', berg],
+    ['Bo Osei', office.host],
+    ['Cy Rossi', osei],
+    ['Di Rossi', sam],
+    ['Ed Kim', sam],
+    ['Fay Kim', office.host],
+    ['Kim Osei', office.host],
+  ] as const) {
+    await office.walkIn({ ...named(name), host_id: host.id });
+  }
+  await addBareVisits(server, office, 5_000);
+
+  expect(await namesInLog(office.admin, { q: 'kim osei' })).toEqual([
+    'Kim Osei',
+    'Ed Kim',
+    'Cy Rossi',
+    'Ann Osei',
+  ]);
+});
+
+test('a search under each filter finds a match behind thousands of visits that pass the filter', async () => {
+  const office = await createOffice(server);
+  const { admin, host, location } = office;
+  const { id, created_at } = await office.walkIn(named('Mei Tanaka'));
+  await admin.call('cancelVisit', { params: { id }, body: {} });
+  await addBareVisits(server, office, 5_000);
+
+  const day = localDate(created_at, location.timezone);
+  for (const filter of [
+    { status: 'cancelled' },
+    { location_id: location.id },
+    { host_id: host.id },
+    { from: day, to: day },
+  ]) {
+    for (const reader of [admin, host]) {
+      expect(await namesInLog(reader, { q: 'mei', ...filter })).toEqual([
+        'Mei Tanaka',
+      ]);
+    }
+  }
+});
+
+test('a match is found behind many names that only hold its fragments', async () => {
+  const office = await createOffice(server);
+  await office.walkIn(named('Maro'));
+  for (let nth = 0; nth < 60; nth++) {
+    server.clock.advance(DAY);
+    await office.walkIn(named('Omar Caro'));
+  }
+  await addBareVisits(server, office, 5_000);
+
+  expect(await namesInLog(office.admin, { q: 'maro', limit: 1 })).toEqual([
+    'Maro',
+  ]);
 });
 
 test('every match is found, wherever it lies in a log of any length', async () => {
@@ -128,7 +196,8 @@ test('encrypted search gives exactly what a plain search gives', async () => {
   for (const [name, company, host_id, between] of people) {
     server.clock.advance(11 * DAY);
     // Most lie too deep to be found without the index, some of them in recent months and some before.
-    await addBareVisits(server, office, between);
+    const busy = hosts.find(each => each.id === host_id)!;
+    await addBareVisits(server, { ...office, host: busy }, between);
     visits.unshift(await office.walkIn({ ...named(name, company), host_id }));
   }
 
@@ -157,7 +226,9 @@ test('encrypted search gives exactly what a plain search gives', async () => {
               `${visit.visitor?.full_name} ${visit.visitor?.company} ${visit.host.full_name}`,
             ),
         );
-        const query = { q, host_id, from, to, limit, status: 'pending' };
+        // These leave out the bare visits, but not so that an index could skip them.
+        const status = 'pending,checked_out';
+        const query = { q, host_id, from, to, limit, status };
         const actual = await readLog(reader, query);
         expect(actual.map(visit => visit.id)).toEqual(
           expected.map(visit => visit.id),

@@ -1,108 +1,40 @@
-import { sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database';
 import { allOf, visitsWhere, type Selection } from './filters';
-import {
-  ORDER_KEYS,
-  firstOf,
-  isPast,
-  readPicked,
-  type Picked,
-  type Stretch,
-} from './ordering';
-import { candidatesOf, type Search } from './search';
+import { readPicked, type Stretch } from './ordering';
+import { pickByIndex, pickNearby } from './picks';
+import type { Search } from './search';
 import { PERIOD, inPeriodsOf } from './search-index';
 
-const NEARBY_ROWS = 2_000;
 const LARGEST_STRETCH = 1_000;
-const PACE_MARGIN = 3;
 /** A few candidates prove false, and spare rows cost less than asking the index again. */
 const SPARE_ROWS = 15;
 
-/** Finds a page of a common word at once, where the index would hand over much of the archive to be sorted. */
-function pickNearby(
-  db: Db,
+/** The months in which the next stretch should lie, if candidates keep the pace of these. Undefined if that narrows nothing. */
+function likelyMonths(
   selection: Selection,
-  search: Search,
-  stretch: Stretch,
-): Picked {
-  const nearby = firstOf(
-    db
-      .selectFrom('visits')
-      .selectAll()
-      .where(selection.span)
-      .where(isPast(stretch)),
-    { ...stretch, size: NEARBY_ROWS },
-  );
-  return firstOf(
-    db
-      .selectFrom(nearby.as('visits'))
-      .select('visits.seq')
-      .where(selection.where)
-      .where(candidatesOf(search)),
-    stretch,
-  );
-}
-
-function pickByIndex(
-  db: Db,
-  selection: Selection,
-  search: Search,
-  stretch: Stretch,
-): Picked {
-  const keys = db.selectFrom('visits').select(ORDER_KEYS);
-  const rest = allOf(selection.where, isPast(stretch));
-  // IS TRUE leaves the planner no index but the search's own.
-  // OFFSET 0 hides the order and limit from it, or it would walk the whole log in hope of a match.
-  const byVisitor = keys
-    .where(selection.indexed)
-    .where(search.indexed)
-    .where(sql<SqlBool>`${allOf(rest, search.byVisitor)} is true`)
-    .offset(0);
-  // Host by host, as their index gives no order across several.
-  const byHost = db
-    .selectFrom(sql`unnest(${search.hostIds}::uuid[])`.as('sought_host'))
-    .crossJoinLateral(
-      firstOf(
-        keys
-          .where(rest)
-          .where('visits.host_id', '=', sql.ref<string>('sought_host')),
-        stretch,
-      ).as('visits'),
-    )
-    .selectAll('visits');
-  const either = db
-    .selectFrom(
-      firstOf(db.selectFrom(byVisitor.as('visits')).selectAll(), stretch).as(
-        'visits',
-      ),
-    )
-    .selectAll()
-    .union(byHost);
-  return firstOf(
-    db.selectFrom(either.as('visits')).select('visits.seq'),
-    stretch,
-  );
-}
-
-/** The months in which a page of further candidates should lie, if they keep the pace of these. */
-function likelyMonths(selection: Selection, times: number[], size: number) {
-  const last = times.at(-1)!;
-  const gap = (times[0]! - last) / (times.length - 1);
-  const start = Math.floor((last - PACE_MARGIN * size * gap) / PERIOD) * PERIOD;
+  rows: { created_at: Date }[],
+  { order, size }: Stretch,
+) {
+  const gaps = rows.length - 1;
+  if (gaps < 1 || order !== 'newest') return undefined;
+  const last = rows.at(-1)!.created_at.getTime();
+  const pace = (rows[0]!.created_at.getTime() - last) / gaps;
+  // The fewer the rows, the less they tell of the pace.
+  const margin = 1 + 4 / Math.sqrt(gaps);
+  const start = Math.floor((last - margin * size * pace) / PERIOD) * PERIOD;
   const periods = inPeriodsOf(start, last);
-  return (
-    periods && {
-      ...selection,
-      where: allOf(
-        selection.where,
-        visitsWhere('visits.created_at', '>=', new Date(start)),
-      ),
-      indexed: allOf(selection.indexed, periods),
-    }
-  );
+  if (!periods || start <= selection.since) return undefined;
+  return {
+    ...selection,
+    where: allOf(
+      selection.where,
+      visitsWhere('visits.created_at', '>=', new Date(start)),
+    ),
+    indexed: allOf(selection.indexed, periods),
+  };
 }
 
-/** Every row that may match, in order, fetched only as far as the caller reads. Each way of picking looks further than the last. */
+/** Every row that may match, in order, fetched only as far as the caller reads. */
 export async function* readCandidates(
   db: Db,
   selection: Selection,
@@ -111,25 +43,28 @@ export async function* readCandidates(
 ) {
   const stretch = { ...first };
 
-  /** Reads on until a stretch falls short, and returns that one. */
   async function* readBy(pick: typeof pickNearby, among = selection) {
-    for (;;) {
-      const picked = pick(db, among, search, stretch);
-      const rows = await readPicked(db, picked, stretch);
-      yield* rows;
-      stretch.after = rows.at(-1)?.position ?? stretch.after;
-      if (rows.length < stretch.size) return rows;
-      stretch.size = Math.min(2 * stretch.size, LARGEST_STRETCH);
-    }
+    const rows = await readPicked(
+      db,
+      pick(db, among, search, stretch),
+      stretch,
+    );
+    yield* rows;
+    const missing = stretch.size - rows.length;
+    stretch.after = rows.at(-1)?.position ?? stretch.after;
+    stretch.size = missing
+      ? missing + SPARE_ROWS
+      : Math.min(2 * stretch.size, LARGEST_STRETCH);
+    return { rows, isFull: missing === 0 };
   }
 
-  const nearby = yield* readBy(pickNearby);
-  stretch.size += SPARE_ROWS;
-  // A name that turns up nearby has thousands of visits in a large archive, and the index would hand over them all.
-  if (nearby.length > 1 && stretch.order === 'newest') {
-    const times = nearby.map(row => row.created_at.getTime());
-    const months = likelyMonths(selection, times, stretch.size);
-    if (months) yield* readBy(pickByIndex, months);
-  }
-  yield* readBy(pickByIndex);
+  let read = yield* readBy(pickNearby);
+  while (read.isFull) read = yield* readBy(pickNearby);
+  do {
+    // A name that turns up often has thousands of visits in a large archive, and the index would hand over them all.
+    const months = likelyMonths(selection, read.rows, stretch);
+    if (months) read = yield* readBy(pickByIndex, months);
+    // Only the whole index can tell that nothing is left.
+    if (!months || !read.isFull) read = yield* readBy(pickByIndex);
+  } while (read.isFull);
 }

@@ -81,6 +81,7 @@ export async function dayRange(
     exact: sql<SqlBool>`case ${sql.join(byZone, sql` `)} end`,
     span: sql<SqlBool>`(${within('visits.day_at', first, last)}
       and ${within('visits.created_at', ...created)})`,
+    since: created[0],
     indexed: inPeriodsOf(...created),
   };
 }

@@ -12,8 +12,12 @@ export type Condition = Expression<SqlBool>;
 /** The visits that a member's filters leave, but for the search text. */
 export interface Selection {
   where: Condition;
-  /** The stretch of the organisation's log in which they all lie. */
+  /** The part of the organisation's log in which they all lie, which an index gives in order. */
   span: Condition;
+  /** Whether the span leaves out visits between its own. */
+  isScattered: boolean;
+  /** None of them was created before this time. */
+  since: number;
   /** As much of `where` as the search index can answer. */
   indexed: Condition;
 }
@@ -66,8 +70,23 @@ export async function selectionOf(
     dayRange(ctx, org_id, filters),
     refuseUnknownIds(ctx.db, org_id, filters),
   ]);
+  // Most of an archive is checked out, so that status narrows too little to be worth an index's time.
+  const rareStatus = status?.includes('checked_out') ? undefined : status;
+  const narrowings = [
+    member.role === 'host'
+      ? visitsWhere('visits.host_id', '=', member.id)
+      : undefined,
+    location_id
+      ? visitsWhere('visits.location_id', '=', location_id)
+      : undefined,
+    host_id ? visitsWhere('visits.host_id', '=', host_id) : undefined,
+    rareStatus && visitsWhere('visits.status', 'in', rareStatus),
+    days?.span,
+  ];
   return {
-    span: allOf(visitsWhere('visits.org_id', '=', org_id), days?.span),
+    span: allOf(visitsWhere('visits.org_id', '=', org_id), ...narrowings),
+    isScattered: narrowings.some(Boolean),
+    since: days?.since ?? -Infinity,
     indexed: allOf(
       member.role === 'admin'
         ? undefined
@@ -78,7 +97,7 @@ export async function selectionOf(
       ...[location_id, host_id].flatMap(id =>
         id ? hasLocationOrHost([id]) : [],
       ),
-      status && hasStatus(status),
+      rareStatus && hasStatus(rareStatus),
       days?.indexed,
     ),
     where: allOf(

@@ -1,13 +1,11 @@
 import { searchWords } from '@anteroom/contract';
-import { sql, type SqlBool } from 'kysely';
 import type { Cipher } from '../../platform/crypto';
 import { anyOf, type Db } from '../../platform/database';
 import { allOf, visitsWhere, type Condition } from './filters';
-import { hasLocationOrHost, holdsTerms } from './search-index';
+import { bearing, findStaff, idsOf, type Staff } from './search-hosts';
+import { holdsTerms } from './search-index';
+import { lookUpsFor, tellingWords } from './search-look-ups';
 import { matchesWord, termsToFind } from './search-terms';
-
-// Four words can be shared in 14 ways. A long row of single letters would make hundreds of look-ups.
-const MOST_SHARINGS = 14;
 
 /** The database can only narrow a search to candidates; `matches` decides, once they are decrypted. */
 export interface Search {
@@ -23,41 +21,17 @@ export interface Search {
 export const candidatesOf = (search: Search) =>
   visitsWhere.or([hostedBy(search.hostIds), search.byVisitor]);
 
-interface Host {
-  id: string;
-  words: string[];
-}
-
-const idsOf = (hosts: Host[]) => hosts.map(host => host.id);
-
 const hostedBy = (ids: string[]) =>
   ids.length > 0
     ? visitsWhere('visits.host_id', '=', anyOf(ids))
     : visitsWhere.lit(false);
 
-/** One look-up for each way in which a host and a visitor may share the words between them. */
-function byEachSharing(cipher: Cipher, sought: string[], hosts: Host[]) {
-  const holding = (words: string[]) =>
-    holdsTerms(words.flatMap(word => termsToFind(cipher, word)));
-  const hostsByRest = new Map<string, string[]>();
-  for (const { id, words } of hosts) {
-    const rest = sought.filter(word => !matchesWord(word, words)).join(' ');
-    hostsByRest.set(rest, [...(hostsByRest.get(rest) ?? []), id]);
-  }
-  const shared =
-    hostsByRest.size > MOST_SHARINGS
-      ? [hasLocationOrHost(idsOf(hosts))]
-      : [...hostsByRest].map(([rest, ids]) =>
-          allOf(hasLocationOrHost(ids), holding(rest.split(' '))),
-        );
-  return visitsWhere.or([holding(sought), ...shared]);
-}
-
 export function searchFor(
   cipher: Cipher,
   sought: string[],
-  hosts: Host[] = [],
+  staff: Staff = { hosts: [], count: 0 },
 ): Search {
+  const { hosts } = staff;
   const matchesAll = (words: string[]) =>
     sought.every(word => matchesWord(word, words));
   const partly = hosts.filter(host => !matchesAll(host.words));
@@ -66,12 +40,12 @@ export function searchFor(
     byVisitor: allOf(
       ...sought.map(word =>
         visitsWhere.or([
-          hostedBy(idsOf(partly.filter(host => matchesWord(word, host.words)))),
+          hostedBy(idsOf(bearing([word], partly))),
           holdsTerms(termsToFind(cipher, word)),
         ]),
       ),
     ),
-    indexed: byEachSharing(cipher, sought, partly),
+    indexed: lookUpsFor(cipher, tellingWords(sought, staff), partly),
     matches: (...texts) => matchesAll(searchWords(texts.join(' '))),
   };
 }
@@ -85,17 +59,5 @@ export async function prepareSearch(
 ) {
   const sought = [...new Set(searchWords(text))];
   if (sought.length === 0) return undefined;
-  const staff = await db
-    .selectFrom('users')
-    .select(['id', 'search_name'])
-    .where('org_id', '=', orgId)
-    .where(({ or }) =>
-      or(sought.map(word => sql<SqlBool>`strpos(search_name, ${word}) > 0`)),
-    )
-    .execute();
-  return searchFor(
-    cipher,
-    sought,
-    staff.map(({ id, search_name }) => ({ id, words: search_name.split(' ') })),
-  );
+  return searchFor(cipher, sought, await findStaff(db, orgId, sought));
 }
