@@ -138,6 +138,33 @@ test('each answer stands under the label that it was given', async () => {
   ]);
 });
 
+test('long, short and purged records keep their order and their own answers', async () => {
+  const office = await createOffice(server);
+  const { admin, location, walkIn } = office;
+  const { items: fields } = await admin.call('saveForm', {
+    params: { id: location.id },
+    body: {
+      items: Array.from({ length: 40 }, (_, at) => ({
+        type: 'text',
+        label: `Note ${at}`,
+      })),
+    },
+  });
+  const expected = [];
+  for (const [nth, length] of [2_000, 1, 900, 900, 2_000, 5].entries()) {
+    const answer = 'abcdef'[nth].repeat(length);
+    const answers = Object.fromEntries(fields.map(({ id }) => [id, answer]));
+    await walkIn({ ...named(`Guest ${nth}`), answers });
+    await addBareVisits(server, office, 1);
+    expected.push([`Guest ${nth}`, answer], ['', '']);
+  }
+
+  const read = async filters =>
+    (await csvOf(admin, filters)).slice(1).map(row => [row[0], row.at(-1)]);
+  expect(await read({})).toEqual(expected);
+  expect(await read({ q: 'guest' })).toEqual(expected.filter(([name]) => name));
+});
+
 test("the count and the file follow the log's filters, and the export is recorded", async () => {
   const { admin, onSite, walkIn } = await createOffice(server);
   await onSite(named('Anna Berg'));

@@ -1,8 +1,9 @@
 import type { VisitFilters } from '@anteroom/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Context, Member } from '../../context';
-import { selectionOf } from '../filters';
+import { allOf, selectionOf } from '../filters';
 import { candidatesOf, prepareSearch } from '../search';
+import { SEQS_AND_SIZES, SIZE, type SizedVisits } from './batches';
 import { readInBatches } from './read';
 
 /** The log's filters as a condition. Only decryption can settle search text, and that gives the count as well. */
@@ -17,14 +18,12 @@ export async function narrow(
   const search = await prepareSearch(db, cipher, member.org_id, filters.q);
   if (!search) return { where };
 
-  const { candidates } = await db
-    .selectFrom('visits')
-    .select(sql<number[] | null>`json_agg(seq)`.as('candidates'))
-    .where(where)
-    .where(candidatesOf(search))
-    .executeTakeFirstOrThrow();
+  const candidates = await sql<SizedVisits>`select ${SEQS_AND_SIZES}
+    from (select seq, ${SIZE} from visits where ${allOf(where, candidatesOf(search))}) candidates`.execute(
+    db,
+  );
   const found: number[] = [];
-  for await (const rows of readInBatches(db, cipher, candidates ?? [])) {
+  for await (const rows of readInBatches(db, cipher, candidates.rows[0]!)) {
     for (const { seq, record, hostName } of rows) {
       const { visitor } = record;
       if (search.matches(visitor?.full_name, visitor?.company, hostName)) {

@@ -3,10 +3,10 @@ import { sql } from 'kysely';
 import type { Db } from '../../../platform/database';
 import { refuseOverRowLimit } from '../../../platform/sheets';
 import type { Condition } from '../filters';
+import { SEQS_AND_SIZES, SIZE, type SizedVisits } from './batches';
 
-export interface PickedVisits {
-  /** Earliest first. */
-  seqs: number[];
+/** Earliest first. */
+export interface PickedVisits extends SizedVisits {
   /** The wordings of fields that they answer. */
   revisions: number[];
   hasIdNumber: boolean;
@@ -25,11 +25,12 @@ export async function countWhere(db: Db, where: Condition) {
 export async function pickVisits(db: Db, orgId: string, where: Condition) {
   const { rows } = await sql<PickedVisits>`
     with picked as (
-      select seq, day_at, field_revisions, visitor_id from visits where ${where} limit ${EXPORT_ROW_LIMIT + 1})
-    select to_json(array(select seq from picked order by day_at, seq)) as seqs,
+      select seq, ${SIZE}, day_at, field_revisions, visitor_id from visits where ${where} limit ${EXPORT_ROW_LIMIT + 1})
+    select ${SEQS_AND_SIZES},
       array(select distinct unnest(field_revisions) from picked) as revisions,
       exists (select from picked join visitors on visitors.id = visitor_id
-        where org_id = ${orgId} and id_number_encrypted is not null) as "hasIdNumber"`.execute(
+        where org_id = ${orgId} and id_number_encrypted is not null) as "hasIdNumber"
+    from (select seq, size from picked order by day_at, seq) ordered`.execute(
     db,
   );
   const picked = rows[0]!;

@@ -5,17 +5,16 @@ import { pMapIterable } from 'p-map';
 import type { Cipher } from '../../../platform/crypto';
 import { inBatches, type Db } from '../../../platform/database';
 import { openRecord } from '../../visits/record';
+import { SEQS_AND_SIZES, SIZE, batchesOf, type SizedVisits } from './batches';
 
-const BATCH_ROWS = 500;
 const BATCHES_AHEAD = 2;
 const ROWS_A_TURN = 125;
 
 /** A batch comes column by column, which `pg` reads in a third of the time that its rows would take. */
-interface Batch {
-  seqs: number[];
+interface Batch extends SizedVisits {
   ids: string[];
-  /** In hex, with commas between. */
-  records: string;
+  /** End to end. */
+  records: Buffer;
   statuses: VisitStatus[];
   revisions: number[][];
   hosts: string[];
@@ -30,23 +29,36 @@ const inSeconds = (column: string) =>
 /** Undefined if all of these visits have been deleted. */
 async function readBatch(db: Db, seqs: number[]) {
   const { rows } = await sql<Batch>`
-    select json_agg(seq) as seqs, json_agg(id) as ids,
-      string_agg(coalesce(encode(record_encrypted, 'hex'), ''), ',') as records,
+    select ${SEQS_AND_SIZES}, json_agg(id) as ids,
+      string_agg(coalesce(record_encrypted, ''), '') as records,
       json_agg(status) as statuses, json_agg(field_revisions) as revisions,
       json_agg(host_name) as hosts, json_agg(location_id) as locations,
       json_agg(${inSeconds('checked_in_at')}) as arrivals, json_agg(${inSeconds('checked_out_at')}) as departures
-    from (select visits.*, host.full_name as host_name
+    from (select visits.*, ${SIZE}, host.full_name as host_name
       from visits join users host on host.id = host_id
       where seq = any(${seqs}) order by day_at, seq) batch
     having count(*) > 0`.execute(db);
   return rows[0];
 }
 
-const openRow = (cipher: Cipher, batch: Batch, at: number, hex: string) => ({
+function recordsOf({ records, sizes }: Batch) {
+  let end = 0;
+  return sizes.map((size, at) => {
+    end += size;
+    return { at, record: size > 0 ? records.subarray(end - size, end) : null };
+  });
+}
+
+const openRow = (
+  cipher: Cipher,
+  batch: Batch,
+  at: number,
+  record: Buffer | null,
+) => ({
   seq: batch.seqs[at]!,
   record: openRecord(cipher, {
     id: batch.ids[at]!,
-    record_encrypted: hex ? Buffer.from(hex, 'hex') : null,
+    record_encrypted: record,
   }),
   status: batch.statuses[at]!,
   fieldRevisions: batch.revisions[at]!,
@@ -62,18 +74,19 @@ export type ExportRow = ReturnType<typeof openRow>;
  * These visits, decrypted a few in each turn of the event loop so that no other request waits. No connection is held
  * between batches, so a slow download cannot starve the pool.
  */
-export async function* readInBatches(db: Db, cipher: Cipher, seqs: number[]) {
-  const batches = pMapIterable(
-    inBatches(seqs, BATCH_ROWS),
-    some => readBatch(db, some),
-    { concurrency: BATCHES_AHEAD },
-  );
+export async function* readInBatches(
+  db: Db,
+  cipher: Cipher,
+  visits: SizedVisits,
+) {
+  const batches = pMapIterable(batchesOf(visits), some => readBatch(db, some), {
+    concurrency: BATCHES_AHEAD,
+  });
   for await (const batch of batches) {
     if (!batch) continue;
-    const records = [...batch.records.split(',').entries()];
-    for (const few of inBatches(records, ROWS_A_TURN)) {
+    for (const few of inBatches(recordsOf(batch), ROWS_A_TURN)) {
       await setImmediate();
-      yield few.map(([at, hex]) => openRow(cipher, batch, at, hex));
+      yield few.map(({ at, record }) => openRow(cipher, batch, at, record));
     }
   }
 }

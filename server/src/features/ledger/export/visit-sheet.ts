@@ -63,7 +63,7 @@ export async function visitSheet(
   }
 
   async function* batches() {
-    for await (const rows of readInBatches(ctx.db, cipher, picked.seqs))
+    for await (const rows of readInBatches(ctx.db, cipher, picked))
       yield rows.map(cellsOf);
   }
   return { title: words.title, headings: columns.headings, batches: batches() };
