@@ -27,6 +27,14 @@ export const ledgerEndpoints = {
       ...visitFiltersSchema.entries,
       ...pageQuery,
       order: v.optional(v.picklist(['newest', 'soonest', 'latest']), 'newest'),
+      omit: v.optional(
+        v.pipe(
+          v.picklist(['answers']),
+          v.description(
+            'Leaves `answers` empty, which is quicker where visitors draw signatures',
+          ),
+        ),
+      ),
     }),
     reply: listOf(visitSchema),
   },

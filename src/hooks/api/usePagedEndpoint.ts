@@ -17,7 +17,7 @@ type PagedName = {
 type ItemOf<Name extends PagedName> =
   Reply<Name> extends Page<infer Item> ? Item : never;
 
-interface PagedOptions extends ReadOptions {
+export interface PagedOptions extends ReadOptions {
   /** Goes on to the last page by itself, for a list that must be whole offline. */
   whole?: boolean;
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@anteroom/contract';
-import { useEndpoint, usePagedEndpoint } from '../api';
+import { useEndpoint, useVisitList } from '../api';
 import { useConnection } from '../connection';
 
 const POLL_MS = 5_000;
@@ -16,9 +16,8 @@ const usePolling = () => useConnection() !== 'live' && POLL_MS;
 /** One of the desk's lists, whole, so that it can be read and searched offline. */
 export function useDeskVisits(list: keyof typeof lists, locationId: string) {
   const polling = usePolling();
-  return usePagedEndpoint(
-    'listVisits',
-    { query: { ...lists[list], location_id: locationId, limit: LIMITS.page } },
+  return useVisitList(
+    { ...lists[list], location_id: locationId, limit: LIMITS.page },
     { whole: true, refetchInterval: list !== 'expected' && polling },
   );
 }

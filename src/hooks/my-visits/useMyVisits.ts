@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { usePagedEndpoint } from '../api';
+import { usePagedEndpoint, useVisitList } from '../api';
 import { useUser } from '../session';
 
 export const MY_VISITS_TABS = ['waiting', 'upcoming', 'past'] as const;
@@ -8,23 +8,16 @@ export type MyVisitsTab = (typeof MY_VISITS_TABS)[number];
 /** All three lists are read at once, so that each is there when the network is not. */
 export function useMyVisits() {
   const { id: host_id } = useUser();
-  const waiting = usePagedEndpoint(
-    'listVisits',
-    { query: { waiting_on: 'me' } },
-    { whole: true },
-  );
+  const waiting = useVisitList({ waiting_on: 'me' }, { whole: true });
   const upcoming = usePagedEndpoint('listInvites', { query: {} });
-  const onSite = usePagedEndpoint(
-    'listVisits',
-    { query: { host_id, status: 'checked_in' } },
+  const onSite = useVisitList(
+    { host_id, status: 'checked_in' },
     { whole: true },
   );
-  const ended = usePagedEndpoint('listVisits', {
-    query: {
-      host_id,
-      status: 'checked_out,rejected,cancelled,expired',
-      order: 'latest',
-    },
+  const ended = useVisitList({
+    host_id,
+    status: 'checked_out,rejected,cancelled,expired',
+    order: 'latest',
   });
 
   // Longest wait first, so that a new arrival never slides under a thumb.

@@ -9,7 +9,7 @@ import { ListGap, Screen, listStyles } from '../../components/layout';
 import { LongList } from '../../components/lists';
 import { QueryState } from '../../components/queries';
 import { VisitCard } from '../../components/visits';
-import { usePagedEndpoint } from '../../hooks/api';
+import { useVisitList } from '../../hooks/api';
 import { useGroup } from '../../hooks/invites';
 import { useDebounced, useNow } from '../../hooks/time';
 import { space } from '../../themes';
@@ -25,9 +25,8 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>) {
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;
   const summary = useGroup(route.params.id);
-  const guests = usePagedEndpoint(
-    'listVisits',
-    { query: { group_id: route.params.id, order: 'soonest', q } },
+  const guests = useVisitList(
+    { group_id: route.params.id, order: 'soonest', q },
     { keepPrevious: true },
   );
 

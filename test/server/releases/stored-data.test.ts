@@ -60,6 +60,20 @@ test('visits that 1.0.0 stored are found, and open whole', async () => {
   );
 });
 
+test('a signature that 1.0.0 stored is exported, and outlasts a correction', async () => {
+  const query = { q: 'muller', format: 'csv' };
+  const [{ id, answers }] = await readLog(admin, { q: query.q });
+  const exported = async () =>
+    (await admin.send('exportVisits', { query })).text();
+  expect(await exported()).toContain(',Signed');
+
+  const params = { id };
+  await admin.call('correctVisit', { params, body: { purpose: 'Audit' } });
+  expect(Object.values(answers)).toEqual([{ drawing: 'M1 1L9 9' }]);
+  expect((await admin.call('getVisit', { params })).answers).toEqual(answers);
+  expect(await exported()).toContain(',Signed');
+});
+
 test('a code that 1.0.0 mailed still admits its guest', async () => {
   const body = {
     code: 'vms:8jF6quK7do2XSIxFtXv2IZyiVj2w9OCd',

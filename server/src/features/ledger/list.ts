@@ -17,6 +17,7 @@ export const listVisits: Handler<'listVisits'> = async (
     order: query.order,
     after: readCursor<Position>(ctx, list, query.cursor),
     size: query.limit + 1,
+    skipsDrawings: query.omit === 'answers',
   };
   const cipher = await ctx.keys.of(db, caller.org_id);
   const [selection, search] = await Promise.all([
@@ -35,6 +36,7 @@ export const listVisits: Handler<'listVisits'> = async (
   const found: { visit: Visit; position: Position }[] = [];
   for await (const row of rows) {
     const visit = shownTo(caller, openVisit(cipher, row));
+    if (query.omit === 'answers') visit.answers = {};
     const { visitor, host } = visit;
     if (
       !search ||

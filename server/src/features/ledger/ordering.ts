@@ -28,6 +28,7 @@ export interface Stretch {
   order: Order;
   after?: Position;
   size: number;
+  skipsDrawings?: boolean;
 }
 
 /** A query of visits' `seq`, which the log's indexes hold. */
@@ -64,7 +65,7 @@ export function readPicked(db: Db, picked: Picked, stretch: Stretch) {
   const { by } = ORDERS[stretch.order];
   const position = sql<Position>`json_build_array(${by}, visits.seq)`;
   return firstOf(
-    selectVisits(db)
+    selectVisits(db, stretch)
       .select(position.as('position'))
       .where(sql<SqlBool>`visits.seq = any(array${picked})`),
     stretch,

@@ -41,7 +41,7 @@ export async function stripVisits(trx: Db, visits: Finished[], now: Date) {
   // Not by `moveVisits`, whose signal for each visit would keep every open app refetching.
   await sql`
     with stripped as (
-      update visits set visitor_id = null, record_encrypted = null,
+      update visits set visitor_id = null, record_encrypted = null, drawings_encrypted = null,
         field_revisions = '{}', search_terms = '{}', cleared_matches = '{}'
       where id = ${anyOf(ids)}
       returning org_id, location_id, id)

@@ -74,16 +74,17 @@ async function amendAlike(
   const isSame = isSameVisitor(known, visitor);
 
   const ids = claims.map(claim => claim.visit.id);
-  const records = claims.map(
-    claim =>
-      resealRecord(claim, {
-        visitor: storedDetails(visitor),
-        purpose: correction.purpose ?? claim.visit.purpose,
-        answers,
-      }).record_encrypted,
+  const sealed = claims.map(claim =>
+    resealRecord(claim, {
+      visitor: storedDetails(visitor),
+      purpose: correction.purpose ?? claim.visit.purpose,
+      answers,
+    }),
   );
-  await sql`update visits set record_encrypted = record
-    from unnest(${ids}::uuid[], ${records}::bytea[]) sealed (id, record)
+  const records = sealed.map(each => each.record_encrypted);
+  const drawings = sealed.map(each => each.drawings_encrypted);
+  await sql`update visits set record_encrypted = record, drawings_encrypted = drawings
+    from unnest(${ids}::uuid[], ${records}::bytea[], ${drawings}::bytea[]) sealed (id, record, drawings)
     where visits.id = sealed.id`.execute(trx);
   const which = { ids, from: [visit.status] };
   await moveVisits(ctx, trx, which, {

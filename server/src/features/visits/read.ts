@@ -25,7 +25,7 @@ const RELATED = [
 ] as const;
 
 /** Everything that `openVisit` needs. Callers add the scope. */
-export const selectVisits = (db: Db) =>
+export const selectVisits = (db: Db, { skipsDrawings = false } = {}) =>
   db
     .selectFrom('visits')
     .select([
@@ -38,6 +38,10 @@ export const selectVisits = (db: Db) =>
       'invite_id',
       'group_id',
       'record_encrypted',
+      (skipsDrawings
+        ? sql.lit(null)
+        : sql.ref<Buffer | null>('drawings_encrypted')
+      ).as('drawings_encrypted'),
       'field_revisions',
       'status',
       'source',

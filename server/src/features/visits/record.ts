@@ -1,8 +1,9 @@
 import type { Answers } from '@anteroom/contract';
 import type { Cipher } from '../../platform/crypto';
+import { putDrawingsBack, takeDrawings } from './drawings';
 import type { StoredDetails } from './visitors';
 
-/** All that is personal in a visit. It is one ciphertext, as setting up a decryption costs more than its bytes. */
+/** All that is personal in a visit. But for drawings it is one ciphertext, as setting up a decryption costs more than its bytes. */
 export interface VisitRecord {
   /** A copy of the visitor's row, which never changes: a correction makes a new one. */
   visitor: StoredDetails | null;
@@ -31,14 +32,23 @@ const pack = ({ visitor, ...record }: VisitRecord) =>
 
 const PURGED = pack({ visitor: null, purpose: '', answers: {} });
 
+interface SealedRecord {
+  id: string;
+  record_encrypted: Buffer | null;
+  /** Where this is not read, drawn signatures open blank. */
+  drawings_encrypted?: Buffer | null;
+}
+
 export function openRecord(
   cipher: Cipher,
-  { id, record_encrypted }: { id: string; record_encrypted: Buffer | null },
+  { id, record_encrypted, drawings_encrypted }: SealedRecord,
 ): Required<VisitRecord> {
   const [details, purpose, answers, rejected_reason, cancel_note] =
     record_encrypted
       ? cipher.open<typeof PURGED>(id, record_encrypted)
       : PURGED;
+  if (drawings_encrypted)
+    putDrawingsBack(cipher, id, answers, drawings_encrypted);
   const visitor = details && {
     full_name: details[0],
     company: details[1],
@@ -49,8 +59,18 @@ export function openRecord(
   return { visitor, purpose, answers, rejected_reason, cancel_note };
 }
 
-export const sealRecord = (
+export function sealRecord(
   cipher: Cipher,
   visitId: string,
   record: VisitRecord,
-) => ({ record_encrypted: cipher.seal(visitId, pack(record)) });
+) {
+  const { answers, drawings_encrypted } = takeDrawings(
+    cipher,
+    visitId,
+    record.answers,
+  );
+  return {
+    record_encrypted: cipher.seal(visitId, pack({ ...record, answers })),
+    drawings_encrypted,
+  };
+}

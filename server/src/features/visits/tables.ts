@@ -24,6 +24,7 @@ declare module '../../platform/database/tables' {
       invite_id: string | null;
       group_id: string | null;
       record_encrypted: Buffer | null;
+      drawings_encrypted: Buffer | null;
       field_revisions: Generated<number[]>;
       search_terms: Generated<number[]>;
       status: VisitStatus;

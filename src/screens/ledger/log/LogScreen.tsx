@@ -11,7 +11,7 @@ import { SearchBox } from '../../../components/inputs';
 import { Screen } from '../../../components/layout';
 import { QueryState } from '../../../components/queries';
 import { VisitPane } from '../../../components/visit-detail';
-import { usePagedEndpoint } from '../../../hooks/api';
+import { useVisitList } from '../../../hooks/api';
 import { useIsWide } from '../../../hooks/layout';
 import { useLogSearch } from '../../../hooks/ledger';
 import { useUser } from '../../../hooks/session';
@@ -28,7 +28,7 @@ export function LogScreen({ route, navigation }: ScreenProps<'Log'>) {
   const [text, setText] = useLogSearch();
   const [selectedId, setSelectedId] = useState<string>();
   const query = { ...filters, q: useDebounced(text.trim(), 150) || undefined };
-  const log = usePagedEndpoint('listVisits', { query }, { keepPrevious: true });
+  const log = useVisitList(query, { keepPrevious: true });
 
   const clearFilters = () => navigation.replaceParams({});
   function showAll() {
