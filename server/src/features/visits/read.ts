@@ -7,7 +7,7 @@ import type { Context, Member } from '../context';
 import { openRecord } from './record';
 import { seenBy } from './scope';
 
-// PostgreSQL plans these in a third of the time that it takes over three joins.
+// PostgreSQL plans these sooner than three joins.
 const RELATED = [
   sql<
     Visit['host']
